@@ -1,0 +1,10 @@
+package: openapi
+output: openapi.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+compatibility:
+  always-prefix-enum-values: true
