@@ -1,0 +1,4 @@
+export * from "./angle";
+export * from "./bbox";
+export * from "./mercator";
+export * from "./sphere";

@@ -1,0 +1,2 @@
+export * from "./tileAddress";
+export * from "./tileReader";
