@@ -1,0 +1,4 @@
+export * from "./connectToApp";
+export * from "./endpoint";
+export * from "./messages";
+export * from "./tileMethods";

@@ -1,0 +1,18 @@
+/** Everything that crosses between the app and a page, as JSON text. */
+export type BridgeMessage<Event> =
+  | { type: "ready" }
+  | { type: "event"; event: Event }
+  | { type: "request"; id: number; method: string; params: unknown }
+  | { type: "response"; id: number; result: unknown }
+  | { type: "error"; id: number; name: string; message: string };
+
+/** The methods that one side serves. Each takes at most one JSON value and returns one. */
+export type MethodTable<Methods> = { [Name in keyof Methods]: (params: never) => unknown };
+
+/** Calls a method of the other side. A thrown error arrives with its `name` and `message`. */
+export type SendRequest<Methods extends MethodTable<Methods>> = <
+  Name extends keyof Methods & string,
+>(
+  method: Name,
+  ...params: Parameters<Methods[Name]>
+) => Promise<Awaited<ReturnType<Methods[Name]>>>;
