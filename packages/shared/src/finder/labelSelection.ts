@@ -1,0 +1,40 @@
+import { normalizeSignedAngle, toDegrees, toRadians } from "../geo";
+import type { VisiblePeak } from "../panorama";
+
+/** The angle of every label above the horizon. */
+export const LABEL_SLANT_DEG = 68;
+export const MAX_LABEL_COUNT = 30;
+/**
+ * Meridians converge when the camera pitches. Labels follow them down to this fraction of their
+ * spacing at zero pitch; beyond it their leader lines lean instead.
+ */
+export const MIN_SPACING_SCALE = 0.95;
+
+const LABEL_GAP_PX = 1;
+
+/** The tie-breakers make the order independent of the input order. */
+function compareByPriority(a: VisiblePeak, b: VisiblePeak): number {
+  return b.importance - a.importance || b.elevationM - a.elevationM || (a.id < b.id ? -1 : 1);
+}
+
+/**
+ * Returns the peaks that get a label, most important first. Labels are parallel and start on one
+ * line, so overlap depends only on azimuth. The selection therefore holds for every pose, and
+ * moving the phone cannot make labels displace each other.
+ */
+export function selectLabelledPeaks(
+  peaks: VisiblePeak[],
+  focalPx: number,
+  thicknessPx: number,
+): VisiblePeak[] {
+  const spacingPx = (thicknessPx + LABEL_GAP_PX) / Math.sin(toRadians(LABEL_SLANT_DEG));
+  const spacingDeg = toDegrees(spacingPx / (focalPx * MIN_SPACING_SCALE));
+  const selectedPeaks: VisiblePeak[] = [];
+  for (const peak of [...peaks].sort(compareByPriority)) {
+    const isOverlapping = selectedPeaks.some(
+      (other) => Math.abs(normalizeSignedAngle(peak.azimuthDeg - other.azimuthDeg)) < spacingDeg,
+    );
+    if (!isOverlapping) selectedPeaks.push(peak);
+  }
+  return selectedPeaks;
+}

@@ -1,0 +1,81 @@
+import { normalizeSignedAngle, toDegrees, toRadians } from "../geo";
+import type { RidgeLine, RidgePoint } from "../panorama";
+import { projectToScreen, type Lens } from "./camera";
+import type { Pose } from "./pose";
+
+/** A rotation about the screen's centre, followed by a translation. */
+export interface ScreenTransform {
+  translateX: number;
+  translateY: number;
+  /** Clockwise. */
+  rotationDeg: number;
+}
+
+const SECTION_WIDTH_DEG = 5;
+const MAX_PITCH_FOR_CULLING_DEG = 60;
+
+/** Splits ridges into short polylines, so that those out of view are skipped with one comparison. */
+export function splitRidges(ridges: RidgeLine[]): RidgePoint[][] {
+  const sections: RidgePoint[][] = [];
+  for (const { points } of ridges) {
+    let section: RidgePoint[] = [];
+    for (const point of points) {
+      section.push(point);
+      if (point[0] - section[0]![0] < SECTION_WIDTH_DEG) continue;
+      sections.push(section);
+      section = [point];
+    }
+    if (section.length > 1) sections.push(section);
+  }
+  return sections;
+}
+
+/** Returns an upper estimate of the difference in azimuth between the centre and the screen's edge. */
+function getHalfSpanDeg({ pitchDeg, rollDeg }: Pose, lens: Lens): number {
+  "worklet";
+  const rollRad = toRadians(rollDeg);
+  const widthPx =
+    lens.width * Math.abs(Math.cos(rollRad)) + lens.height * Math.abs(Math.sin(rollRad));
+  const pitchRad = toRadians(Math.min(Math.abs(pitchDeg), MAX_PITCH_FOR_CULLING_DEG));
+  return toDegrees(widthPx / 2 / lens.focalPx) / (1 - Math.sin(pitchRad));
+}
+
+/** Returns SVG path data, in screen coordinates, for the sections of `splitRidges` in view. */
+export function buildRidgePath(sections: RidgePoint[][], pose: Pose, lens: Lens): string {
+  "worklet";
+  const halfSpanDeg = getHalfSpanDeg(pose, lens);
+  const commands: string[] = [];
+  for (const points of sections) {
+    const halfWidthDeg = (points[points.length - 1]![0] - points[0]![0]) / 2;
+    const bearingDeg = normalizeSignedAngle(points[0]![0] + halfWidthDeg - pose.azimuthDeg);
+    if (Math.abs(bearingDeg) > halfSpanDeg + halfWidthDeg) continue;
+
+    let command = "M";
+    for (const [azimuthDeg, altitudeDeg] of points) {
+      const point = projectToScreen({ azimuthDeg, altitudeDeg }, pose, lens);
+      if (point) commands.push(`${command}${point.x.toFixed(1)} ${point.y.toFixed(1)}`);
+      command = point ? "L" : "M";
+    }
+  }
+  return commands.join("");
+}
+
+/**
+ * Returns the transform that moves a drawing made for `drawnPose` to `pose`. It is exact at the
+ * centre, and about one pixel wrong at the side edges per degree between the poses.
+ */
+export function getReprojection(drawnPose: Pose, pose: Pose, lens: Lens): ScreenTransform | null {
+  "worklet";
+  const { azimuthDeg, pitchDeg, rollDeg } = drawnPose;
+  const center = projectToScreen({ azimuthDeg, altitudeDeg: pitchDeg }, pose, lens);
+  if (!center) return null;
+
+  const turnDeg = normalizeSignedAngle(pose.azimuthDeg - azimuthDeg);
+  const convergenceDeg =
+    lens.projection === "perspective" ? turnDeg * Math.sin(toRadians(pose.pitchDeg)) : 0;
+  return {
+    translateX: center.x - lens.width / 2,
+    translateY: center.y - lens.height / 2,
+    rotationDeg: normalizeSignedAngle(rollDeg - pose.rollDeg + convergenceDeg),
+  };
+}
