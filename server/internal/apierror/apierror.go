@@ -1,0 +1,34 @@
+// Package apierror defines the errors that handlers return to clients. The router answers any other
+// error with status 500 and does not send its text.
+package apierror
+
+import (
+	"fmt"
+	"net/http"
+)
+
+// Error is sent as {code, message} with the HTTP status.
+type Error struct {
+	Status  int
+	Code    string
+	Message string
+}
+
+func (e *Error) Error() string {
+	return e.Message
+}
+
+// New returns an error with a formatted message. code is in snake case.
+func New(status int, code, format string, values ...any) error {
+	return &Error{Status: status, Code: code, Message: fmt.Sprintf(format, values...)}
+}
+
+// NewInvalidRequest returns an error with status 400.
+func NewInvalidRequest(format string, values ...any) error {
+	return New(http.StatusBadRequest, "invalid_request", format, values...)
+}
+
+// NewNotFound returns an error with status 404.
+func NewNotFound(format string, values ...any) error {
+	return New(http.StatusNotFound, "not_found", format, values...)
+}

@@ -1,0 +1,45 @@
+package httpserver
+
+import (
+	"errors"
+	"fmt"
+	"net/http"
+	"runtime/debug"
+
+	"github.com/gin-gonic/gin"
+	"github.com/jackc/pgx/v5/pgconn"
+
+	"toposcope/server/internal/apierror"
+	"toposcope/server/internal/openapi"
+)
+
+// PostgreSQL's SQLSTATE for a text parameter with a NUL character or invalid UTF-8.
+const characterNotInRepertoire = "22021"
+
+// AbortWithError ends the request with {code, message}. An error that is not an apierror.Error is
+// logged and answered with status 500, without its text.
+func AbortWithError(c *gin.Context, err error) {
+	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok && databaseError.Code == characterNotInRepertoire {
+		err = apierror.NewInvalidRequest("text must be UTF-8 without NUL characters")
+	}
+	response, ok := errors.AsType[*apierror.Error](err)
+	if !ok {
+		_ = c.Error(err)
+		response = &apierror.Error{Status: http.StatusInternalServerError, Code: "internal", Message: "internal server error"}
+	}
+	c.Abort()
+	if c.Writer.Written() {
+		return
+	}
+	c.Writer.Header().Del("Content-Type")
+	c.Writer.Header().Del("Content-Length")
+	c.JSON(response.Status, openapi.ErrorBody{Code: response.Code, Message: response.Message})
+}
+
+func abortWithInvalidRequest(c *gin.Context, err error) {
+	AbortWithError(c, apierror.NewInvalidRequest("%v", err))
+}
+
+func abortWithPanic(c *gin.Context, recovered any) {
+	AbortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+}

@@ -1,0 +1,74 @@
+// Package httpserver serves the OpenAPI operations with the behaviour that all of them share.
+package httpserver
+
+import (
+	"fmt"
+	"net/http"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/gin-gonic/gin"
+	ginmiddleware "github.com/oapi-codegen/gin-middleware"
+
+	"toposcope/server/api"
+	"toposcope/server/internal/apierror"
+	"toposcope/server/internal/openapi"
+)
+
+// Options configures the router.
+type Options struct {
+	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header counts.
+	TrustedProxies []string
+	// Middleware runs on every request, before validation.
+	Middleware []gin.HandlerFunc
+}
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewRouter returns a router that validates requests against openapi.yaml and passes them to handlers.
+func NewRouter(handlers openapi.StrictServerInterface, options Options) (*gin.Engine, error) {
+	validateRequest, err := newRequestValidator()
+	if err != nil {
+		return nil, err
+	}
+	router := gin.New()
+	router.ContextWithFallback = true
+	router.HandleMethodNotAllowed = true
+	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("read TRUSTED_PROXIES: %w", err)
+	}
+	router.Use(logRequest, gin.CustomRecoveryWithWriter(nil, abortWithPanic))
+	router.Use(options.Middleware...)
+	router.NoRoute(func(c *gin.Context) {
+		AbortWithError(c, apierror.NewNotFound("no operation has this path"))
+	})
+	router.NoMethod(func(c *gin.Context) {
+		AbortWithError(c, apierror.New(http.StatusMethodNotAllowed, "method_not_allowed", "this path does not accept the method"))
+	})
+
+	strictHandler := openapi.NewStrictHandlerWithOptions(handlers, nil, openapi.StrictGinServerOptions{
+		RequestErrorHandlerFunc:  abortWithInvalidRequest,
+		HandlerErrorFunc:         AbortWithError,
+		ResponseErrorHandlerFunc: AbortWithError,
+	})
+	operations := router.Group("", limitBody, validateRequest, newResponseEncoder())
+	openapi.RegisterHandlersWithOptions(operations, strictHandler, openapi.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidRequest(c, err) },
+	})
+	return router, nil
+}
+
+func newRequestValidator() (gin.HandlerFunc, error) {
+	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	if err != nil {
+		return nil, fmt.Errorf("load openapi.yaml: %w", err)
+	}
+	return ginmiddleware.OapiRequestValidatorWithOptions(document, &ginmiddleware.Options{
+		ErrorHandler: func(c *gin.Context, message string, _ int) {
+			message = strings.TrimPrefix(message, "error in openapi3filter.RequestError: ")
+			AbortWithError(c, apierror.NewInvalidRequest("%s", message))
+		},
+	}), nil
+}
