@@ -1,4 +1,4 @@
-import { formatTileKey, type TileAddress, type TileReader } from "../tiles";
+import { formatTileKey, getTileBbox, type TileAddress, type TileReader } from "../tiles";
 import { createAsyncCache } from "./asyncCache";
 import {
   copyTileToGrid,
@@ -8,19 +8,21 @@ import {
   type ElevationGrid,
   type PixelWindow,
 } from "./elevationGrid";
-import { TERRAIN_TILE_SIZE } from "./resolution";
+import { getDeepestTerrainZoom, TERRAIN_TILE_SIZE } from "./resolution";
 import { decodeTerrarium, type ImageDecoder } from "./terrarium";
 import { getParentWindow, hasQuadrantData, upsampleQuadrant } from "./upsample";
 
-/** Both methods resolve to null where the server has no terrain, and reject when `readTile` does. */
 export interface ElevationLoader {
   /**
    * Returns 512 × 512 elevations, which the caller must not modify. A tile that the server does
-   * not store is interpolated from its nearest stored ancestor.
+   * not store is interpolated from its nearest stored ancestor. Resolves to null where the server
+   * has no terrain, and rejects when `readTile` does.
    */
   loadTile: (address: TileAddress) => Promise<Float32Array | null>;
-  /** Adds `padding` pixels of the neighbouring tiles, NaN where those cannot be loaded. */
+  /** As `loadTile`, with `padding` pixels of its neighbours: NaN where those cannot be loaded. */
   loadPaddedTile: (address: TileAddress, padding: number) => Promise<ElevationGrid | null>;
+  /** Never rejects: the pixels of a tile that cannot be loaded are NaN. */
+  loadWindow: (window: PixelWindow) => Promise<ElevationGrid>;
 }
 
 export interface ElevationLoaderOptions {
@@ -39,7 +41,7 @@ export function createElevationLoader({
 
   function loadTile(address: TileAddress): Promise<Float32Array | null> {
     return getCachedTile(formatTileKey(address), async () => {
-      const bytes = await readTile("terrain", address);
+      const bytes = exceedsDeepestZoom(address) ? null : await readTile("terrain", address);
       return bytes ? decodeTile(address, bytes) : deriveTile(address);
     });
   }
@@ -59,10 +61,10 @@ export function createElevationLoader({
     if (address.z === 0) return null;
     const parent = await loadTile({ z: address.z - 1, x: address.x >> 1, y: address.y >> 1 });
     if (!parent || !hasQuadrantData(parent, address)) return null;
-    return upsampleQuadrant(await loadAvailablePixels(getParentWindow(address)));
+    return upsampleQuadrant(await loadWindow(getParentWindow(address)));
   }
 
-  async function loadAvailablePixels(window: PixelWindow): Promise<ElevationGrid> {
+  async function loadWindow(window: PixelWindow): Promise<ElevationGrid> {
     const grid = createEmptyGrid(window);
     await Promise.allSettled(
       listWindowTiles(window).map(async (tile) => {
@@ -75,8 +77,13 @@ export function createElevationLoader({
 
   async function loadPaddedTile(address: TileAddress, padding: number) {
     if (!(await loadTile(address))) return null;
-    return loadAvailablePixels(getTileWindow(address, padding));
+    return loadWindow(getTileWindow(address, padding));
   }
 
-  return { loadTile, loadPaddedTile };
+  return { loadTile, loadPaddedTile, loadWindow };
+}
+
+function exceedsDeepestZoom(address: TileAddress): boolean {
+  const [, south, , north] = getTileBbox(address);
+  return address.z > Math.max(getDeepestTerrainZoom(south), getDeepestTerrainZoom(north));
 }
