@@ -1,1 +1,7 @@
+export * from "./computePanorama";
+export * from "./distanceBands";
+export { MIN_IMAGE_ALTITUDE_DEG } from "./image/imageLayout";
+export * from "./image/renderImage";
+export * from "./peakCatalog";
+export { loadScene, type Scene } from "./scene";
 export * from "./types";

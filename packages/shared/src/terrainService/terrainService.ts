@@ -1,11 +1,73 @@
 import type { LatLon } from "../geo";
-import type { Panorama, PanoramaImage, PanoramaImageRequest } from "../panorama";
-import type { TerrainSample } from "../terrain";
+import {
+  computePanorama,
+  loadPeakCatalog,
+  loadScene,
+  renderImage,
+  type Panorama,
+  type PanoramaImage,
+  type PanoramaImageRequest,
+  type Scene,
+} from "../panorama";
+import {
+  createElevationLoader,
+  sampleTerrain,
+  type ImageDecoder,
+  type RgbaImage,
+  type TerrainSample,
+} from "../terrain";
+import type { TileReader } from "../tiles";
 
 /** The computations that run in the terrain page. Each takes and returns one JSON value. */
 export type TerrainService = {
+  /** Tiles that cannot be loaded are reported in the result, and retried by the next call. */
   computePanorama: (viewpoint: LatLon) => Promise<Panorama>;
   renderPanoramaImage: (request: PanoramaImageRequest) => Promise<PanoramaImage>;
   /** A sample is null where the server has no terrain. Rejects when a tile cannot be loaded. */
   sampleTerrain: (points: LatLon[]) => Promise<(TerrainSample | null)[]>;
 };
+
+export interface TerrainServiceOptions {
+  readTile: TileReader;
+  decodeImage: ImageDecoder;
+  /** Resolves to a `data:` URI in a format that keeps transparency. */
+  encodeImage: (image: RgbaImage) => Promise<string>;
+}
+
+export function createTerrainService({
+  readTile,
+  decodeImage,
+  encodeImage,
+}: TerrainServiceOptions): TerrainService {
+  const loader = createElevationLoader({ readTile, decodeImage });
+  let latestScene: { viewpoint: LatLon; scene: Promise<Scene> } | null = null;
+
+  function reloadScene({ lat, lon }: LatLon): Promise<Scene> {
+    latestScene = { viewpoint: { lat, lon }, scene: loadScene(loader, { lat, lon }) };
+    return latestScene.scene;
+  }
+
+  function getScene(viewpoint: LatLon): Promise<Scene> {
+    if (
+      latestScene?.viewpoint.lat !== viewpoint.lat ||
+      latestScene.viewpoint.lon !== viewpoint.lon
+    ) {
+      return reloadScene(viewpoint);
+    }
+    return latestScene.scene;
+  }
+
+  return {
+    async computePanorama(viewpoint) {
+      const [scene, catalog] = await Promise.all([
+        reloadScene(viewpoint),
+        loadPeakCatalog(readTile, viewpoint),
+      ]);
+      return computePanorama(scene, catalog);
+    },
+    async renderPanoramaImage({ viewpoint, bounds }) {
+      return { bounds, uri: await encodeImage(renderImage(await getScene(viewpoint), bounds)) };
+    },
+    sampleTerrain: (points) => sampleTerrain(loader, points),
+  };
+}

@@ -1,0 +1,47 @@
+import { listGaps } from "./gaps";
+import { listImageBounds } from "./image/imageLayout";
+import type { PeakCatalog } from "./peakCatalog";
+import { roundAngle, toAltitudeDeg } from "./ray";
+import { createRayTracer } from "./rayTracer";
+import { extractRidges } from "./ridges";
+import { getGapCause, type Scene } from "./scene";
+import { refineCrestTangent, sweepHorizon, type SweptRay } from "./sweep";
+import type { Panorama } from "./types";
+import { findVisiblePeaks } from "./visiblePeaks";
+
+export function computePanorama(scene: Scene, catalog: PeakCatalog): Panorama {
+  if (Number.isNaN(scene.eyeElevationM)) return createEmptyPanorama(scene, catalog);
+
+  const traceRay = createRayTracer(scene);
+  const sweep = sweepHorizon(scene, traceRay);
+  const horizonAltitudesDeg = sweep.map((sweptRay) => getHorizonAltitudeDeg(scene, sweptRay));
+  return {
+    viewpoint: scene.viewpoint,
+    eyeElevationM: scene.eyeElevationM,
+    peaks: findVisiblePeaks(scene, catalog.peaks, sweep, traceRay),
+    isCatalogComplete: catalog.isComplete,
+    ridges: extractRidges(scene, sweep, horizonAltitudesDeg),
+    horizonAltitudesDeg,
+    gaps: listGaps(scene, sweep),
+    imageBounds: listImageBounds(horizonAltitudesDeg),
+  };
+}
+
+function getHorizonAltitudeDeg(scene: Scene, { ray, crests }: SweptRay): number {
+  const crest = crests[crests.length - 1];
+  return crest ? roundAngle(toAltitudeDeg(refineCrestTangent(scene, ray, crest))) : -90;
+}
+
+function createEmptyPanorama({ viewpoint, bands: [band] }: Scene, catalog: PeakCatalog): Panorama {
+  const cause = band ? getGapCause(band, band.originColumn, band.originRow) : "notCovered";
+  return {
+    viewpoint,
+    eyeElevationM: null,
+    peaks: [],
+    isCatalogComplete: catalog.isComplete,
+    ridges: [],
+    horizonAltitudesDeg: [],
+    gaps: [{ startAzimuthDeg: 0, endAzimuthDeg: 360, distanceM: 0, cause }],
+    imageBounds: [],
+  };
+}

@@ -1,0 +1,105 @@
+import type { RgbaImage } from "../../terrain";
+import { clamp, lerp, smoothstep } from "../interpolation";
+import { createRay } from "../ray";
+import type { Scene } from "../scene";
+import type { AngularBounds } from "../types";
+import { createColor, type Color } from "./color";
+import { createColumnCaster, type DepthColumn, type Silhouette } from "./depthColumn";
+import { PIXELS_PER_DEGREE } from "./imageLayout";
+import { applyHaze, createColumnView, shadeTerrain, type ColumnView } from "./shader";
+
+const OUTLINE_COLOR = 0x1c2a3d;
+const OUTLINE_OPACITY = 0.62;
+const OUTLINE_WIDTH_PX = 1.4;
+/** Terrain fades out from this fraction of the distance at which the data ends. */
+const FADE_START = 0.85;
+
+/** Draws the shaded terrain within `bounds`. The sky stays transparent. */
+export function renderImage(scene: Scene, bounds: AngularBounds): RgbaImage {
+  const width = Math.round((bounds.endAzimuthDeg - bounds.startAzimuthDeg) * PIXELS_PER_DEGREE);
+  const height = Math.round((bounds.maxAltitudeDeg - bounds.minAltitudeDeg) * PIXELS_PER_DEGREE);
+  const image = { width, height, data: new Uint8ClampedArray(width * height * 4) };
+  if (Number.isNaN(scene.eyeElevationM)) return image;
+
+  const castColumn = createColumnCaster(scene, bounds.maxAltitudeDeg, height);
+  for (let x = 0; x < width; x++) {
+    const azimuthDeg = bounds.startAzimuthDeg + (x + 0.5) / PIXELS_PER_DEGREE;
+    const ray = createRay(scene.viewpoint, azimuthDeg);
+    const view = createColumnView(scene, ray, azimuthDeg);
+    const column = castColumn(ray);
+    drawSurface(image, x, view, column);
+    // From far to near, so that a nearer edge covers a farther one in the same pixel.
+    for (const silhouette of column.silhouettes.reverse()) {
+      drawSilhouette(image, x, view, silhouette, getOpacity(column, silhouette.distanceM));
+    }
+  }
+  return image;
+}
+
+function getOpacity({ endDistanceM }: DepthColumn, distanceM: number): number {
+  return smoothstep(endDistanceM, FADE_START * endDistanceM, distanceM);
+}
+
+function drawSurface(image: RgbaImage, x: number, view: ColumnView, column: DepthColumn): void {
+  const color = createColor(0);
+  for (let y = 0; y < image.height; y++) {
+    const distanceM = column.distancesM[y]!;
+    if (distanceM === 0) continue;
+    shadeTerrain(color, view, distanceM);
+    compositePixel(image, x, y, color, getOpacity(column, distanceM));
+  }
+}
+
+/** Draws an anti-aliased outline that is centred on the edge, and so hides its pixel steps. */
+function drawSilhouette(
+  image: RgbaImage,
+  x: number,
+  view: ColumnView,
+  silhouette: Silhouette,
+  opacity: number,
+): void {
+  const { y: edgeY, distanceM, backgroundDistanceM } = silhouette;
+  const color = createColor(0);
+  const edgeRow = Math.floor(edgeY);
+  if (edgeRow >= 0 && edgeRow < image.height) {
+    const coverage = edgeRow + 1 - edgeY;
+    const alphaIndex = (edgeRow * image.width + x) * 4 + 3;
+    if (coverage < 0.5) {
+      shadeTerrain(color, view, distanceM);
+      compositePixel(image, x, edgeRow, color, coverage * opacity);
+    } else if (backgroundDistanceM === Infinity) {
+      image.data[alphaIndex]! *= coverage;
+    } else {
+      shadeTerrain(color, view, backgroundDistanceM);
+      compositePixel(image, x, edgeRow, color, (1 - coverage) * opacity);
+    }
+  }
+
+  const outlineColor = createColor(OUTLINE_COLOR);
+  applyHaze(outlineColor, distanceM);
+  const strength =
+    opacity * OUTLINE_OPACITY * smoothstep(0.01, 0.25, 1 - distanceM / backgroundDistanceM);
+  const bottomY = edgeY + OUTLINE_WIDTH_PX;
+  for (let y = Math.max(0, edgeRow); y < Math.min(image.height, bottomY); y++) {
+    const coverage = clamp(bottomY, y, y + 1) - clamp(edgeY, y, y + 1);
+    compositePixel(image, x, y, outlineColor, coverage * strength);
+  }
+}
+
+/** Composites `color` over a pixel, in straight alpha. */
+function compositePixel(
+  { data, width }: RgbaImage,
+  x: number,
+  y: number,
+  color: Color,
+  opacity: number,
+): void {
+  if (opacity === 0) return;
+  const index = (y * width + x) * 4;
+  const alpha = lerp(data[index + 3]! / 255, 1, opacity);
+  const fraction = opacity / alpha;
+  data[index] = lerp(data[index]!, color.red, fraction);
+  data[index + 1] = lerp(data[index + 1]!, color.green, fraction);
+  data[index + 2] = lerp(data[index + 2]!, color.blue, fraction);
+  data[index + 3] = alpha * 255;
+}
