@@ -96,6 +96,104 @@ paths:
                 items: { $ref: "#/components/schemas/CatalogEntry" }
         default: { $ref: "#/components/responses/Failure" }
 
+  /huts:
+    get:
+      operationId: listHuts
+      tags: [huts]
+      summary: Lists the huts in a bounding box.
+      parameters:
+        - $ref: "#/components/parameters/Bbox"
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 1000, default: 200 }
+      responses:
+        "200":
+          description: The huts, highest first.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: "#/components/schemas/Hut" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /huts/{id}:
+    get:
+      operationId: getHut
+      tags: [huts]
+      summary: Returns one hut with its nearby cable cars.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The hut.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Hut" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /cable-cars/{id}:
+    get:
+      operationId: getCableCar
+      tags: [cableCars]
+      summary: Returns one lift of any kind with its complete timetable.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The lift.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/CableCar" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /forecast:
+    get:
+      operationId: getForecast
+      tags: [weather]
+      summary: Returns the seven-day forecast of a position.
+      description: >-
+        The position is rounded to 0.01° and the elevation to 1 m. When the source fails, the
+        response is the last value fetched, or 503 when there is none.
+      parameters:
+        - name: lat
+          in: query
+          required: true
+          schema: { type: number, format: double, minimum: -90, maximum: 90 }
+        - name: lon
+          in: query
+          required: true
+          schema: { type: number, format: double, minimum: -180, maximum: 180 }
+        - name: elevation
+          in: query
+          description: Defaults to the source's terrain elevation.
+          schema: { type: number, format: double, minimum: -500, maximum: 9000 }
+      responses:
+        "200":
+          description: The forecast.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Forecast" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /snow:
+    get:
+      operationId: getSnowDepth
+      tags: [weather]
+      summary: Returns the snow depth grid of a zoom 10 tile.
+      description: The response is 503 when neither the source nor an imported raster has the tile.
+      parameters:
+        - name: tile
+          in: query
+          required: true
+          schema: { type: string, pattern: "^10/[0-9]{1,4}/[0-9]{1,4}$", example: 10/544/359 }
+      responses:
+        "200":
+          description: The grid.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SnowDepth" }
+        default: { $ref: "#/components/responses/Failure" }
+
   /peaks:
     get:
       operationId: listPeaks
@@ -229,6 +327,305 @@ components:
         area:
           description: The mountain range or protected area.
           type: string
+
+    LocalDate:
+      description: A calendar date in the time zone of the place.
+      type: string
+      format: date
+      x-go-type: string
+
+    Season:
+      description: >-
+        An inclusive range of local dates. Both ends are YYYY-MM-DD, or both are MM-DD for a season
+        that repeats every year. A yearly season whose end precedes its start wraps the year.
+      type: object
+      required: [start, end]
+      properties:
+        start: { type: string, example: 12-20 }
+        end: { type: string, example: 04-15 }
+
+    Calendar:
+      description: The dates of a season that fall on the given weekdays.
+      type: object
+      required: [season, weekdays]
+      properties:
+        season: { $ref: "#/components/schemas/Season" }
+        weekdays:
+          description: 0 is Sunday.
+          type: array
+          items: { type: integer, minimum: 0, maximum: 6 }
+
+    HutStatus:
+      type: string
+      enum: [open, closed, unknown]
+
+    Hut:
+      description: >-
+        status, overnightSeasonStart and overnightSeasonEnd hold on the local date of the response.
+        A client that caches the response derives them from the calendars and overnightSeasons.
+      type: object
+      required:
+        - id
+        - name
+        - lat
+        - lon
+        - elevationM
+        - timeZone
+        - status
+        - isClosedByOperator
+        - openCalendars
+        - closedCalendars
+        - openingHours
+        - diningHours
+        - overnightSeasons
+        - overnightSeasonStart
+        - overnightSeasonEnd
+        - phone
+        - website
+        - updatedAt
+      properties:
+        id: { type: string }
+        name: { type: string }
+        lat: { type: number, format: double }
+        lon: { type: number, format: double }
+        elevationM: { type: number, format: double, nullable: true }
+        timeZone: { type: string, example: Europe/Vienna }
+        status: { $ref: "#/components/schemas/HutStatus" }
+        isClosedByOperator:
+          description: True when the hut is closed whatever its calendars state.
+          type: boolean
+        openCalendars:
+          type: array
+          items: { $ref: "#/components/schemas/Calendar" }
+        closedCalendars:
+          description: Disjoint from openCalendars. The status of a date in neither is unknown.
+          type: array
+          items: { $ref: "#/components/schemas/Calendar" }
+        openingHours:
+          description: The hours of an open day, when they are the same on all of them.
+          type: string
+          nullable: true
+          example: 07:00–22:00
+        diningHours:
+          description: The operator's text.
+          type: string
+          nullable: true
+        overnightSeasons:
+          type: array
+          items: { $ref: "#/components/schemas/Season" }
+        overnightSeasonStart:
+          description: The start of the current season, else of the next, else of the latest.
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/LocalDate" }]
+        overnightSeasonEnd:
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/LocalDate" }]
+        phone: { type: string, nullable: true }
+        website:
+          description: An http or https URL.
+          type: string
+          nullable: true
+        updatedAt:
+          description: The source's time. Null when the source states none.
+          type: string
+          format: date-time
+          nullable: true
+        nearbyCableCars:
+          description: >-
+            At most three within 10 km: those with a timetable first, then by distance. Absent
+            from lists.
+          type: array
+          items: { $ref: "#/components/schemas/NearbyCableCar" }
+
+    NearbyCableCar:
+      type: object
+      required: [distanceM, cableCar]
+      properties:
+        distanceM:
+          description: The straight-line distance to the nearer station.
+          type: number
+          format: double
+        cableCar: { $ref: "#/components/schemas/CableCar" }
+
+    CableCar:
+      description: >-
+        departures, seasonStart and seasonEnd hold on the local date of the response. A client
+        that caches the response derives them from timetable and seasons.
+      type: object
+      required:
+        - id
+        - name
+        - kind
+        - bottom
+        - top
+        - timeZone
+        - departures
+        - seasons
+        - seasonStart
+        - seasonEnd
+        - timetable
+      properties:
+        id: { type: string }
+        name:
+          description: Empty when the source gives none.
+          type: string
+        kind:
+          description: An OpenStreetMap aerialway value, or funicular.
+          type: string
+          example: gondola
+        bottom: { $ref: "#/components/schemas/Station" }
+        top: { $ref: "#/components/schemas/Station" }
+        timeZone: { type: string, example: Europe/Vienna }
+        departures:
+          description: Today's exact departures from the bottom station, as local HH:MM.
+          type: array
+          items: { type: string }
+        seasons:
+          type: array
+          items: { $ref: "#/components/schemas/Season" }
+        seasonStart:
+          description: The start of the current season, else of the next, else of the latest.
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/LocalDate" }]
+        seasonEnd:
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/LocalDate" }]
+        timetable:
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/Timetable" }]
+
+    Station:
+      type: object
+      required: [name, lat, lon, elevationM]
+      properties:
+        name: { type: string, nullable: true }
+        lat: { type: number, format: double }
+        lon: { type: number, format: double }
+        elevationM:
+          description: Null without terrain. Which station is the lower one is then unverified.
+          type: number
+          format: double
+          nullable: true
+
+    Timetable:
+      type: object
+      required: [timeZone, validity, services, updatedAt]
+      properties:
+        timeZone:
+          description: The zone of the dates and times. A GTFS agency's can differ from the lift's.
+          type: string
+        validity:
+          description: The dates that the timetable describes. Null when it repeats every year.
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/Season" }]
+        services:
+          type: array
+          items: { $ref: "#/components/schemas/TimetableService" }
+        updatedAt: { type: string, format: date-time }
+
+    Direction:
+      description: up leaves the bottom station and down leaves the top station.
+      type: string
+      enum: [up, down]
+
+    ServiceTime:
+      description: HH:MM after noon minus 12 hours on the service date. It can exceed 24:00.
+      type: string
+      example: "24:30"
+
+    TimetableService:
+      description: The departures in one direction on a set of service dates.
+      type: object
+      required: [direction, calendar, addedDates, removedDates, times, intervals]
+      properties:
+        direction: { $ref: "#/components/schemas/Direction" }
+        calendar:
+          description: Null when the service runs on addedDates only.
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/Calendar" }]
+        addedDates:
+          type: array
+          items: { $ref: "#/components/schemas/LocalDate" }
+        removedDates:
+          type: array
+          items: { $ref: "#/components/schemas/LocalDate" }
+        times:
+          type: array
+          items: { $ref: "#/components/schemas/ServiceTime" }
+        intervals:
+          type: array
+          items: { $ref: "#/components/schemas/ServiceInterval" }
+
+    ServiceInterval:
+      description: A period of operation without exact departure times.
+      type: object
+      required: [start, end, headwayMinutes]
+      properties:
+        start: { $ref: "#/components/schemas/ServiceTime" }
+        end: { $ref: "#/components/schemas/ServiceTime" }
+        headwayMinutes:
+          description: Null when the source states operating hours only.
+          type: integer
+          nullable: true
+
+    Forecast:
+      type: object
+      required: [lat, lon, elevationM, timeZone, fetchedAt, days]
+      properties:
+        lat: { type: number, format: double }
+        lon: { type: number, format: double }
+        elevationM:
+          description: The elevation at which the temperatures hold.
+          type: number
+          format: double
+        timeZone: { type: string, example: Europe/Vienna }
+        fetchedAt:
+          description: When the server received the values from the source.
+          type: string
+          format: date-time
+        days:
+          type: array
+          items: { $ref: "#/components/schemas/ForecastDay" }
+
+    ForecastDay:
+      description: A value that the weather model lacks is null.
+      type: object
+      required: [date, tMinC, tMaxC, precipMm, windKmh, freezingLevelM, weatherCode]
+      properties:
+        date: { $ref: "#/components/schemas/LocalDate" }
+        tMinC: { type: number, format: double }
+        tMaxC: { type: number, format: double }
+        precipMm: { type: number, format: double, nullable: true }
+        windKmh:
+          description: The day's maximum, 10 m above the model's ground.
+          type: number
+          format: double
+          nullable: true
+        freezingLevelM:
+          description: The day's maximum.
+          type: number
+          format: double
+          nullable: true
+        weatherCode:
+          description: The day's most severe WMO weather code.
+          type: integer
+          nullable: true
+
+    SnowDepth:
+      type: object
+      required: [tile, date, size, depthCm]
+      properties:
+        tile: { type: string, example: 10/544/359 }
+        date: { $ref: "#/components/schemas/LocalDate" }
+        size:
+          description: Cells along each side. 32 from the weather model, 256 from a raster.
+          type: integer
+        depthCm:
+          description: >-
+            size × size values at Web Mercator cell centres, row by row from the north-west. Null
+            marks missing data.
+          type: array
+          items: { type: integer, nullable: true }
 
     Peak:
       type: object
