@@ -1,0 +1,146 @@
+// Package csvtable reads CSV files as spreadsheet applications save them.
+package csvtable
+
+import (
+	"bytes"
+	"encoding/csv"
+	"errors"
+	"fmt"
+	"io"
+	"regexp"
+	"slices"
+	"strings"
+
+	"golang.org/x/text/encoding"
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
+)
+
+const (
+	// MaxSizeBytes limits the decoded text of a file.
+	MaxSizeBytes = 10 << 20
+
+	maxTitleRowCount = 20
+	delimiters       = ",;\t|"
+)
+
+var nonAlphanumericPattern = regexp.MustCompile(`[^\pL\pN]`)
+
+// Schema names the columns to read. Headers match whatever their letter case and punctuation.
+// Other columns are ignored.
+type Schema struct {
+	Required []string
+	Optional []string
+}
+
+// Row is a non-empty row below the header.
+type Row struct {
+	// Number is the 1-based line of the file on which the row starts.
+	Number int
+	// Cells maps the schema's column names to text with normalized white space.
+	Cells map[string]string
+}
+
+// ReadRows returns the rows below the first row that has every required column.
+func ReadRows(source io.Reader, schema Schema) ([]Row, error) {
+	decoded := transform.NewReader(source, unicode.BOMOverride(encoding.UTF8Validator))
+	text, err := io.ReadAll(io.LimitReader(decoded, MaxSizeBytes+1))
+	if err != nil {
+		return nil, fmt.Errorf("read file as UTF-8 CSV: %w", err)
+	}
+	if len(text) > MaxSizeBytes {
+		return nil, fmt.Errorf("file exceeds the limit of %d MiB", MaxSizeBytes>>20)
+	}
+	for _, delimiter := range delimiters {
+		reader := csv.NewReader(bytes.NewReader(text))
+		reader.Comma = delimiter
+		reader.FieldsPerRecord = -1
+		reader.TrimLeadingSpace = delimiter != '\t'
+		if header := findHeader(reader, schema.Required); header != nil {
+			return readBody(reader, header, schema)
+		}
+	}
+	return nil, fmt.Errorf("no header row has the columns %s", strings.Join(schema.Required, ", "))
+}
+
+func normalizeNames(names []string) []string {
+	normalized := make([]string, len(names))
+	for index, name := range names {
+		normalized[index] = nonAlphanumericPattern.ReplaceAllString(strings.ToLower(name), "")
+	}
+	return normalized
+}
+
+// findHeader advances reader past the header row and returns its normalized names, or nil.
+func findHeader(reader *csv.Reader, requiredColumns []string) []string {
+	for range maxTitleRowCount + 1 {
+		record, err := reader.Read()
+		if err != nil {
+			continue // A title row need not be valid CSV.
+		}
+		header := normalizeNames(record)
+		isMissing := func(name string) bool { return !slices.Contains(header, name) }
+		if !slices.ContainsFunc(normalizeNames(requiredColumns), isMissing) {
+			return header
+		}
+	}
+	return nil
+}
+
+func readBody(reader *csv.Reader, header []string, schema Schema) ([]Row, error) {
+	columnsByIndex, err := mapColumns(header, slices.Concat(schema.Required, schema.Optional))
+	if err != nil {
+		return nil, err
+	}
+	var rows []Row
+	for {
+		record, err := reader.Read()
+		if errors.Is(err, io.EOF) {
+			break
+		}
+		if err != nil {
+			return nil, fmt.Errorf("invalid CSV: %w", err)
+		}
+		number, _ := reader.FieldPos(0)
+		if len(record) > len(header) && !isBlank(record[len(header):]) {
+			return nil, fmt.Errorf("row %d: %d cells exceed the header's %d; quote cells that contain %q",
+				number, len(record), len(header), reader.Comma)
+		}
+		if !isBlank(record) {
+			rows = append(rows, Row{Number: number, Cells: selectCells(record, columnsByIndex)})
+		}
+	}
+	if len(rows) == 0 {
+		return nil, errors.New("file has no rows below the header")
+	}
+	return rows, nil
+}
+
+func mapColumns(header, columns []string) (map[int]string, error) {
+	columnsByIndex := map[int]string{}
+	for columnIndex, name := range normalizeNames(columns) {
+		index := slices.Index(header, name)
+		if index < 0 {
+			continue
+		}
+		if slices.Contains(header[index+1:], name) {
+			return nil, fmt.Errorf("header has the column %s twice", columns[columnIndex])
+		}
+		columnsByIndex[index] = columns[columnIndex]
+	}
+	return columnsByIndex, nil
+}
+
+func selectCells(record []string, columnsByIndex map[int]string) map[string]string {
+	cells := map[string]string{}
+	for index, text := range record {
+		if column, ok := columnsByIndex[index]; ok {
+			cells[column] = strings.Join(strings.Fields(text), " ")
+		}
+	}
+	return cells
+}
+
+func isBlank(cells []string) bool {
+	return strings.TrimSpace(strings.Join(cells, "")) == ""
+}

@@ -1,0 +1,27 @@
+// Package timezone resolves positions to IANA time zones.
+package timezone
+
+import (
+	"fmt"
+	"sync"
+	"time"
+	_ "time/tzdata" // The container image has no zone database.
+
+	"github.com/ringsaturn/tzf"
+)
+
+// The finder holds about 60 MB, so only a process that resolves a position loads it.
+var loadFinder = sync.OnceValues(tzf.NewDefaultFinder)
+
+// FindLocation returns the time zone of a position. Open sea has a fixed-offset zone.
+func FindLocation(lat, lon float64) (*time.Location, error) {
+	finder, err := loadFinder()
+	if err != nil {
+		return nil, fmt.Errorf("load time zone boundaries: %w", err)
+	}
+	location, err := time.LoadLocation(finder.GetTimezoneName(lon, lat))
+	if err != nil {
+		return nil, fmt.Errorf("load time zone at %g, %g: %w", lat, lon, err)
+	}
+	return location, nil
+}
