@@ -4,11 +4,16 @@ package app
 import (
 	"github.com/gin-gonic/gin"
 
+	"toposcope/server/internal/catalog"
 	"toposcope/server/internal/config"
+	"toposcope/server/internal/coverage"
+	"toposcope/server/internal/dataset"
 	"toposcope/server/internal/health"
 	"toposcope/server/internal/httpserver"
 	"toposcope/server/internal/jobs"
 	"toposcope/server/internal/openapi"
+	"toposcope/server/internal/peaks"
+	"toposcope/server/internal/vectortile"
 )
 
 // Dependencies holds what an entry point hands in.
@@ -20,13 +25,21 @@ type Dependencies struct {
 
 // The aliases give the embedded handlers distinct field names.
 type (
-	healthHandler = health.Handler
+	catalogHandler    = catalog.Handler
+	coverageHandler   = coverage.Handler
+	healthHandler     = health.Handler
+	peaksHandler      = peaks.Handler
+	vectorTileHandler = vectortile.Handler
 )
 
 // handlers implements every operation by embedding the handler of each feature.
 type handlers struct {
 	unimplementedHandler
+	*catalogHandler
+	*coverageHandler
 	*healthHandler
+	*peaksHandler
+	*vectorTileHandler
 }
 
 type unimplementedHandler struct {
@@ -35,8 +48,14 @@ type unimplementedHandler struct {
 
 // New builds the API and the background jobs.
 func New(settings config.Config, dependencies Dependencies) (*App, error) {
+	cache := dataset.NewCache(dependencies.DB, settings.DataVersionMaxAge)
+	peakStore := peaks.NewStore(dependencies.DB)
 	router, err := httpserver.NewRouter(handlers{
-		healthHandler: &health.Handler{},
+		catalogHandler:    &catalog.Handler{DB: dependencies.DB, Cache: cache},
+		coverageHandler:   &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
+		healthHandler:     &health.Handler{},
+		peaksHandler:      &peaks.Handler{Store: peakStore},
+		vectorTileHandler: &vectortile.Handler{DB: dependencies.DB, Cache: cache},
 	}, httpserver.Options{TrustedProxies: settings.TrustedProxies, Middleware: dependencies.Middleware})
 	if err != nil {
 		return nil, err

@@ -1,0 +1,63 @@
+package catalog
+
+import (
+	"fmt"
+
+	"github.com/paulmach/orb"
+
+	"toposcope/server/internal/database"
+)
+
+// locateSQL defines "located": the enclosing areas of each row of table %[1]s within the bounds.
+// The smallest range and the largest protected area win, so that a summit is in "Wetterstein" rather
+// than "Alps", and in a national park rather than one of its zones. An OSM country boundary wins
+// over an imported polygon. Subdividing keeps each point-in-polygon test short.
+const locateSQL = `
+	WITH parts AS MATERIALIZED (
+		SELECT id, kind, name, country_code, ST_Area(geom) AS size, ST_Subdivide(ST_MakeValid(geom), 128) AS geom
+		FROM areas WHERE geom && ` + boundsSQL + `
+	), enclosed AS (
+		SELECT feature.id,
+			(array_agg(parts.country_code ORDER BY parts.id LIKE 'osm-%%' DESC, size) FILTER (WHERE kind = 'country'))[1] AS country_code,
+			bool_or(kind = 'country' AND parts.id LIKE 'osm-%%') AS is_country_from_osm,
+			(array_agg(parts.name ORDER BY size) FILTER (WHERE kind = 'range'))[1] AS range_name,
+			(array_agg(parts.name ORDER BY size DESC) FILTER (WHERE kind = 'protected_area'))[1] AS protected_area
+		FROM parts JOIN %[1]s AS feature ON ST_Intersects(parts.geom, feature.geom)
+		WHERE parts.geom && ` + boundsSQL + `
+		GROUP BY feature.id
+	), located AS (
+		SELECT id, enclosed.country_code, is_country_from_osm, enclosed.range_name, enclosed.protected_area
+		FROM %[1]s LEFT JOIN enclosed USING (id)
+		WHERE geom && ` + boundsSQL + `
+	)`
+
+const updatePeakAreasSQL = `
+	, resolved AS (
+		SELECT id, located.protected_area,
+			coalesce(source_range_name, located.range_name) AS range_name,
+			CASE WHEN is_country_from_osm THEN located.country_code
+				ELSE coalesce(source_country_code, located.country_code) END AS country_code
+		FROM located JOIN peaks USING (id)
+	)
+	UPDATE peaks
+	SET country_code = resolved.country_code, range_name = resolved.range_name, protected_area = resolved.protected_area
+	FROM resolved
+	WHERE peaks.id = resolved.id AND (peaks.country_code, peaks.range_name, peaks.protected_area)
+		IS DISTINCT FROM (resolved.country_code, resolved.range_name, resolved.protected_area)`
+
+const updateAreaNameSQL = `
+	UPDATE %[1]s SET area_name = coalesce(range_name, protected_area)
+	FROM located
+	WHERE %[1]s.id = located.id AND area_name IS DISTINCT FROM coalesce(range_name, protected_area)`
+
+func refreshAreas(tx *database.Tx, bounds orb.Bound) error {
+	updates := map[string]string{
+		"peaks": updatePeakAreasSQL, "huts": updateAreaNameSQL, "places": updateAreaNameSQL, "lifts": updateAreaNameSQL,
+	}
+	for table, updateSQL := range updates {
+		if err := tx.Exec(fmt.Sprintf(locateSQL+updateSQL, table), buildBoundsArguments(bounds)).Error; err != nil {
+			return fmt.Errorf("update %s: %w", table, err)
+		}
+	}
+	return nil
+}

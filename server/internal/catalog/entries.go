@@ -1,0 +1,46 @@
+package catalog
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/paulmach/orb"
+	"gorm.io/gorm"
+
+	"toposcope/server/internal/openapi"
+)
+
+// entry is a row of the view catalog_entries. It converts to openapi.CatalogEntry.
+type entry struct {
+	AlternateNames         *[]string `gorm:"serializer:json"`
+	Area                   *string
+	ElevationM             *float64
+	ID                     string
+	Importance             float64
+	IsElevationFromTerrain *bool
+	Kind                   openapi.CatalogEntryKind
+	Lat                    float64
+	Lon                    float64
+	Name                   string
+}
+
+// The ranges are half-open, so that an entry on a tile border is in one tile. NULL omits a field.
+const listEntriesSQL = `
+	SELECT id, kind, name, lat, lon, elevation_m, importance, area,
+		to_json(nullif(alternate_names, '{}')) AS alternate_names,
+		nullif(is_elevation_from_terrain, false) AS is_elevation_from_terrain
+	FROM catalog_entries
+	WHERE geom && ` + boundsSQL + ` AND lon >= @west AND lon < @east AND lat > @south AND lat <= @north
+	ORDER BY importance DESC, id`
+
+func listEntries(ctx context.Context, db *gorm.DB, bounds orb.Bound) ([]openapi.CatalogEntry, error) {
+	rows, err := gorm.G[entry](db).Raw(listEntriesSQL, buildBoundsArguments(bounds)).Find(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list catalogue entries in %v: %w", bounds, err)
+	}
+	entries := make([]openapi.CatalogEntry, len(rows))
+	for index, row := range rows {
+		entries[index] = openapi.CatalogEntry(row)
+	}
+	return entries, nil
+}

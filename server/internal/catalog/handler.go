@@ -1,0 +1,54 @@
+package catalog
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"net/http"
+
+	"github.com/paulmach/orb/maptile"
+	"gorm.io/gorm"
+
+	"toposcope/server/internal/dataset"
+	"toposcope/server/internal/geo"
+	"toposcope/server/internal/openapi"
+)
+
+// TileZoom is the zoom of catalogue tiles.
+const TileZoom = 9
+
+// Handler implements the catalogue operations.
+type Handler struct {
+	DB    *gorm.DB
+	Cache *dataset.Cache
+}
+
+// GetCatalogTile lists the summits, huts, cable cars and places in a tile.
+func (h *Handler) GetCatalogTile(ctx context.Context, request openapi.GetCatalogTileRequestObject) (openapi.GetCatalogTileResponseObject, error) {
+	tile, err := geo.ParseTile(TileZoom, request.X, request.Y)
+	if err != nil {
+		return nil, err
+	}
+	body, err := h.ReadCatalogTile(ctx, tile)
+	return encodedTileResponse(body), err
+}
+
+// ReadCatalogTile returns the JSON body of a catalogue tile.
+func (h *Handler) ReadCatalogTile(ctx context.Context, tile maptile.Tile) ([]byte, error) {
+	return h.Cache.GetBody(ctx, fmt.Sprintf("catalog/%d/%d", tile.X, tile.Y), func(ctx context.Context) ([]byte, error) {
+		entries, err := listEntries(ctx, h.DB, tile.Bound())
+		if err != nil {
+			return nil, err
+		}
+		return json.Marshal(entries)
+	})
+}
+
+// encodedTileResponse is an openapi.GetCatalogTile200JSONResponse that is already encoded.
+type encodedTileResponse []byte
+
+func (body encodedTileResponse) VisitGetCatalogTileResponse(writer http.ResponseWriter) error {
+	writer.Header().Set("Content-Type", "application/json")
+	_, err := writer.Write(body)
+	return err
+}

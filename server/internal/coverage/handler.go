@@ -1,0 +1,51 @@
+// Package coverage describes the imported data, so that the app knows what to show first.
+package coverage
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+
+	"toposcope/server/internal/dataset"
+	"toposcope/server/internal/openapi"
+	"toposcope/server/internal/peaks"
+)
+
+const candidatePeakCount = 200
+
+// Handler implements the coverage operation.
+type Handler struct {
+	DB    *gorm.DB
+	Peaks *peaks.Store
+}
+
+// GetCoverage returns the first view and the credits of the imported sources.
+func (h *Handler) GetCoverage(ctx context.Context, _ openapi.GetCoverageRequestObject) (openapi.GetCoverageResponseObject, error) {
+	attributions, err := dataset.ListAttributions(ctx, h.DB)
+	if err != nil {
+		return nil, err
+	}
+	summits, err := h.listLatestPeaks(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetCoverage200JSONResponse{Attributions: attributions, FirstView: selectFirstView(summits)}, nil
+}
+
+// listLatestPeaks returns the most important summits within the latest source that has any.
+func (h *Handler) listLatestPeaks(ctx context.Context) ([]peaks.Peak, error) {
+	sources, err := dataset.ListSources(ctx, h.DB)
+	if err != nil {
+		return nil, err
+	}
+	for _, source := range sources {
+		if source.Bounds == nil {
+			continue
+		}
+		summits, err := h.Peaks.ListPeaks(ctx, *source.Bounds, candidatePeakCount)
+		if err != nil || len(summits) > 0 {
+			return summits, err
+		}
+	}
+	return nil, nil
+}
