@@ -1,0 +1,100 @@
+import type { ExpoConfig } from "expo/config";
+
+const PURPOSE_TEXTS = {
+  camera:
+    "Toposcope uses the camera to label the summits you point at. Nothing it sees leaves your phone.",
+  location: "Toposcope uses your location to show you on the map and name the peaks around you.",
+  motion: "Toposcope uses motion sensors to know which way you are pointing your phone.",
+};
+
+/** Permissions that the Expo template and libraries declare, and that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.ACTIVITY_RECOGNITION",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.RECORD_AUDIO",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+];
+
+interface AppVariant {
+  name: string;
+  applicationId: string;
+  /** The path of packages/app/assets from the Expo project's root. */
+  assetDirectory: string;
+  /** Allows HTTP to the local network on iOS. Android allows it in debug builds only. */
+  allowsLocalCleartext: boolean;
+}
+
+export function createAppConfig(variant: AppVariant): ExpoConfig {
+  const { name, applicationId, assetDirectory, allowsLocalCleartext } = variant;
+
+  return {
+    name,
+    slug: "toposcope",
+    scheme: "toposcope",
+    version: "0.1.0",
+    platforms: ["ios", "android"],
+    orientation: "portrait",
+    userInterfaceStyle: "automatic",
+    icon: `${assetDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: applicationId,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsLocalNetworking: allowsLocalCleartext },
+      },
+    },
+    android: {
+      package: applicationId,
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetDirectory}/adaptive-icon.png`,
+        backgroundColor: "#15803d",
+      },
+      // Without it, Android 12 and later deliver motion samples too slowly for the Finder.
+      permissions: ["android.permission.HIGH_SAMPLING_RATE_SENSORS"],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    },
+    plugins: [
+      [
+        "expo-camera",
+        {
+          cameraPermission: PURPOSE_TEXTS.camera,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      [
+        "expo-location",
+        {
+          locationWhenInUsePermission: PURPOSE_TEXTS.location,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: PURPOSE_TEXTS.motion,
+        },
+      ],
+      ["expo-router", { sitemap: false }],
+      ["expo-secure-store", { faceIDPermission: false }],
+      ["expo-sensors", { motionPermission: PURPOSE_TEXTS.motion }],
+      [
+        "expo-splash-screen",
+        {
+          image: `${assetDirectory}/splash-light.png`,
+          imageWidth: 160,
+          backgroundColor: "#ffffff",
+          dark: { image: `${assetDirectory}/splash-dark.png`, backgroundColor: "#0b1220" },
+        },
+      ],
+    ],
+  };
+}
+
+export default createAppConfig({
+  name: "Toposcope",
+  applicationId: "app.toposcope",
+  assetDirectory: "./assets",
+  allowsLocalCleartext: false,
+});

@@ -1,0 +1,16 @@
+import { Stack } from "expo-router";
+
+import { LayoutProviders } from "../src/providers/LayoutProviders";
+
+export { ErrorBoundary } from "../src/components/shell/ErrorBoundary";
+
+/** Puts the tabs beneath a screen that a link opens, so that it has somewhere to go back to. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function RootLayout() {
+  return (
+    <LayoutProviders>
+      <Stack screenOptions={{ headerShown: false }} />
+    </LayoutProviders>
+  );
+}

@@ -1,0 +1,72 @@
+import { createApiClient, type ApiClient, type CatalogEntry } from "@toposcope/shared/api";
+import type { Bbox } from "@toposcope/shared/geo";
+import { formatTileKey, type TileReader } from "@toposcope/shared/tiles";
+import type { AxiosAdapter } from "axios";
+
+import type { Database, OpenDatabase } from "../db/database";
+import { MAP_SCHEMA } from "../db/map/mapSchema";
+import { openMigratedDatabase } from "../db/schema";
+import { USER_SCHEMA } from "../db/user/userSchema";
+import type { Clock } from "../services/clock";
+import { createCachedApi } from "./cachedApi";
+import { readCatalog } from "./catalog";
+import { createHttpClient } from "./httpClient";
+import { ResponseCache } from "./responseCache";
+
+const MAX_CACHE_SIZE_BYTES = 300e6;
+
+/** The data layer. It imports nothing from React Native, so it also runs in Node. */
+export interface AppData {
+  /** Always asks the server. For writes, and for reads that belong to an account. */
+  api: ApiClient;
+  /** Reads through map.db. For public JSON data that has to work offline. */
+  cachedApi: ApiClient;
+  responseCache: ResponseCache;
+  readTile: TileReader;
+  readCatalog: (bbox: Bbox) => Promise<CatalogEntry[]>;
+  mapDatabase: Database;
+  userDatabase: Database;
+  close: () => Promise<void>;
+}
+
+export interface AppDataOptions {
+  apiUrl: string;
+  clock: Clock;
+  httpAdapter: AxiosAdapter;
+  openDatabase: OpenDatabase;
+}
+
+export async function openAppData(options: AppDataOptions): Promise<AppData> {
+  const { apiUrl, clock, httpAdapter, openDatabase } = options;
+  const http = createHttpClient(apiUrl, httpAdapter);
+  const userDatabase = await openMigratedDatabase(openDatabase, USER_SCHEMA);
+  const mapDatabase = await openMigratedDatabase(openDatabase, MAP_SCHEMA).catch(
+    async (error: unknown) => {
+      await userDatabase.close();
+      throw error;
+    },
+  );
+
+  const responseCache = new ResponseCache({
+    database: mapDatabase,
+    http,
+    clock,
+    maxSizeBytes: MAX_CACHE_SIZE_BYTES,
+  });
+  const cachedApi = createCachedApi(responseCache);
+
+  return {
+    api: createApiClient({ axios: http, throwOnError: true }),
+    cachedApi,
+    responseCache,
+    readTile: async (kind, address) =>
+      (await responseCache.read(`/tiles/${kind}/${formatTileKey(address)}`)).body,
+    readCatalog: (bbox) => readCatalog(cachedApi, bbox),
+    mapDatabase,
+    userDatabase,
+    async close() {
+      await responseCache.waitUntilIdle();
+      await Promise.all([mapDatabase.close(), userDatabase.close()]);
+    },
+  };
+}

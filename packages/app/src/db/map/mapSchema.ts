@@ -1,0 +1,9 @@
+import type { DatabaseSchema } from "../schema";
+import { CREATE_RESPONSES } from "./migrations/001-responses";
+
+/** Data from the server, all of which can be downloaded again. */
+export const MAP_SCHEMA: DatabaseSchema = {
+  fileName: "map.db",
+  synchronous: "NORMAL",
+  migrations: [CREATE_RESPONSES],
+};

@@ -1,0 +1,39 @@
+import { useMutation } from "@tanstack/react-query";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+
+import { openAppData, type AppData } from "../data/appData";
+import { useServices } from "../providers/ServicesContext";
+import type { Services } from "../services/services";
+import { usePositionStore } from "../stores/positionStore";
+import { useSettingsStore } from "../stores/settingsStore";
+import { loadFonts } from "../theme/loadFonts";
+
+/** Stores whose persisted state the first screen needs. */
+const PERSISTED_STORES = [usePositionStore, useSettingsStore];
+
+/** Loads fonts and settings and opens the databases, then hides the splash screen. */
+export function useStartup() {
+  const services = useServices();
+  const {
+    data: appData,
+    error,
+    mutate: start,
+  } = useMutation({ mutationFn: () => startApp(services) });
+
+  useEffect(() => start(), [start]);
+
+  useEffect(() => {
+    if (appData ?? error) SplashScreen.hide();
+  }, [appData, error]);
+
+  return { appData, error, retry: () => start() };
+}
+
+async function startApp(services: Services): Promise<AppData> {
+  await Promise.all([
+    loadFonts(),
+    ...PERSISTED_STORES.map(async (store) => store.persist.rehydrate()),
+  ]);
+  return openAppData(services);
+}

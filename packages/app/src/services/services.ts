@@ -1,0 +1,25 @@
+import type { AxiosAdapter } from "axios";
+import type { ComponentType, PropsWithChildren } from "react";
+
+import type { OpenDatabase } from "../db/database";
+import type { Clock } from "./clock";
+import type { ConnectivityService } from "./connectivityService";
+import type { HapticsService } from "./hapticsService";
+import type { LocationService } from "./locationService";
+import type { PermissionService } from "./permissionService";
+
+/** Every device dependency of the app. Components read it with `useServices`. */
+export interface Services {
+  /** Base URL of the Toposcope server. */
+  apiUrl: string;
+  clock: Clock;
+  connectivity: ConnectivityService;
+  haptics: HapticsService;
+  /** Transport of every API request. */
+  httpAdapter: AxiosAdapter;
+  location: LocationService;
+  openDatabase: OpenDatabase;
+  permissions: PermissionService;
+  /** Supplies the values of `useSafeAreaInsets`. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
+}

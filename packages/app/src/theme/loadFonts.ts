@@ -1,0 +1,19 @@
+// The package's index would bundle all 18 weights.
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import * as Font from "expo-font";
+
+import { fonts } from "./typography";
+
+export function loadFonts(): Promise<void> {
+  return Font.loadAsync({
+    [fonts.regular]: Inter_400Regular,
+    [fonts.medium]: Inter_500Medium,
+    [fonts.semibold]: Inter_600SemiBold,
+    [fonts.bold]: Inter_700Bold,
+    ...Ionicons.font,
+  });
+}

@@ -1,0 +1,54 @@
+import { Fragment } from "react";
+
+import type {
+  PermissionKind,
+  PermissionService,
+  PermissionState,
+} from "../src/services/permissionService";
+import type { Services } from "../src/services/services";
+import { createFakeServer, TEST_API_URL } from "./fakeServer";
+import { openNodeDatabase } from "./nodeDatabase";
+
+const doNothing = () => undefined;
+
+/** An online phone with every permission, no position, empty databases and a fixed clock. */
+export function buildServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiUrl: TEST_API_URL,
+    clock: { now: () => new Date("2027-01-15T12:00:00Z") },
+    connectivity: buildConnectivity(true),
+    haptics: { playEffect: doNothing },
+    httpAdapter: createFakeServer().adapter,
+    location: { watchPosition: () => doNothing },
+    openDatabase: () => openNodeDatabase(":memory:"),
+    permissions: buildPermissions(),
+    SafeAreaProvider: Fragment,
+    ...overrides,
+  };
+}
+
+export function buildConnectivity(isOnline: boolean): Services["connectivity"] {
+  return {
+    subscribe(listener) {
+      listener(isOnline);
+      return doNothing;
+    },
+  };
+}
+
+/** A permission that `states` omits is granted, and so is every request. */
+export function buildPermissions(
+  states: Partial<Record<PermissionKind, PermissionState>> = {},
+): PermissionService {
+  const currentStates = { ...states };
+
+  return {
+    getState: (kind) => Promise.resolve(currentStates[kind] ?? "granted"),
+    request(kind) {
+      currentStates[kind] = "granted";
+      return Promise.resolve("granted");
+    },
+    openSettings: () => Promise.resolve(),
+    subscribe: () => doNothing,
+  };
+}

@@ -1,0 +1,11 @@
+// The mocks that these native libraries publish for Jest.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual<object>("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual<object>("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-worklets", () =>
+  jest.requireActual<object>("react-native-worklets/src/mock"),
+);
