@@ -1,0 +1,27 @@
+import { openExpoDatabase } from "@toposcope/app/src/services/native/expoDatabase";
+import type { Services } from "@toposcope/app/src/services/services";
+
+import { getApiUrl } from "../apiUrl";
+import { attachSimulatorToWindow, useSimulatorStore } from "../simulator/simulatorStore";
+import { loadFirstView, simulatedLocation } from "./simulatedLocation";
+import { simulatedConnectivity, simulatedHttpAdapter } from "./simulatedNetwork";
+import { simulatedPermissions } from "./simulatedPermissions";
+import { SimulatedSafeAreaProvider } from "./SimulatedSafeAreaProvider";
+
+export function createBrowserServices(): Services {
+  attachSimulatorToWindow();
+  const apiUrl = useSimulatorStore.getState().apiUrl ?? getApiUrl(window.location.hostname);
+  void loadFirstView(apiUrl);
+
+  return {
+    apiUrl,
+    clock: { now: () => new Date(Date.now() + useSimulatorStore.getState().clockOffsetMs) },
+    connectivity: simulatedConnectivity,
+    haptics: { playEffect: () => undefined },
+    httpAdapter: simulatedHttpAdapter,
+    location: simulatedLocation,
+    openDatabase: openExpoDatabase,
+    permissions: simulatedPermissions,
+    SafeAreaProvider: SimulatedSafeAreaProvider,
+  };
+}

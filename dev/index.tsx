@@ -1,0 +1,19 @@
+// Must be first: it enables Fast Refresh in a browser.
+import "@expo/metro-runtime";
+
+import { AppRoot } from "@toposcope/app/src/AppRoot";
+import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
+
+import { createBrowserServices } from "./browser/browserServices";
+import { isDesktopWindow, PhoneFrame } from "./browser/PhoneFrame";
+import { createPhoneServices } from "./phone/phoneServices";
+
+const isBrowser = Platform.OS === "web";
+
+if (isBrowser && isDesktopWindow()) {
+  registerRootComponent(PhoneFrame);
+} else {
+  const services = isBrowser ? createBrowserServices() : createPhoneServices();
+  registerRootComponent(() => <AppRoot services={services} />);
+}

@@ -1,0 +1,12 @@
+import { createNativeServices } from "@toposcope/app/src/services/native/nativeServices";
+import type { Services } from "@toposcope/app/src/services/services";
+import Constants from "expo-constants";
+
+import { getApiUrl } from "../apiUrl";
+
+export function createPhoneServices(): Services {
+  const hostUri = Constants.expoConfig?.hostUri;
+  if (!hostUri) throw new Error("hostUri is unset: open this build from `npm run dev`");
+
+  return createNativeServices(getApiUrl(new URL(`http://${hostUri}`).hostname));
+}

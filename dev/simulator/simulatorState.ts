@@ -1,0 +1,76 @@
+// The end-to-end tests import this file, so it must not depend on React Native.
+import type {
+  PermissionKind,
+  PermissionState,
+} from "@toposcope/app/src/services/permissionService";
+import type { FirstView } from "@toposcope/shared/api";
+import type { LatLon } from "@toposcope/shared/geo";
+
+/** The localStorage key of the state. Its value is a `SimulatorPatch` as JSON. */
+export const SIMULATOR_STORAGE_KEY = "toposcope.simulator";
+
+export interface SimulatedPose {
+  /** From true north. Null faces the first view's bearing. */
+  azimuthDeg: number | null;
+  pitchDeg: number;
+  rollDeg: number;
+  compassAccuracy: "good" | "poor";
+}
+
+/** The phone that the browser preview simulates. */
+export interface SimulatorState {
+  /** Read at launch. Null uses the page's host. */
+  apiUrl: string | null;
+  clockOffsetMs: number;
+  /** The server's first view, loaded at launch. */
+  firstView: FirstView | null;
+  /** "searching" delivers no fix; "disabled" reports that location services are off. */
+  gps: "available" | "searching" | "disabled";
+  /** While false, every API request fails. */
+  isOnline: boolean;
+  /** The state that a request for each permission results in. */
+  permissionAnswers: Record<PermissionKind, Exclude<PermissionState, "undetermined">>;
+  permissions: Record<PermissionKind, PermissionState>;
+  pose: SimulatedPose;
+  /** Null stands at the first view. */
+  position: (LatLon & { altitudeM?: number | null; accuracyM?: number }) | null;
+}
+
+export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
+  apiUrl: null,
+  clockOffsetMs: 0,
+  firstView: null,
+  gps: "available",
+  isOnline: true,
+  permissionAnswers: { camera: "granted", location: "granted" },
+  permissions: { camera: "granted", location: "granted" },
+  pose: { azimuthDeg: null, pitchDeg: 0, rollDeg: 0, compassAccuracy: "good" },
+  position: null,
+};
+
+type MergedField = "permissionAnswers" | "permissions" | "pose";
+
+/** A patch replaces fields, except that it can set single properties of a `MergedField`. */
+export type SimulatorPatch = Partial<Omit<SimulatorState, MergedField>> & {
+  [Field in MergedField]?: Partial<SimulatorState[Field]>;
+};
+
+export function applySimulatorPatch(state: SimulatorState, patch: SimulatorPatch): SimulatorState {
+  return {
+    ...state,
+    ...patch,
+    permissionAnswers: { ...state.permissionAnswers, ...patch.permissionAnswers },
+    permissions: { ...state.permissions, ...patch.permissions },
+    pose: { ...state.pose, ...patch.pose },
+  };
+}
+
+declare global {
+  interface Window {
+    /** Controls the simulated phone from Playwright or the browser's console. */
+    toposcopeSimulator: {
+      getState: () => SimulatorState;
+      update: (patch: SimulatorPatch) => void;
+    };
+  }
+}
