@@ -3,6 +3,7 @@ package geo
 
 import (
 	"math"
+	"slices"
 
 	"github.com/paulmach/orb"
 
@@ -40,9 +41,13 @@ func isWithin(value, limit float64) bool {
 	return math.Abs(value) <= limit
 }
 
-// NewBBox converts a planar bound.
+// NewBBox converts a planar bound, which crosses the antimeridian if it extends beyond ±180°.
 func NewBBox(bound orb.Bound) BBox {
-	return BBox{West: bound.Left(), South: bound.Bottom(), East: bound.Right(), North: bound.Top()}
+	box := BBox{West: -180, South: max(bound.Bottom(), -90), East: 180, North: min(bound.Top(), 90)}
+	if bound.Right()-bound.Left() < 360 {
+		box.West, box.East = math.Remainder(bound.Left(), 360), math.Remainder(bound.Right(), 360)
+	}
+	return box
 }
 
 // SplitAtAntimeridian returns the box as one planar bound, or two when it crosses the antimeridian.
@@ -55,4 +60,17 @@ func (b BBox) SplitAtAntimeridian() []orb.Bound {
 		{Min: southWest, Max: orb.Point{180, b.North}},
 		{Min: orb.Point{-180, b.South}, Max: northEast},
 	}
+}
+
+// MergeBounds replaces bounds that touch by their union.
+func MergeBounds(bounds []orb.Bound) []orb.Bound {
+	var merged []orb.Bound
+	for _, bound := range bounds {
+		for index := slices.IndexFunc(merged, bound.Intersects); index >= 0; index = slices.IndexFunc(merged, bound.Intersects) {
+			bound = bound.Union(merged[index])
+			merged = slices.Delete(merged, index, index+1)
+		}
+		merged = append(merged, bound)
+	}
+	return merged
 }

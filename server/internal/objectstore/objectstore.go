@@ -63,6 +63,18 @@ func (s *Store) PutObject(ctx context.Context, key, contentType string, body io.
 	return nil
 }
 
+// HasObject reports whether an object exists at key.
+func (s *Store) HasObject(ctx context.Context, key string) (bool, error) {
+	_, err := s.client.HeadObject(ctx, &s3.HeadObjectInput{Bucket: s.bucket, Key: &key})
+	if _, isMissing := errors.AsType[*types.NotFound](err); isMissing {
+		return false, nil
+	}
+	if err != nil {
+		return false, fmt.Errorf("find object %q: %w", key, err)
+	}
+	return true, nil
+}
+
 // OpenObject opens the object at key for streaming. The error wraps ErrNotFound when there is none.
 func (s *Store) OpenObject(ctx context.Context, key string) (Object, error) {
 	output, err := s.client.GetObject(ctx, &s3.GetObjectInput{Bucket: s.bucket, Key: &key})
