@@ -51,13 +51,12 @@ func refreshElevationColumn(ctx context.Context, tx *database.Tx, terrain Terrai
 	return storeElevations(ctx, tx, column, ids, elevationsM)
 }
 
-// listSamplePoints orders by geometry, a Hilbert curve, so that consecutive points share terrain tiles.
 func listSamplePoints(tx *database.Tx, bounds orb.Bound, column elevationColumn) ([]string, []orb.Point, error) {
 	var rows []struct {
 		ID       string
 		Lon, Lat float64
 	}
-	query := fmt.Sprintf("SELECT id, ST_X(%[1]s) AS lon, ST_Y(%[1]s) AS lat FROM %[2]s WHERE geom && %[3]s ORDER BY geom",
+	query := fmt.Sprintf("SELECT id, ST_X(%[1]s) AS lon, ST_Y(%[1]s) AS lat FROM %[2]s WHERE geom && %[3]s",
 		column.pointSQL, column.table, boundsSQL)
 	if err := tx.Raw(query, buildBoundsArguments(bounds)).Scan(&rows).Error; err != nil {
 		return nil, nil, err

@@ -67,13 +67,16 @@ func startCommand(command *exec.Cmd) (io.Reader, error) {
 	return stdout, nil
 }
 
-// readLines yields complete lines of any length, without the newline.
+// readLines yields the complete, non-empty lines, of any length, without the newline.
 func readLines(pipe io.Reader) iter.Seq[string] {
 	return func(yield func(string) bool) {
 		reader := bufio.NewReaderSize(pipe, outputBufferBytes)
 		for {
 			line, err := reader.ReadString('\n')
-			if err != nil || !yield(strings.TrimSuffix(line, "\n")) {
+			if err != nil {
+				return
+			}
+			if line != "\n" && !yield(strings.TrimSuffix(line, "\n")) {
 				return
 			}
 		}
