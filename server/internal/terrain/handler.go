@@ -14,14 +14,9 @@ import (
 
 // Handler implements the terrain operations.
 type Handler struct {
-	db      *gorm.DB
-	objects *objectstore.Store
-	cache   *dataset.Cache
-}
-
-// NewHandler returns a handler that keeps tiles in cache.
-func NewHandler(db *gorm.DB, objects *objectstore.Store, cache *dataset.Cache) *Handler {
-	return &Handler{db: db, objects: objects, cache: cache}
+	DB      *gorm.DB
+	Objects *objectstore.Store
+	Cache   *dataset.Cache
 }
 
 // GetTerrainTile returns a stored elevation tile.
@@ -32,8 +27,8 @@ func (h *Handler) GetTerrainTile(
 	if err != nil {
 		return nil, err
 	}
-	body, err := h.cache.GetBody(ctx, "terrain/"+formatTile(tile), func(ctx context.Context) ([]byte, error) {
-		return newStore(h.db, h.objects).readEncodedTile(ctx, servedLayer, tile)
+	body, err := h.Cache.GetBody(ctx, "terrain/"+formatTile(tile), func(ctx context.Context) ([]byte, error) {
+		return newStore(h.DB, h.Objects).readEncodedTile(ctx, servedLayer, tile)
 	})
 	if err != nil {
 		return nil, err

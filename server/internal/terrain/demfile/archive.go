@@ -1,0 +1,73 @@
+package demfile
+
+import (
+	"archive/zip"
+	"errors"
+	"fmt"
+	"io"
+	"os"
+	"path"
+	"path/filepath"
+	"slices"
+	"strings"
+)
+
+var archivedRasterExtensions = []string{".hgt", ".tif", ".tiff", ".asc", ".bil", ".img", ".dem", ".dt1", ".dt2"}
+
+// listRasterPaths returns the paths under which GDAL reads the rasters in a file.
+func listRasterPaths(filePath string) ([]string, error) {
+	// GDAL cannot take an absolute path for an option or a driver prefix.
+	filePath, err := filepath.Abs(filePath)
+	if err != nil {
+		return nil, err
+	}
+	info, err := os.Stat(filePath)
+	if err != nil {
+		return nil, errors.Unwrap(err)
+	}
+	if info.Size() == 0 {
+		return nil, errors.New("the file is empty")
+	}
+	switch strings.ToLower(filepath.Ext(filePath)) {
+	case ".zip":
+		return listArchivedRasterPaths(filePath)
+	case ".gz":
+		return []string{"/vsigzip/" + filePath}, nil
+	default:
+		return []string{filePath}, nil
+	}
+}
+
+func listArchivedRasterPaths(archivePath string) ([]string, error) {
+	archive, err := zip.OpenReader(archivePath)
+	if err != nil {
+		return nil, err
+	}
+	defer archive.Close()
+	var rasterPaths []string
+	for _, entry := range archive.File {
+		isHidden := strings.HasPrefix(path.Base(entry.Name), ".")
+		if isHidden || !slices.Contains(archivedRasterExtensions, strings.ToLower(path.Ext(entry.Name))) {
+			continue
+		}
+		if err := verifyChecksum(entry); err != nil {
+			return nil, fmt.Errorf("archive entry %s is corrupt: %w", entry.Name, err)
+		}
+		rasterPaths = append(rasterPaths, "/vsizip/"+archivePath+"/"+entry.Name)
+	}
+	if len(rasterPaths) == 0 {
+		return nil, fmt.Errorf("the archive has no entry ending in %s", strings.Join(archivedRasterExtensions, ", "))
+	}
+	return rasterPaths, nil
+}
+
+// verifyChecksum exists because GDAL seeks in an entry, and then does not compare its CRC.
+func verifyChecksum(entry *zip.File) error {
+	content, err := entry.Open()
+	if err != nil {
+		return err
+	}
+	defer content.Close()
+	_, err = io.Copy(io.Discard, content)
+	return err
+}

@@ -1,0 +1,89 @@
+package demfile
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"math"
+	"regexp"
+	"strings"
+)
+
+const (
+	metresPerFoot       = 0.3048
+	metresPerSurveyFoot = 1200.0 / 3937
+	setUnitAdvice       = "set it with `gdal_edit.py -units m` or `-units ft`"
+)
+
+var (
+	metresPerUnit = map[string]float64{
+		"": 1, "m": 1, "metre": 1, "metres": 1, "meter": 1, "meters": 1,
+		"ft": metresPerFoot, "foot": metresPerFoot, "feet": metresPerFoot,
+		"us survey foot": metresPerSurveyFoot, "ftus": metresPerSurveyFoot, "foot_us": metresPerSurveyFoot,
+	}
+	footAxisPattern = regexp.MustCompile(`(?i)LENGTHUNIT\["[^"]*foot`)
+)
+
+// rasterInfo is the output of `gdalinfo -json`.
+type rasterInfo struct {
+	Size             [2]int
+	CoordinateSystem struct{ WKT string }
+	// GeoTransform is origin x, cell width, row rotation, origin y, column rotation, cell height.
+	GeoTransform *[6]float64
+	Bands        []struct {
+		Type  string
+		Unit  string
+		Scale *float64
+	}
+}
+
+func readRasterInfo(ctx context.Context, path string, options ...string) (rasterInfo, error) {
+	output, err := runGDAL(ctx, "gdalinfo", append(options, "-json", "-nomd", path)...)
+	if err != nil {
+		return rasterInfo{}, err
+	}
+	var info rasterInfo
+	if err := json.Unmarshal(output, &info); err != nil {
+		return rasterInfo{}, fmt.Errorf("decode gdalinfo output: %w", err)
+	}
+	return info, nil
+}
+
+func (i rasterInfo) checkElevationModel() error {
+	switch {
+	case len(i.Bands) != 1:
+		return fmt.Errorf("it has %d bands, expected one band of elevations", len(i.Bands))
+	case i.GeoTransform == nil || i.CoordinateSystem.WKT == "":
+		return errors.New("it has no georeference")
+	case i.Bands[0].Type == "Byte" && i.Bands[0].Scale == nil:
+		return errors.New("it is an 8-bit picture, not an elevation model")
+	}
+	return nil
+}
+
+func (i rasterInfo) getMetresPerUnit() (float64, error) {
+	unit := i.Bands[0].Unit
+	if unit == "" && footAxisPattern.MatchString(i.CoordinateSystem.WKT) {
+		return 0, fmt.Errorf("its coordinates are in feet and its elevations have no unit: %s", setUnitAdvice)
+	}
+	factor, isKnown := metresPerUnit[strings.ToLower(unit)]
+	if !isKnown {
+		return 0, fmt.Errorf("elevation unit %q is unknown: %s", unit, setUnitAdvice)
+	}
+	return factor, nil
+}
+
+func (i rasterInfo) isNorthUp() bool {
+	return i.GeoTransform[2] == 0 && i.GeoTransform[4] == 0 && i.GeoTransform[5] < 0
+}
+
+// getGridKey is equal for rasters whose cells lie on one grid.
+func (i rasterInfo) getGridKey() string {
+	getPhasePercent := func(origin, cellSize float64) int {
+		return int(math.Round(100*(origin/cellSize-math.Floor(origin/cellSize)))) % 100
+	}
+	transform := i.GeoTransform
+	return fmt.Sprintf("%.9g %.9g %d %d %s", transform[1], transform[5],
+		getPhasePercent(transform[0], transform[1]), getPhasePercent(transform[3], transform[5]), i.CoordinateSystem.WKT)
+}
