@@ -1,9 +1,13 @@
-// Lets this file import another TypeScript file.
-import "tsx/cjs";
-
 import type { ExpoConfig } from "expo/config";
+import { require as requireTypeScript } from "tsx/cjs/api";
 
-import { createAppConfig } from "../packages/app/app.config";
+import type * as AppConfig from "../packages/app/app.config";
+
+// Expo compiles this file, but not the TypeScript files that it imports.
+const { createAppConfig } = requireTypeScript(
+  "../packages/app/app.config.ts",
+  __filename,
+) as typeof AppConfig;
 
 /** Its own application ID lets a development build be installed beside the released app. */
 const config: ExpoConfig = {

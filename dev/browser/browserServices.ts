@@ -3,6 +3,7 @@ import type { Services } from "@toposcope/app/src/services/services";
 
 import { getApiUrl } from "../apiUrl";
 import { attachSimulatorToWindow, useSimulatorStore } from "../simulator/simulatorStore";
+import { IframePageHost } from "./IframePageHost";
 import { loadFirstView, simulatedLocation } from "./simulatedLocation";
 import { simulatedConnectivity, simulatedHttpAdapter } from "./simulatedNetwork";
 import { simulatedPermissions } from "./simulatedPermissions";
@@ -21,6 +22,7 @@ export function createBrowserServices(): Services {
     httpAdapter: simulatedHttpAdapter,
     location: simulatedLocation,
     openDatabase: openExpoDatabase,
+    PageHost: IframePageHost,
     permissions: simulatedPermissions,
     SafeAreaProvider: SimulatedSafeAreaProvider,
   };

@@ -21,6 +21,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     httpAdapter: createFakeServer().adapter,
     location: { watchPosition: () => doNothing },
     openDatabase: () => openNodeDatabase(":memory:"),
+    PageHost: () => null,
     permissions: buildPermissions(),
     SafeAreaProvider: Fragment,
     ...overrides,

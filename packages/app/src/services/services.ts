@@ -6,6 +6,7 @@ import type { Clock } from "./clock";
 import type { ConnectivityService } from "./connectivityService";
 import type { HapticsService } from "./hapticsService";
 import type { LocationService } from "./locationService";
+import type { PageHostProps } from "./pageHost";
 import type { PermissionService } from "./permissionService";
 
 /** Every device dependency of the app. Components read it with `useServices`. */
@@ -19,6 +20,7 @@ export interface Services {
   httpAdapter: AxiosAdapter;
   location: LocationService;
   openDatabase: OpenDatabase;
+  PageHost: ComponentType<PageHostProps>;
   permissions: PermissionService;
   /** Supplies the values of `useSafeAreaInsets`. */
   SafeAreaProvider: ComponentType<PropsWithChildren>;

@@ -8,6 +8,7 @@ import { createNativeConnectivity } from "./nativeConnectivity";
 import { nativeHaptics } from "./nativeHaptics";
 import { nativeLocation } from "./nativeLocation";
 import { nativePermissions } from "./nativePermissions";
+import { WebViewPageHost } from "./WebViewPageHost";
 
 export function createNativeServices(apiUrl: string): Services {
   return {
@@ -18,6 +19,7 @@ export function createNativeServices(apiUrl: string): Services {
     httpAdapter: axios.getAdapter("xhr"),
     location: nativeLocation,
     openDatabase: openExpoDatabase,
+    PageHost: WebViewPageHost,
     permissions: nativePermissions,
     SafeAreaProvider,
   };
