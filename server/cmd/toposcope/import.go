@@ -18,7 +18,9 @@ func newImportCommand() *cobra.Command {
 		Args: cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error { return command.Help() },
 	}
-	command.AddCommand()
+	command.AddCommand(
+		newImportTerrainCommand(),
+	)
 	return command
 }
 

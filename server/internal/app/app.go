@@ -13,6 +13,7 @@ import (
 	"toposcope/server/internal/jobs"
 	"toposcope/server/internal/openapi"
 	"toposcope/server/internal/peaks"
+	"toposcope/server/internal/terrain"
 	"toposcope/server/internal/vectortile"
 )
 
@@ -29,6 +30,7 @@ type (
 	coverageHandler   = coverage.Handler
 	healthHandler     = health.Handler
 	peaksHandler      = peaks.Handler
+	terrainHandler    = terrain.Handler
 	vectorTileHandler = vectortile.Handler
 )
 
@@ -39,6 +41,7 @@ type handlers struct {
 	*coverageHandler
 	*healthHandler
 	*peaksHandler
+	*terrainHandler
 	*vectorTileHandler
 }
 
@@ -55,6 +58,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		coverageHandler:   &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
 		healthHandler:     &health.Handler{},
 		peaksHandler:      &peaks.Handler{Store: peakStore},
+		terrainHandler:    &terrain.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
 		vectorTileHandler: &vectortile.Handler{DB: dependencies.DB, Cache: cache},
 	}, httpserver.Options{TrustedProxies: settings.TrustedProxies, Middleware: dependencies.Middleware})
 	if err != nil {
