@@ -19,6 +19,7 @@ func newImportCommand() *cobra.Command {
 		RunE: func(command *cobra.Command, _ []string) error { return command.Help() },
 	}
 	command.AddCommand(
+		newImportOSMCommand(),
 		newImportTerrainCommand(),
 	)
 	return command
