@@ -470,9 +470,8 @@ components:
           description: Empty when the source gives none.
           type: string
         kind:
-          description: An OpenStreetMap aerialway value, or funicular.
           type: string
-          example: gondola
+          enum: [cable_car, gondola, funicular, chair_lift, drag_lift]
         bottom: { $ref: "#/components/schemas/Station" }
         top: { $ref: "#/components/schemas/Station" }
         timeZone: { type: string, example: Europe/Vienna }

@@ -15,9 +15,11 @@ import (
 	"github.com/gin-gonic/gin"
 	"golang.org/x/sync/errgroup"
 
+	"toposcope/server/dev/fakeweather"
 	"toposcope/server/internal/app"
 	"toposcope/server/internal/config"
 	"toposcope/server/internal/database"
+	"toposcope/server/internal/terrain"
 )
 
 func main() {
@@ -67,8 +69,9 @@ func run(ctx context.Context) error {
 
 func runApp(ctx context.Context, settings config.Config, storage app.Storage) error {
 	application, err := app.New(settings, app.Dependencies{
-		Storage:    storage,
-		Middleware: []gin.HandlerFunc{newCORSMiddleware()},
+		Storage:              storage,
+		Middleware:           []gin.HandlerFunc{newCORSMiddleware()},
+		DefaultWeatherSource: fakeweather.Source{Terrain: terrain.NewSampler(storage.DB, storage.Objects)},
 	})
 	if err != nil {
 		return err

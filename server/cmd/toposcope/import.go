@@ -21,6 +21,10 @@ func newImportCommand() *cobra.Command {
 	command.AddCommand(
 		newImportOSMCommand(),
 		newImportTerrainCommand(),
+		newImportGTFSCommand(),
+		newImportHutsCommand(),
+		newImportTimetablesCommand(),
+		newImportSnowCommand(),
 	)
 	return command
 }

@@ -4,17 +4,20 @@ package app
 import (
 	"github.com/gin-gonic/gin"
 
+	"toposcope/server/internal/cablecars"
 	"toposcope/server/internal/catalog"
 	"toposcope/server/internal/config"
 	"toposcope/server/internal/coverage"
 	"toposcope/server/internal/dataset"
 	"toposcope/server/internal/health"
 	"toposcope/server/internal/httpserver"
+	"toposcope/server/internal/huts"
 	"toposcope/server/internal/jobs"
 	"toposcope/server/internal/openapi"
 	"toposcope/server/internal/peaks"
 	"toposcope/server/internal/terrain"
 	"toposcope/server/internal/vectortile"
+	"toposcope/server/internal/weather"
 )
 
 // Dependencies holds what an entry point hands in.
@@ -22,27 +25,35 @@ type Dependencies struct {
 	Storage
 	// Middleware runs on every request, before validation.
 	Middleware []gin.HandlerFunc
+	// DefaultWeatherSource applies when FORECAST_URL is not set. It can be nil.
+	DefaultWeatherSource weather.Source
 }
 
 // The aliases give the embedded handlers distinct field names.
 type (
+	cableCarsHandler  = cablecars.Handler
 	catalogHandler    = catalog.Handler
 	coverageHandler   = coverage.Handler
 	healthHandler     = health.Handler
+	hutsHandler       = huts.Handler
 	peaksHandler      = peaks.Handler
 	terrainHandler    = terrain.Handler
 	vectorTileHandler = vectortile.Handler
+	weatherHandler    = weather.Handler
 )
 
 // handlers implements every operation by embedding the handler of each feature.
 type handlers struct {
 	unimplementedHandler
+	*cableCarsHandler
 	*catalogHandler
 	*coverageHandler
 	*healthHandler
+	*hutsHandler
 	*peaksHandler
 	*terrainHandler
 	*vectorTileHandler
+	*weatherHandler
 }
 
 type unimplementedHandler struct {
@@ -53,16 +64,26 @@ type unimplementedHandler struct {
 func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	cache := dataset.NewCache(dependencies.DB, settings.DataVersionMaxAge)
 	peakStore := peaks.NewStore(dependencies.DB)
+	weatherOperations, err := newWeatherHandler(settings, dependencies)
+	if err != nil {
+		return nil, err
+	}
 	router, err := httpserver.NewRouter(handlers{
+		cableCarsHandler:  &cablecars.Handler{DB: dependencies.DB},
 		catalogHandler:    &catalog.Handler{DB: dependencies.DB, Cache: cache},
 		coverageHandler:   &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
 		healthHandler:     &health.Handler{},
+		hutsHandler:       &huts.Handler{DB: dependencies.DB},
 		peaksHandler:      &peaks.Handler{Store: peakStore},
 		terrainHandler:    &terrain.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
 		vectorTileHandler: &vectortile.Handler{DB: dependencies.DB, Cache: cache},
+		weatherHandler:    weatherOperations,
 	}, httpserver.Options{TrustedProxies: settings.TrustedProxies, Middleware: dependencies.Middleware})
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: router, settings: settings, redis: dependencies.Redis, jobs: []jobs.Job{}}, nil
+	backgroundJobs := []jobs.Job{
+		weatherOperations.NewRefreshJob(),
+	}
+	return &App{Handler: router, settings: settings, redis: dependencies.Redis, jobs: backgroundJobs}, nil
 }

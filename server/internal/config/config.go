@@ -41,6 +41,8 @@ type Config struct {
 	// DataVersionMaxAge bounds how long cached tiles are served after an import.
 	DataVersionMaxAge time.Duration `env:"DATA_VERSION_MAX_AGE" envDefault:"1s"`
 	WorkerConcurrency int           `env:"WORKER_CONCURRENCY" envDefault:"4"`
+	// ForecastURL addresses an Open-Meteo-compatible server.
+	ForecastURL string `env:"FORECAST_URL"`
 }
 
 // Parse reads settings from variables in the form of os.Environ; of two with the same name the

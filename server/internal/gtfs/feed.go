@@ -46,8 +46,8 @@ type Service struct {
 // StopTime is a trip's call at a stop.
 type StopTime struct {
 	Stop *Stop
-	// IsDeparture is false when the call has no time or no boarding.
-	IsDeparture     bool
+	// isDeparture is false when the call has no time or no boarding.
+	isDeparture     bool
 	departureMinute int
 	sequence        int
 }

@@ -40,6 +40,9 @@ func (r *feedReader) readFrequency(row record) error {
 
 // ListDepartures returns the exact times and the intervals at which the trip leaves stopTime.
 func (t *Trip) ListDepartures(stopTime StopTime) (times []string, intervals []openapi.ServiceInterval) {
+	if !stopTime.isDeparture {
+		return nil, nil
+	}
 	if len(t.frequencies) == 0 {
 		return []string{schedule.FormatServiceTime(stopTime.departureMinute)}, nil
 	}

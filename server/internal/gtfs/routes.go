@@ -80,7 +80,7 @@ func (r *feedReader) readStopTime(row record) error {
 		if stopTime.departureMinute, err = schedule.ParseServiceTime(text); err != nil {
 			return fmt.Errorf("departure_time: %w", err)
 		}
-		stopTime.IsDeparture = row.getField("pickup_type") != pickupTypeNone
+		stopTime.isDeparture = row.getField("pickup_type") != pickupTypeNone
 	}
 	trip.StopTimes = append(trip.StopTimes, stopTime)
 	return nil

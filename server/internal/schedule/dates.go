@@ -14,6 +14,8 @@ import (
 const (
 	minYear = 2000
 	maxYear = 2099
+
+	maxClockSkew = 24 * time.Hour
 )
 
 // Dates with dots are day first. Slashes and hyphens have both orders, so a date that both
@@ -89,8 +91,23 @@ func ValidateSeasons(seasons []openapi.Season) error {
 	return nil
 }
 
-// ParseTimestamp parses RFC 3339, or a spreadsheet date with an optional time in location.
-func ParseTimestamp(text string, location *time.Location) (time.Time, error) {
+// ParseUpdateTime parses the cell updated_at: RFC 3339, or a date with an optional time in location.
+// An empty cell stands for fileModifiedAt.
+func ParseUpdateTime(text string, fileModifiedAt time.Time, location *time.Location) (time.Time, error) {
+	if text == "" {
+		return fileModifiedAt.In(location), nil
+	}
+	updatedAt, err := parseTimestamp(text, location)
+	if err != nil {
+		return time.Time{}, fmt.Errorf("updated_at: %w", err)
+	}
+	if time.Until(updatedAt) > maxClockSkew {
+		return time.Time{}, fmt.Errorf("updated_at %q is in the future", text)
+	}
+	return updatedAt, nil
+}
+
+func parseTimestamp(text string, location *time.Location) (time.Time, error) {
 	isoText := strings.Replace(strings.ToUpper(text), " ", "T", 1)
 	if timestamp, err := time.Parse(time.RFC3339, isoText); err == nil {
 		return timestamp.In(location), nil

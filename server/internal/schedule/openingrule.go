@@ -93,8 +93,8 @@ func parseOpeningRule(text string) (openingRule, bool) {
 func parseDateRange(match []string) (openapi.Season, bool) {
 	startYear, startMonth, startDay := match[1], match[2], match[3]
 	endYear, endMonth, endDay := cmp.Or(match[4], startYear), match[5], match[6]
-	if startMonth == endMonth && endDay == "" {
-		// "Jan-Jan" can mean one month or the whole year.
+	if endMonth != "" && endDay == "" && (startMonth == endMonth || startDay != "") {
+		// "Jan-Jan" can mean one month or the whole year, and "May 15-Oct" has no definite end.
 		return openapi.Season{}, false
 	}
 	if endMonth == "" {
