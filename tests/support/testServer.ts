@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from "node:child_process";
+import { spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { mkdtempSync, openSync, readFileSync, rmSync } from "node:fs";
@@ -31,23 +31,9 @@ function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function stopProcess(child: ChildProcess): Promise<void> {
-  if (child.kill()) await once(child, "exit");
-}
-
-/** A private Redis keeps the job queue apart from that of a running `npm run dev`. */
-async function startRedis(): Promise<{ redis: ChildProcess; redisUrl: string }> {
-  const port = String(await findFreePort());
-  const redis = spawn("redis-server", ["--bind", "127.0.0.1", "--port", port, "--save", ""]);
-  await once(redis, "spawn");
-  await once(redis.stdout, "data");
-  return { redis, redisUrl: `redis://127.0.0.1:${port}` };
-}
-
 /** Serves `regionDirectory`, or the sample island, from a disposable database. */
 export async function startTestServer(regionDirectory = ""): Promise<TestServer> {
   const executable = await compileDevServer();
-  const { redis, redisUrl } = await startRedis();
   const databaseName = `toposcope_test_${randomUUID().slice(0, 8)}`;
   const databaseUrl = getDatabaseUrl(databaseName);
   const dataDirectory = mkdtempSync(path.join(tmpdir(), "toposcope-"));
@@ -63,15 +49,13 @@ export async function startTestServer(regionDirectory = ""): Promise<TestServer>
       HOST: "127.0.0.1",
       PORT: port,
       DATABASE_URL: databaseUrl,
-      REDIS_URL: redisUrl,
       DEV_DATA_DIRECTORY: dataDirectory,
       REGION_DIRECTORY: regionDirectory,
     },
   });
 
   async function stop(): Promise<void> {
-    await stopProcess(server);
-    await stopProcess(redis);
+    if (server.kill()) await once(server, "exit");
     const maintenanceDatabase = `--maintenance-db=${getDatabaseUrl("postgres")}`;
     await runProgram("dropdb", [maintenanceDatabase, "--if-exists", "--force", databaseName]);
     rmSync(dataDirectory, { recursive: true });
