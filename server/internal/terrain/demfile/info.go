@@ -1,6 +1,7 @@
 package demfile
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
@@ -11,6 +12,7 @@ import (
 )
 
 const (
+	maxElevationM       = 9000
 	metresPerFoot       = 0.3048
 	metresPerSurveyFoot = 1200.0 / 3937
 	setUnitAdvice       = "set it with `gdal_edit.py -units m` or `-units ft`"
@@ -32,9 +34,12 @@ type rasterInfo struct {
 	// GeoTransform is origin x, cell width, row rotation, origin y, column rotation, cell height.
 	GeoTransform *[6]float64
 	Bands        []struct {
-		Type  string
-		Unit  string
-		Scale *float64
+		Type   string
+		Unit   string
+		Scale  float64
+		Offset float64
+		// ComputedMax is before scale and offset, and present with the option -mm.
+		ComputedMax float64
 	}
 }
 
@@ -56,20 +61,23 @@ func (i rasterInfo) checkElevationModel() error {
 		return fmt.Errorf("it has %d bands, expected one band of elevations", len(i.Bands))
 	case i.GeoTransform == nil || i.CoordinateSystem.WKT == "":
 		return errors.New("it has no georeference")
-	case i.Bands[0].Type == "Byte" && i.Bands[0].Scale == nil:
+	case i.Bands[0].Type == "Byte" && cmp.Or(i.Bands[0].Scale, 1) == 1:
 		return errors.New("it is an 8-bit picture, not an elevation model")
 	}
 	return nil
 }
 
 func (i rasterInfo) getMetresPerUnit() (float64, error) {
-	unit := i.Bands[0].Unit
-	if unit == "" && footAxisPattern.MatchString(i.CoordinateSystem.WKT) {
+	band := i.Bands[0]
+	if band.Unit == "" && footAxisPattern.MatchString(i.CoordinateSystem.WKT) {
 		return 0, fmt.Errorf("its coordinates are in feet and its elevations have no unit: %s", setUnitAdvice)
 	}
-	factor, isKnown := metresPerUnit[strings.ToLower(unit)]
+	factor, isKnown := metresPerUnit[strings.ToLower(band.Unit)]
 	if !isKnown {
-		return 0, fmt.Errorf("elevation unit %q is unknown: %s", unit, setUnitAdvice)
+		return 0, fmt.Errorf("elevation unit %q is unknown: %s", band.Unit, setUnitAdvice)
+	}
+	if highestM := (band.ComputedMax*cmp.Or(band.Scale, 1) + band.Offset) * factor; highestM > maxElevationM {
+		return 0, fmt.Errorf("its highest elevation is %g m: declare its unit, scale or NoData value with gdal_edit.py", highestM)
 	}
 	return factor, nil
 }

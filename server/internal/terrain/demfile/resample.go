@@ -19,8 +19,8 @@ const (
 	meshSegmentCount = 16
 	meshSize         = meshSegmentCount + 1
 	meshStepPixels   = float64(terrain.TileSize-1) / meshSegmentCount
-	// A larger magnitude is a NoData value, declared or not, such as −9999 or −32768.
-	maxElevationMagnitudeM = 9000
+	// A lower value is NoData, declared or not, such as −9999 or −32768.
+	minCellValue = -9000
 )
 
 // ReadTile interpolates in the mosaic's own grid. gdalwarp would flatten the outermost half cell,
@@ -85,11 +85,10 @@ func (m *mosaic) readCells(ctx context.Context, window image.Rectangle) (*terrai
 }
 
 func convertToElevation(value float32, metresPerUnit float64) float32 {
-	elevationM := float64(value) * metresPerUnit
-	if value < -maxElevationMagnitudeM || elevationM > maxElevationMagnitudeM {
+	if value < minCellValue {
 		return terrain.Missing
 	}
-	return float32(elevationM)
+	return value * float32(metresPerUnit)
 }
 
 // mesh holds the cell positions of meshSize × meshSize evenly spaced pixel centres of a tile.
