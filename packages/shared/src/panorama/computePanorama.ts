@@ -2,34 +2,33 @@ import { listGaps } from "./gaps";
 import { listImageBounds } from "./image/imageLayout";
 import type { PeakCatalog } from "./peakCatalog";
 import { roundAngle, toAltitudeDeg } from "./ray";
-import { createRayTracer } from "./rayTracer";
+import type { RayTrace } from "./rayTracer";
 import { extractRidges } from "./ridges";
 import { getGapCause, type Scene } from "./scene";
-import { refineCrestTangent, sweepHorizon, type SweptRay } from "./sweep";
+import { sweepHorizon } from "./sweep";
 import type { Panorama } from "./types";
 import { findVisiblePeaks } from "./visiblePeaks";
 
 export function computePanorama(scene: Scene, catalog: PeakCatalog): Panorama {
   if (Number.isNaN(scene.eyeElevationM)) return createEmptyPanorama(scene, catalog);
 
-  const traceRay = createRayTracer(scene);
-  const sweep = sweepHorizon(scene, traceRay);
-  const horizonAltitudesDeg = sweep.map((sweptRay) => getHorizonAltitudeDeg(scene, sweptRay));
+  const sweep = sweepHorizon(scene);
+  const horizonAltitudesDeg = sweep.map(getHorizonAltitudeDeg);
   return {
     viewpoint: scene.viewpoint,
     eyeElevationM: scene.eyeElevationM,
-    peaks: findVisiblePeaks(scene, catalog.peaks, sweep, traceRay),
+    peaks: findVisiblePeaks(scene, catalog.peaks, sweep),
     isCatalogComplete: catalog.isComplete,
-    ridges: extractRidges(scene, sweep, horizonAltitudesDeg),
+    ridges: extractRidges(sweep),
     horizonAltitudesDeg,
     gaps: listGaps(scene, sweep),
     imageBounds: listImageBounds(horizonAltitudesDeg),
   };
 }
 
-function getHorizonAltitudeDeg(scene: Scene, { ray, crests }: SweptRay): number {
+function getHorizonAltitudeDeg({ crests }: RayTrace): number {
   const crest = crests[crests.length - 1];
-  return crest ? roundAngle(toAltitudeDeg(refineCrestTangent(scene, ray, crest))) : -90;
+  return crest ? roundAngle(toAltitudeDeg(crest.tangent)) : -90;
 }
 
 function createEmptyPanorama({ viewpoint, bands: [band] }: Scene, catalog: PeakCatalog): Panorama {

@@ -15,6 +15,8 @@ import { PANORAMA_RADIUS_M } from "./types";
 
 /** Terrain this close to either end of a line of sight does not block it. */
 export const IGNORED_END_DISTANCE_M = 60;
+/** Hidden terrain is skipped on the assumption that no sustained slope is steeper: 63°. */
+export const MAX_TERRAIN_GRADIENT = 2;
 
 const REFRACTION_COEFFICIENT = 0.13;
 const DROP_PER_SQUARE_METRE = (1 - REFRACTION_COEFFICIENT) / (2 * EARTH_RADIUS_M);

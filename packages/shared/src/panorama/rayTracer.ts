@@ -1,12 +1,12 @@
 import { sampleBilinear } from "../terrain";
 import { getEyeLevelM, getRayColumn, getRayRow, IGNORED_END_DISTANCE_M, type Ray } from "./ray";
-import { getGapCause, type Scene } from "./scene";
+import { getGapCause, type Scene, type SceneBand } from "./scene";
 import type { TerrainGapCause } from "./types";
 
-/** A step is one cell, but at most this fraction of the distance. */
-const MAX_RELATIVE_STEP = 0.08;
+/** Near the viewpoint, a step is at most this fraction of the distance. */
+const MAX_RELATIVE_STEP = 0.12;
 /** A crest is reported when the next visible terrain is this many times as distant. */
-const MIN_OCCLUSION_RATIO = 1.02;
+const MIN_OCCLUSION_RATIO = 1.03;
 
 /** The last visible sample before hidden terrain or the end of the ray. */
 export interface Crest {
@@ -17,68 +17,113 @@ export interface Crest {
 }
 
 export interface RayTrace {
+  ray: Ray;
   /** From near to far, so that tangents ascend. The last is on the skyline. */
   crests: Crest[];
   /** The first missing terrain, at which the ray ended. */
   gap: { distanceM: number; cause: TerrainGapCause } | null;
 }
 
-export type RayTracer = (ray: Ray, maxDistanceM: number) => RayTrace;
-
-export function getStepM(cellSizeM: number, distanceM: number): number {
-  return Math.min(cellSizeM, MAX_RELATIVE_STEP * distanceM);
+export interface RayTracerOptions {
+  stepCells: number;
+  /**
+   * The most that the tangent at one distance rises from a ray to the next. A sample is skipped
+   * when an earlier ray found the terrain there too low to have risen into view.
+   */
+  maxTangentDelta: number;
 }
 
-/** Precomputes what the samples of every ray have in common. */
-function createStepTables(scene: Scene) {
+/** The distances at which every ray samples one band. */
+interface StepTable {
+  band: SceneBand;
+  distancesM: Float64Array;
+  eyeLevelsM: Float64Array;
+  /** The last tangent sampled at each distance, minus the `totalTangentDelta` of that ray. */
+  tangentBounds: Float64Array;
+}
+
+export function getStepM(band: SceneBand, stepCells: number, distanceM: number): number {
+  return Math.min(stepCells * band.cellSizeM, MAX_RELATIVE_STEP * distanceM);
+}
+
+export function createRayTracer(scene: Scene, { stepCells, maxTangentDelta }: RayTracerOptions) {
+  const stepTables = createStepTables(scene, stepCells);
+  let totalTangentDelta = 0;
+
+  return (ray: Ray, maxDistanceM: number): RayTrace => {
+    totalTangentDelta += maxTangentDelta;
+    const trace: RayTrace = { ray, crests: [], gap: null };
+    for (const table of stepTables) {
+      if (!trace.gap) extendTrace(trace, table, maxDistanceM, totalTangentDelta);
+    }
+    return trace;
+  };
+}
+
+function createStepTables(scene: Scene, stepCells: number): StepTable[] {
   let distanceM = IGNORED_END_DISTANCE_M;
   return scene.bands.map((band) => {
     const bandDistancesM: number[] = [];
-    for (; distanceM <= band.endDistanceM; distanceM += getStepM(band.cellSizeM, distanceM)) {
+    for (; distanceM <= band.endDistanceM; distanceM += getStepM(band, stepCells, distanceM)) {
       bandDistancesM.push(distanceM);
     }
     const distancesM = Float64Array.from(bandDistancesM);
-    return { band, distancesM, eyeLevelsM: distancesM.map((d) => getEyeLevelM(scene, d)) };
+    return {
+      band,
+      distancesM,
+      eyeLevelsM: distancesM.map((stepDistanceM) => getEyeLevelM(scene, stepDistanceM)),
+      tangentBounds: new Float64Array(distancesM.length).fill(Infinity),
+    };
   });
 }
 
-export function createRayTracer(scene: Scene): RayTracer {
-  const stepTables = createStepTables(scene);
+/** Continues a trace through one band. Its last crest is always the highest terrain so far. */
+function extendTrace(
+  trace: RayTrace,
+  table: StepTable,
+  maxDistanceM: number,
+  totalTangentDelta: number,
+): void {
+  const { band, distancesM, eyeLevelsM, tangentBounds } = table;
+  const { ray, crests } = trace;
+  const { grid } = band;
+  let crest = crests.length > 0 ? crests[crests.length - 1] : undefined;
+  let horizonTangent = crest ? crest.tangent : -Infinity;
+  let previousVisibleStep = -2;
 
-  return (ray, maxDistanceM) => {
-    const crests: Crest[] = [];
-    let gap: RayTrace["gap"] = null;
-    let tangent = -Infinity;
-    let visibleDistanceM = Infinity;
+  for (let step = 0; step < distancesM.length; step++) {
+    step = findIndexAbove(tangentBounds, horizonTangent - totalTangentDelta, step);
+    const distanceM = distancesM[step]!;
+    if (distanceM > maxDistanceM) return;
 
-    for (const { band, distancesM, eyeLevelsM } of stepTables) {
-      for (let step = 0; step < distancesM.length && !gap; step++) {
-        const distanceM = distancesM[step]!;
-        if (distanceM > maxDistanceM) break;
-
-        const column = getRayColumn(band, ray, distanceM);
-        const row = getRayRow(band, ray, distanceM);
-        const heightM = sampleBilinear(band.grid, column, row) - eyeLevelsM[step]!;
-        if (heightM <= tangent * distanceM) continue;
-        if (Number.isNaN(heightM)) {
-          gap = { distanceM, cause: getGapCause(band, column, row) };
-          break;
-        }
-
-        if (
-          distanceM > visibleDistanceM * MIN_OCCLUSION_RATIO &&
-          visibleDistanceM !== distancesM[step - 1]
-        ) {
-          crests.push({ distanceM: visibleDistanceM, tangent, backgroundDistanceM: distanceM });
-        }
-        tangent = heightM / distanceM;
-        visibleDistanceM = distanceM;
-      }
+    const column = getRayColumn(band, ray, distanceM);
+    const row = getRayRow(band, ray, distanceM);
+    const tangent = (sampleBilinear(grid, column, row) - eyeLevelsM[step]!) / distanceM;
+    if (Number.isNaN(tangent)) {
+      trace.gap = { distanceM, cause: getGapCause(band, column, row) };
+      return;
     }
+    tangentBounds[step] = tangent - totalTangentDelta;
+    if (tangent <= horizonTangent) continue;
 
-    if (tangent > -Infinity) {
-      crests.push({ distanceM: visibleDistanceM, tangent, backgroundDistanceM: Infinity });
+    const isContiguous = step === previousVisibleStep + 1;
+    if (crest && (isContiguous || distanceM < MIN_OCCLUSION_RATIO * crest.distanceM)) {
+      crest.distanceM = distanceM;
+      crest.tangent = tangent;
+    } else {
+      if (crest) crest.backgroundDistanceM = distanceM;
+      crest = { distanceM, tangent, backgroundDistanceM: Infinity };
+      crests.push(crest);
     }
-    return { crests, gap };
-  };
+    horizonTangent = tangent;
+    previousVisibleStep = step;
+  }
+}
+
+/** Returns the first index from `startIndex` whose value exceeds `threshold`, else the last. */
+function findIndexAbove(values: Float64Array, threshold: number, startIndex: number): number {
+  const lastIndex = values.length - 1;
+  let index = startIndex;
+  while (index < lastIndex && values[index]! <= threshold) index++;
+  return index;
 }

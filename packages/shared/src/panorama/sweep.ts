@@ -1,49 +1,72 @@
+import { toRadians } from "../geo";
+import { clamp } from "./interpolation";
 import {
   createRay,
   findBandIndex,
   getTangent,
   IGNORED_END_DISTANCE_M,
+  MAX_TERRAIN_GRADIENT,
   sampleSurface,
   type Ray,
 } from "./ray";
-import { getStepM, type Crest, type RayTrace, type RayTracer } from "./rayTracer";
+import { createRayTracer, getStepM, type Crest, type RayTrace } from "./rayTracer";
 import type { Scene } from "./scene";
 import { HORIZON_STEP_DEG, PANORAMA_RADIUS_M } from "./types";
 
-export const RAY_COUNT = Math.round(360 / HORIZON_STEP_DEG);
+const RAY_COUNT = Math.round(360 / HORIZON_STEP_DEG);
+const STEP_CELLS = 2;
 
-export interface SweptRay extends RayTrace {
-  ray: Ray;
-}
+/** The most that the tangent at one distance changes from a swept ray to the next. */
+export const MAX_TANGENT_DELTA = MAX_TERRAIN_GRADIENT * toRadians(HORIZON_STEP_DEG);
 
 /** Traces a ray at each azimuth `index × HORIZON_STEP_DEG`. */
-export function sweepHorizon(scene: Scene, traceRay: RayTracer): SweptRay[] {
+export function sweepHorizon(scene: Scene): RayTrace[] {
+  const traceRay = createRayTracer(scene, {
+    stepCells: STEP_CELLS,
+    maxTangentDelta: MAX_TANGENT_DELTA,
+  });
   return Array.from({ length: RAY_COUNT }, (_, index) => {
     const ray = createRay(scene.viewpoint, index * HORIZON_STEP_DEG);
     const { crests, gap } = traceRay(ray, PANORAMA_RADIUS_M);
-    return { ray, crests, gap };
+    return { ray, crests: refineCrests(scene, ray, crests), gap };
   });
 }
 
-/**
- * Returns the highest tangent of the drawn surface between a crest's neighbouring samples.
- * Without this search, a ridge that runs across the sample distances is scalloped.
- */
-export function refineCrestTangent(scene: Scene, ray: Ray, crest: Crest): number {
-  const { cellSizeM } = scene.bands[findBandIndex(scene, crest.distanceM)]!;
-  const offsetM = getStepM(cellSizeM, crest.distanceM) / 2;
-  const near = getSurfaceTangent(scene, ray, crest.distanceM - offsetM);
-  const middle = getSurfaceTangent(scene, ray, crest.distanceM);
-  const far = getSurfaceTangent(scene, ray, crest.distanceM + offsetM);
-  if (Number.isNaN(near + far)) return middle;
-
-  // The vertex of the parabola through the three samples, if it lies between them.
-  const concavity = 2 * middle - near - far;
-  if (Math.abs(far - near) >= 2 * concavity) return Math.max(near, far);
-  return middle + (far - near) ** 2 / (8 * concavity);
+/** Raises each crest to the drawn surface, and drops those that a nearer one then hides. */
+function refineCrests(scene: Scene, ray: Ray, crests: Crest[]): Crest[] {
+  let previous: Crest | undefined;
+  return crests.filter((crest) => {
+    crest.tangent = findMaxTangent(scene, ray, crest.distanceM) || crest.tangent;
+    if (previous && crest.tangent <= previous.tangent) {
+      previous.backgroundDistanceM = crest.backgroundDistanceM;
+      return false;
+    }
+    previous = crest;
+    return true;
+  });
 }
 
-function getSurfaceTangent(scene: Scene, ray: Ray, requestedDistanceM: number): number {
-  const distanceM = Math.max(IGNORED_END_DISTANCE_M, requestedDistanceM);
+/** Returns the highest tangent within a step of `crestDistanceM`, or NaN beside a gap. */
+function findMaxTangent(scene: Scene, ray: Ray, crestDistanceM: number): number {
+  const band = scene.bands[findBandIndex(scene, crestDistanceM)]!;
+  const stepM = getStepM(band, STEP_CELLS, crestDistanceM);
+  const near = getSurfaceTangent(scene, ray, crestDistanceM - stepM / 2);
+  const middle = getSurfaceTangent(scene, ray, crestDistanceM);
+  const far = getSurfaceTangent(scene, ray, crestDistanceM + stepM / 2);
+  if (middle >= near && middle >= far) return getParabolaMaximum(near, middle, far);
+
+  const outer = getSurfaceTangent(scene, ray, crestDistanceM + (far > near ? stepM : -stepM));
+  return getParabolaMaximum(middle, Math.max(near, far), outer);
+}
+
+/** Returns the maximum of the parabola through three evenly spaced values, between the outer two. */
+function getParabolaMaximum(first: number, middle: number, last: number): number {
+  const concavity = 2 * middle - first - last;
+  if (Math.abs(last - first) >= 2 * concavity) return Math.max(first, last);
+  return middle + ((last - first) * (last - first)) / (8 * concavity);
+}
+
+function getSurfaceTangent(scene: Scene, ray: Ray, unclampedDistanceM: number): number {
+  const distanceM = clamp(unclampedDistanceM, IGNORED_END_DISTANCE_M, PANORAMA_RADIUS_M);
   return getTangent(scene, sampleSurface(scene, ray, distanceM), distanceM);
 }

@@ -8,22 +8,26 @@ import {
   sampleSurface,
   toAltitudeDeg,
 } from "./ray";
-import type { RayTrace, RayTracer } from "./rayTracer";
+import { createRayTracer, type RayTrace } from "./rayTracer";
 import type { Scene } from "./scene";
+import { MAX_TANGENT_DELTA } from "./sweep";
 import { HORIZON_STEP_DEG, PANORAMA_RADIUS_M, type VisiblePeak } from "./types";
 
 /** The viewer stands on a nearer summit, and its azimuth is position error. */
 const MIN_PEAK_DISTANCE_M = 100;
-/** Exceeds what a 70° slope changes between a peak's azimuth and the nearest swept ray. */
-const SWEEP_TANGENT_MARGIN = 0.003;
+/** No two tangents differ by this `maxTangentDelta`, so no sample is skipped. */
+const EXHAUSTIVE_TRACE = { stepCells: 1, maxTangentDelta: 1000 };
+/** The sweep's crests are on the bicubic surface, which can be this much above the bilinear one. */
+const CREST_TOLERANCE_M = 4;
 
 /** Returns the peaks in line of sight, most important first. */
 export function findVisiblePeaks(
   scene: Scene,
   peaks: CatalogEntry[],
   sweep: RayTrace[],
-  traceRay: RayTracer,
 ): VisiblePeak[] {
+  const traceRay = createRayTracer(scene, EXHAUSTIVE_TRACE);
+
   function toVisiblePeak(peak: CatalogEntry): VisiblePeak | null {
     const distanceM = getDistanceM(scene.viewpoint, peak);
     if (distanceM < MIN_PEAK_DISTANCE_M || distanceM > PANORAMA_RADIUS_M) return null;
@@ -39,15 +43,13 @@ export function findVisiblePeaks(
     const maxDistanceM = distanceM - IGNORED_END_DISTANCE_M;
     // The sweep rules out most peaks without a trace of their own.
     const nearestTrace = sweep[Math.round(azimuthDeg / HORIZON_STEP_DEG) % sweep.length]!;
-    if (isOccluded(nearestTrace, tangent + SWEEP_TANGENT_MARGIN, maxDistanceM)) return null;
-    const trace = traceRay(ray, maxDistanceM);
-    if (trace.gap || isOccluded(trace, tangent, maxDistanceM)) return null;
+    if (isClearlyHidden(nearestTrace, tangent, maxDistanceM)) return null;
+    const { crests, gap } = traceRay(ray, maxDistanceM);
+    const horizonTangent = crests[crests.length - 1]?.tangent ?? -Infinity;
+    if (gap || tangent < horizonTangent) return null;
 
     // A summit that the model places behind a ridge is drawn on that ridge.
-    const drawnTangent = Math.max(
-      getTangent(scene, surfaceElevationM, distanceM),
-      ...trace.crests.map((crest) => crest.tangent),
-    );
+    const drawnTangent = Math.max(getTangent(scene, surfaceElevationM, distanceM), horizonTangent);
     return {
       ...peak,
       elevationM,
@@ -63,6 +65,10 @@ export function findVisiblePeaks(
     .sort((a, b) => b.importance - a.importance);
 }
 
-function isOccluded({ crests }: RayTrace, tangent: number, maxDistanceM: number): boolean {
-  return crests.some((crest) => crest.distanceM <= maxDistanceM && crest.tangent > tangent);
+function isClearlyHidden({ crests }: RayTrace, tangent: number, maxDistanceM: number): boolean {
+  return crests.some(
+    (crest) =>
+      crest.distanceM <= maxDistanceM &&
+      crest.tangent - CREST_TOLERANCE_M / crest.distanceM > tangent + MAX_TANGENT_DELTA / 2,
+  );
 }

@@ -4,6 +4,7 @@ import {
   findBandIndex,
   getTangent,
   IGNORED_END_DISTANCE_M,
+  MAX_TERRAIN_GRADIENT,
   sampleSurface,
   toAltitudeDeg,
   type Ray,
@@ -15,8 +16,6 @@ import { PIXELS_PER_DEGREE } from "./imageLayout";
 const FIRST_DISTANCE_M = 2;
 const MAX_RELATIVE_STEP = 0.015;
 const STEP_CELLS = 0.5;
-/** Beneath the line of sight, steps lengthen on the assumption that no slope is steeper. */
-const MAX_GRADIENT = 2.5;
 
 /** The upper edge of terrain that hides what is behind it. */
 export interface Silhouette {
@@ -89,7 +88,10 @@ export function createColumnCaster(scene: Scene, maxAltitudeDeg: number, height:
 function getNextDistanceM(scene: Scene, distanceM: number, clearanceM: number): number {
   const { cellSizeM } = scene.bands[findBandIndex(scene, distanceM)]!;
   const minStepM = Math.min(STEP_CELLS * cellSizeM, MAX_RELATIVE_STEP * distanceM);
-  return Math.min(PANORAMA_RADIUS_M, distanceM + Math.max(minStepM, clearanceM / MAX_GRADIENT));
+  return Math.min(
+    PANORAMA_RADIUS_M,
+    distanceM + Math.max(minStepM, clearanceM / MAX_TERRAIN_GRADIENT),
+  );
 }
 
 /** The ground that lines of sight ignore is drawn low enough to hide nothing behind it. */
