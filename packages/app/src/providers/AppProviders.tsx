@@ -6,6 +6,7 @@ import type { Services } from "../services/services";
 import { AppDataProvider } from "./AppDataProvider";
 import { QueryProvider } from "./QueryProvider";
 import { ServicesContext } from "./ServicesContext";
+import { TerrainProvider } from "./TerrainProvider";
 import { ThemeProvider } from "./ThemeProvider";
 
 /** The providers above the router. Their state survives an error in any screen. */
@@ -15,7 +16,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
       <I18nextProvider i18n={i18n}>
         <ThemeProvider>
           <QueryProvider>
-            <AppDataProvider>{children}</AppDataProvider>
+            <AppDataProvider>
+              <TerrainProvider>{children}</TerrainProvider>
+            </AppDataProvider>
           </QueryProvider>
         </ThemeProvider>
       </I18nextProvider>
