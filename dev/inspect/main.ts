@@ -1,0 +1,17 @@
+import { Command } from "commander";
+
+import { panoramaCommand } from "./commands/panorama";
+import { terrainCommand } from "./commands/terrain";
+
+const COMMANDS = [panoramaCommand, terrainCommand];
+
+const program = new Command("inspect").description(
+  "Runs the app's own code against the server at API_URL, and prints the result as JSON.",
+);
+// Commander would otherwise reject an argument such as -43.6,170.1 as an unknown option.
+for (const command of COMMANDS) program.addCommand(command.allowUnknownOption());
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+  process.exitCode = 1;
+});
