@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter, type AxiosInstance } from "axios";
+import axios, { AxiosError, type AxiosAdapter, type AxiosInstance, type AxiosResponse } from "axios";
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -7,11 +7,20 @@ export function createHttpClient(apiUrl: string, adapter: AxiosAdapter): AxiosIn
     throw new Error(`API address "${apiUrl}" is not an HTTP URL: set EXPO_PUBLIC_API_URL`);
   }
 
-  return axios.create({
+  const http = axios.create({
     adapter,
     baseURL: apiUrl.replace(/\/$/, ""),
     timeout: REQUEST_TIMEOUT_MS,
     // Reports a timeout as ETIMEDOUT, not as the ECONNABORTED of an aborted request.
     transitional: { clarifyTimeoutError: true },
   });
+  http.interceptors.response.use(rejectCaptivePortalResponse);
+  return http;
+}
+
+/** The API never sends HTML. A Wi-Fi sign-in page does, and must not replace cached data. */
+function rejectCaptivePortalResponse(response: AxiosResponse): AxiosResponse {
+  const { config, headers } = response;
+  if (!String(headers["content-type"]).startsWith("text/html")) return response;
+  throw new AxiosError(`${config.url} returned an HTML page`, AxiosError.ERR_NETWORK, config);
 }
