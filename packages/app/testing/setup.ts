@@ -9,3 +9,10 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("react-native-worklets", () =>
   jest.requireActual<object>("react-native-worklets/src/mock"),
 );
+
+// expo-router's testing library installs Reanimated's mock, which does not implement these.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual<object>("react-native-reanimated/mock"),
+  clamp: (value: number, min: number, max: number) => Math.min(Math.max(value, min), max),
+  useReducedMotion: () => true,
+}));

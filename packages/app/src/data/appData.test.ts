@@ -10,7 +10,9 @@ let server: FakeServer;
 let appData: AppData;
 
 beforeEach(async () => {
-  server = createFakeServer({ "GET /coverage": { body: { firstView: null, attributions: ["© Österreich"] } } });
+  server = createFakeServer({
+    "GET /coverage": { body: { firstView: null, attributions: ["© Österreich"] } },
+  });
   appData = await openAppData(buildServices({ httpAdapter: server.adapter }));
 });
 
@@ -59,7 +61,9 @@ it("lists the catalogue entries in a bbox across the antimeridian by importance"
       { id: "minor", lat: 0.2, lon: 179.9, importance: 0.1 },
     ],
   };
-  server.handlers["GET /tiles/catalog/9/0/255"] = { body: [{ id: "major", lat: 0.2, lon: -179.9, importance: 0.9 }] };
+  server.handlers["GET /tiles/catalog/9/0/255"] = {
+    body: [{ id: "major", lat: 0.2, lon: -179.9, importance: 0.9 }],
+  };
 
   const entries = await appData.readCatalog([179.8, 0.1, -179.8, 0.3]);
 

@@ -18,7 +18,9 @@ let revalidations: Revalidation[];
 beforeEach(async () => {
   nowMs = 0;
   revalidations = [];
-  server = createFakeServer({ "GET /tiles/a": { body: Uint8Array.of(1), headers: { etag: '"v1"' } } });
+  server = createFakeServer({
+    "GET /tiles/a": { body: Uint8Array.of(1), headers: { etag: '"v1"' } },
+  });
   database = await openMigratedDatabase(() => openNodeDatabase(":memory:"), MAP_SCHEMA);
   cache = new ResponseCache({
     database,
@@ -100,7 +102,9 @@ describe("with a stale response", () => {
   });
 
   it("resets its age when the server confirms its ETag", async () => {
-    server.handlers["GET /tiles/a"] = ({ headers }) => ({ status: headers.get("If-None-Match") === '"v1"' ? 304 : 500 });
+    server.handlers["GET /tiles/a"] = ({ headers }) => ({
+      status: headers.get("If-None-Match") === '"v1"' ? 304 : 500,
+    });
     await readBytes("/tiles/a");
 
     expect(await cache.read("/tiles/a")).toMatchObject({ fetchedAtMs: 90_000_000 });

@@ -18,7 +18,9 @@ function runFailingTransaction(): Promise<void> {
 }
 
 it("commits a transaction whose task resolves", async () => {
-  await database.runTransaction((transaction) => transaction.run("INSERT INTO items VALUES (?)", ["inside"]));
+  await database.runTransaction((transaction) =>
+    transaction.run("INSERT INTO items VALUES (?)", ["inside"]),
+  );
 
   expect(await database.getAll("SELECT name FROM items")).toEqual([{ name: "inside" }]);
 });
@@ -30,7 +32,10 @@ it("rolls back a transaction whose task rejects", async () => {
 });
 
 it("keeps a concurrent write when a transaction rolls back", async () => {
-  await Promise.allSettled([runFailingTransaction(), database.run("INSERT INTO items VALUES (?)", ["outside"])]);
+  await Promise.allSettled([
+    runFailingTransaction(),
+    database.run("INSERT INTO items VALUES (?)", ["outside"]),
+  ]);
 
   expect(await database.getAll("SELECT name FROM items")).toEqual([{ name: "outside" }]);
 });
@@ -50,7 +55,9 @@ it("runs concurrent transactions one after the other", async () => {
 it("reports a full disk as the cause of a failed transaction", async () => {
   await database.runScript("PRAGMA max_page_count = 2");
 
-  const result = database.runTransaction((transaction) => transaction.run("INSERT INTO items VALUES (?)", ["x".repeat(100_000)]));
+  const result = database.runTransaction((transaction) =>
+    transaction.run("INSERT INTO items VALUES (?)", ["x".repeat(100_000)]),
+  );
 
   await expect(result).rejects.toThrow("disk is full");
 });

@@ -17,7 +17,11 @@ beforeEach(() => {
 afterEach(() => rmSync(path.dirname(fileName), { recursive: true }));
 
 async function migrateAndListItems(migrations: string[]) {
-  const database = await openMigratedDatabase(openNodeDatabase, { fileName, synchronous: "NORMAL", migrations });
+  const database = await openMigratedDatabase(openNodeDatabase, {
+    fileName,
+    synchronous: "NORMAL",
+    migrations,
+  });
   const items = await database.getAll("SELECT name FROM items");
   await database.close();
   return items;
@@ -39,12 +43,18 @@ it("refuses a file from a newer release without modifying it", async () => {
   await migrateAndListItems([CREATE_ITEMS, INSERT_ITEM]);
   const originalContent = readFileSync(fileName, "hex");
 
-  await expect(migrateAndListItems([CREATE_ITEMS])).rejects.toThrow("has schema version 2; this release supports 1");
+  await expect(migrateAndListItems([CREATE_ITEMS])).rejects.toThrow(
+    "has schema version 2; this release supports 1",
+  );
   expect(readFileSync(fileName, "hex")).toBe(originalContent);
 });
 
 it("returns the disk space of deleted rows", async () => {
-  await migrateAndListItems([CREATE_ITEMS, "INSERT INTO items VALUES (zeroblob(1000000))", "DELETE FROM items"]);
+  await migrateAndListItems([
+    CREATE_ITEMS,
+    "INSERT INTO items VALUES (zeroblob(1000000))",
+    "DELETE FROM items",
+  ]);
 
   expect(statSync(fileName).size).toBeLessThan(20_000);
 });

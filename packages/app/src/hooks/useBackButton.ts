@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 /** Replaces the action of Android's back button. The handler that was enabled last runs. */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
   const handlePress = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled || Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handlePress();
       return true;

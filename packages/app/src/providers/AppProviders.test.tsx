@@ -34,14 +34,22 @@ beforeEach(() => {
 
 describe("start-up", () => {
   function renderWithOneFailure() {
-    const openDatabase = jest.fn(() => openNodeDatabase(":memory:")).mockRejectedValueOnce(new Error("database or disk is full"));
-    render(<AppProviders services={buildServices({ openDatabase })}><Text>Started</Text></AppProviders>);
+    const openDatabase = jest
+      .fn(() => openNodeDatabase(":memory:"))
+      .mockRejectedValueOnce(new Error("database or disk is full"));
+    render(
+      <AppProviders services={buildServices({ openDatabase })}>
+        <Text>Started</Text>
+      </AppProviders>,
+    );
   }
 
   it("shows the cause of a failure", async () => {
     renderWithOneFailure();
 
-    expect(await screen.findByText("Free some storage on your phone, then try again.")).toBeVisible();
+    expect(
+      await screen.findByText("Free some storage on your phone, then try again."),
+    ).toBeVisible();
   });
 
   it("renders the app after a successful retry", async () => {
@@ -55,7 +63,9 @@ describe("start-up", () => {
 
 describe("usePermission", () => {
   it("returns the state that a request results in", async () => {
-    const result = await renderHookWithServices(() => usePermission("camera"), { permissions: buildPermissions({ camera: "undetermined" }) });
+    const result = await renderHookWithServices(() => usePermission("camera"), {
+      permissions: buildPermissions({ camera: "undetermined" }),
+    });
 
     await act(() => result.current.request());
 
@@ -82,7 +92,10 @@ describe("usePosition", () => {
   it("does not watch without the permission", async () => {
     const location = buildLocation();
 
-    await renderHookWithServices(usePosition, { location, permissions: buildPermissions({ location: "denied" }) });
+    await renderHookWithServices(usePosition, {
+      location,
+      permissions: buildPermissions({ location: "denied" }),
+    });
 
     expect(location.watchCount).toBe(0);
   });
@@ -101,12 +114,20 @@ describe("useCachedQuery", () => {
   it("replaces stale data after the background revalidation", async () => {
     const server = createFakeServer({ "GET /coverage": { body: { attributions: ["old"] } } });
     const clock = { now: () => new Date("2027-01-15T12:00:00Z") };
-    const result = await renderHookWithServices(useCoverage, { clock, httpAdapter: server.adapter });
+    const result = await renderHookWithServices(useCoverage, {
+      clock,
+      httpAdapter: server.adapter,
+    });
 
     server.handlers["GET /coverage"] = { body: { attributions: ["new"] } };
     clock.now = () => new Date("2027-01-15T13:00:00Z");
     result.current.refetch();
 
-    await waitFor(() => expect(result.current).toMatchObject({ data: { attributions: ["new"] }, fetchedAt: "2027-01-15T13:00:00.000Z" }));
+    await waitFor(() =>
+      expect(result.current).toMatchObject({
+        data: { attributions: ["new"] },
+        fetchedAt: "2027-01-15T13:00:00.000Z",
+      }),
+    );
   });
 });

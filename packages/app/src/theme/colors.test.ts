@@ -1,8 +1,17 @@
 import { darkColors, lightColors, type ColorName } from "./colors";
 
 const TEXT_PAIRS: [foreground: ColorName, background: ColorName][] = [
-  ["caption", "background"], ["caption", "card"], ["primary", "card"], ["primary", "primaryTint"], ["onPrimary", "primary"],
-  ["text", "raised"], ["success", "successTint"], ["info", "infoTint"], ["warning", "warningTint"], ["danger", "dangerTint"], ["primaryOnInverse", "inverse"],
+  ["caption", "background"],
+  ["caption", "card"],
+  ["primary", "card"],
+  ["primary", "primaryTint"],
+  ["onPrimary", "primary"],
+  ["text", "raised"],
+  ["success", "successTint"],
+  ["info", "infoTint"],
+  ["warning", "warningTint"],
+  ["danger", "dangerTint"],
+  ["primaryOnInverse", "inverse"],
 ];
 
 /** Relative luminance as WCAG 2 defines it. */
@@ -14,9 +23,13 @@ function getLuminance(hexColor: string): number {
   return 0.2126 * getChannel(1) + 0.7152 * getChannel(3) + 0.0722 * getChannel(5);
 }
 
-describe.each([["light", lightColors], ["dark", darkColors]])("%s theme", (_name, colors) => {
+describe.each([
+  ["light", lightColors],
+  ["dark", darkColors],
+])("%s theme", (_name, colors) => {
   it.each(TEXT_PAIRS)("has a contrast of at least 4.5 for %s on %s", (foreground, background) => {
-    const ratio = (getLuminance(colors[foreground]) + 0.05) / (getLuminance(colors[background]) + 0.05);
+    const ratio =
+      (getLuminance(colors[foreground]) + 0.05) / (getLuminance(colors[background]) + 0.05);
 
     expect(Math.max(ratio, 1 / ratio)).toBeGreaterThanOrEqual(4.5);
   });

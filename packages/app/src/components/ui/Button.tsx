@@ -1,6 +1,9 @@
+import { use } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { shadows, sizes, spacing, useTheme, type ColorName } from "../../theme";
+import { IsInButtonRowContext } from "./ButtonRow";
 import { Icon, type IconName } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
@@ -46,7 +49,9 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
-  const isSmall = size === "small";
+  const isInRow = use(IsInButtonRowContext);
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasSmallLabel = size === "small" || (isInRow && isNarrowScreen);
 
   return (
     <Touchable
@@ -57,7 +62,8 @@ export function Button({
       testID={testID}
       style={[
         styles.button,
-        isSmall && styles.small,
+        size === "small" && styles.small,
+        isInRow && styles.inRow,
         background && { backgroundColor: colors[background] },
         variant === "floating" && styles.floating,
         disabled && styles.disabled,
@@ -65,9 +71,9 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner color={foreground} />}
-      {!isLoading && icon && <Icon name={icon} color={foreground} size={isSmall ? 18 : 20} />}
+      {!isLoading && icon && <Icon name={icon} color={foreground} size={hasSmallLabel ? 16 : 20} />}
       <Text
-        variant={isSmall ? "control" : "button"}
+        variant={hasSmallLabel ? "control" : "button"}
         color={foreground}
         align="center"
         style={styles.label}
@@ -90,6 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.button / 2,
   },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  inRow: { paddingHorizontal: spacing.md },
   floating: { boxShadow: shadows.medium },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles, radii, shadows, spacing } from "../../theme";
+import { useSheetHeight } from "./useSheetHeight";
 
 export interface SheetPanelProps {
   /** Stacked with a gap, inside the screen margin. Scrolls when taller than the screen. */
@@ -18,7 +19,7 @@ export interface SheetPanelProps {
   collapsedHeight?: number | `${number}%`;
   /** Set in a tab screen, where the tab bar already covers the bottom safe area. */
   isAboveTabBar?: boolean;
-  /** Reports the height at which the sheet has settled, for padding the map beneath it. */
+  /** Reports the height at rest, and 0 on closing, for padding the map beneath the sheet. */
   onHeightChange?: (height: number) => void;
   /** Lets the user drag the sheet off the screen. */
   onClose?: () => void;
@@ -40,7 +41,7 @@ export function SheetPanel({
 }: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [containerHeight, setContainerHeight] = useState(0);
+  const { animatedPosition, onContainerLayout } = useSheetHeight(onHeightChange);
   const [footerHeight, setFooterHeight] = useState(0);
   const snapPoints = useMemo(
     () => (collapsedHeight ? [collapsedHeight] : undefined),
@@ -59,11 +60,7 @@ export function SheetPanel({
   ) : null;
 
   return (
-    <View
-      onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
-      onAccessibilityEscape={onClose}
-      style={styles.container}
-    >
+    <View onLayout={onContainerLayout} onAccessibilityEscape={onClose} style={styles.container}>
       <FooterContext value={footerBar}>
         <BottomSheet
           // An accessible container would hide its children from VoiceOver.
@@ -72,9 +69,7 @@ export function SheetPanel({
           topInset={topInset}
           enablePanDownToClose={onClose !== undefined}
           onClose={onClose}
-          onChange={(_index, position) =>
-            onHeightChange?.(Math.max(0, containerHeight - topInset - position))
-          }
+          animatedPosition={animatedPosition}
           footerComponent={Footer}
           backgroundStyle={styles.background}
           handleStyle={styles.handle}

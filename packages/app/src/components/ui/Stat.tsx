@@ -1,11 +1,13 @@
 import { Children } from "react";
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from "react-native";
 
-import { fonts, spacing } from "../../theme";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
+import { spacing } from "../../theme";
 import { Text } from "./Text";
 
 const FONT_SIZES = { small: 22, medium: 26, large: 40 };
 const UNIT_SIZE_RATIO = 0.54;
+const NARROW_SCREEN_SCALE = 0.84;
 const MAX_FONT_SCALE = 1.3;
 
 interface StatProps {
@@ -20,32 +22,37 @@ interface StatProps {
 
 /** @example <Stat {...format.elevation(peak.elevationM)} label={t("peak.elevation")} /> */
 export function Stat({ value, unit, label, size = "medium", style, testID }: StatProps) {
-  const fontSize = FONT_SIZES[size];
-  const lineHeight = Math.round(fontSize * 1.2);
+  const fontSize = FONT_SIZES[size] * (useIsNarrowScreen() ? NARROW_SCREEN_SCALE : 1);
+  const unitFontSize = fontSize * UNIT_SIZE_RATIO;
 
   return (
     <View accessible style={style}>
-      <Text
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.value, { fontSize, lineHeight, letterSpacing: fontSize * -0.03 }]}
-        testID={testID}
-      >
-        {value}
+      <View style={styles.quantity} testID={testID}>
+        <Text
+          variant="title"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.value, getSizeStyle(fontSize)]}
+        >
+          {value}
+        </Text>
         {unit !== undefined && (
           <Text
+            variant="label"
             color="caption"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles.unit, { fontSize: fontSize * UNIT_SIZE_RATIO, lineHeight }]}
+            style={getSizeStyle(unitFontSize)}
           >
             {` ${unit}`}
           </Text>
         )}
-      </Text>
+      </View>
       {label !== undefined && <Text variant="caption">{label}</Text>}
     </View>
   );
+}
+
+function getSizeStyle(fontSize: number) {
+  return { fontSize, lineHeight: Math.ceil(fontSize * 1.2), letterSpacing: fontSize * -0.03 };
 }
 
 /** Lays out statistics in equal columns. Those that do not fit wrap to a second line. */
@@ -67,7 +74,7 @@ export function StatRow({ style, children, ...props }: ViewProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.md },
-  column: { paddingRight: spacing.xs },
+  column: { paddingRight: spacing.sm },
+  quantity: { flexDirection: "row", alignItems: "baseline" },
   value: { fontVariant: ["tabular-nums"] },
-  unit: { fontFamily: fonts.semibold, letterSpacing: 0 },
 });

@@ -1,16 +1,27 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AxiosError } from "axios";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 import { buildConnectivity } from "../../../testing/buildServices";
 import { renderWithServices } from "../../../testing/renderWithServices";
 import { showSnackbar } from "../../stores/snackbarStore";
 import { Button, ErrorState, RenameDialog, Sheet, Slider, Text } from ".";
 
+afterEach(() => jest.replaceProperty(Platform, "OS", "ios"));
+
 describe("RenameDialog", () => {
   async function submitName(name: string) {
     const onSave = jest.fn();
-    await renderWithServices(<RenameDialog isOpen title="Rename" initialName="" maxLength={10} onSave={onSave} onCancel={jest.fn()} />);
+    await renderWithServices(
+      <RenameDialog
+        isOpen
+        title="Rename"
+        initialName=""
+        maxLength={10}
+        onSave={onSave}
+        onCancel={jest.fn()}
+      />,
+    );
     fireEvent.changeText(screen.getByLabelText("Name"), name);
     fireEvent.press(screen.getByText("Save"));
     return onSave;
@@ -32,8 +43,19 @@ describe("RenameDialog", () => {
 describe("Slider", () => {
   async function incrementFrom(value: number) {
     const onChange = jest.fn();
-    await renderWithServices(<Slider accessibilityLabel="Speed" value={value} min={0} max={1} step={0.1} onChange={onChange} />);
-    fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+    await renderWithServices(
+      <Slider
+        accessibilityLabel="Speed"
+        value={value}
+        min={0}
+        max={1}
+        step={0.1}
+        onChange={onChange}
+      />,
+    );
+    fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
+      nativeEvent: { actionName: "increment" },
+    });
     return onChange;
   }
 
@@ -51,11 +73,17 @@ describe("ErrorState", () => {
     { code: AxiosError.ERR_NETWORK, isOnline: false, expectedTitle: "You are offline" },
     { code: AxiosError.ERR_NETWORK, isOnline: true, expectedTitle: "No connection" },
     { code: AxiosError.ETIMEDOUT, isOnline: true, expectedTitle: "The connection is too slow" },
-  ])("shows $expectedTitle for $code when isOnline is $isOnline", async ({ code, isOnline, expectedTitle }) => {
-    await renderWithServices(<ErrorState error={new AxiosError("", code)} onRetry={jest.fn()} />, { connectivity: buildConnectivity(isOnline) });
+  ])(
+    "shows $expectedTitle for $code when isOnline is $isOnline",
+    async ({ code, isOnline, expectedTitle }) => {
+      await renderWithServices(
+        <ErrorState error={new AxiosError("", code)} onRetry={jest.fn()} />,
+        { connectivity: buildConnectivity(isOnline) },
+      );
 
-    expect(screen.getByText(expectedTitle)).toBeVisible();
-  });
+      expect(screen.getByText(expectedTitle)).toBeVisible();
+    },
+  );
 });
 
 it("disables a Button while it is loading", async () => {
@@ -65,11 +93,18 @@ it("disables a Button while it is loading", async () => {
 });
 
 it("closes a Sheet on Android's back button", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
   const addEventListener = jest.spyOn(BackHandler, "addEventListener");
   const onClose = jest.fn();
-  await renderWithServices(<Sheet isOpen onClose={onClose}><Text>Serles</Text></Sheet>);
+  await renderWithServices(
+    <Sheet isOpen onClose={onClose}>
+      <Text>Serles</Text>
+    </Sheet>,
+  );
 
-  for (const [, handleBackPress] of addEventListener.mock.calls) handleBackPress();
+  for (const [, handleBackPress] of addEventListener.mock.calls) {
+    handleBackPress({ type: "hardwareBackPress", timeStamp: 0 });
+  }
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
