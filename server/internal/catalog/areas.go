@@ -50,13 +50,14 @@ const updateAreaNameSQL = `
 	FROM located
 	WHERE %[1]s.id = located.id AND area_name IS DISTINCT FROM coalesce(range_name, protected_area)`
 
-func refreshAreas(tx *database.Tx, bounds orb.Bound) error {
+// RefreshAreas assigns countries, ranges and protected areas to the features within bounds.
+func RefreshAreas(tx *database.Tx, bounds orb.Bound) error {
 	updates := map[string]string{
 		"peaks": updatePeakAreasSQL, "huts": updateAreaNameSQL, "places": updateAreaNameSQL, "lifts": updateAreaNameSQL,
 	}
 	for table, updateSQL := range updates {
 		if err := tx.Exec(fmt.Sprintf(locateSQL+updateSQL, table), buildBoundsArguments(bounds)).Error; err != nil {
-			return fmt.Errorf("update %s: %w", table, err)
+			return fmt.Errorf("refresh areas of %s: %w", table, err)
 		}
 	}
 	return nil

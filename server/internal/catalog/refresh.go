@@ -10,32 +10,42 @@ import (
 	orbgeo "github.com/paulmach/orb/geo"
 
 	"toposcope/server/internal/database"
+	"toposcope/server/internal/prominence"
 )
 
 // boundsSQL takes the arguments of buildBoundsArguments.
 const boundsSQL = "ST_MakeEnvelope(@west, @south, @east, @north, 4326)"
 
-// Refresh recomputes every derived value that data imported within bounds can change. Each importer
-// calls it last, which makes the result independent of the order of imports.
+// Terrain is the part of terrain.Sampler that Refresh uses.
+type Terrain interface {
+	ElevationSampler
+	prominence.Terrain
+}
+
+// ElevationSampler is the part of terrain.Sampler that RefreshElevations uses.
+type ElevationSampler interface {
+	// SampleElevations returns the elevation in metres at each point, or NaN where there is no terrain.
+	SampleElevations(ctx context.Context, points []orb.Point) ([]float64, error)
+}
+
+// Refresh recomputes every derived value that data imported within bounds can change, which makes
+// the result independent of the order of imports. An importer that changes neither terrain nor the
+// position of a summit calls only the steps that it affects.
 func Refresh(ctx context.Context, tx *database.Tx, terrain Terrain, bounds orb.Bound) error {
-	// A summit outside bounds can have its nearest higher neighbour inside.
-	rankingBounds := orbgeo.BoundPad(bounds, maxIsolationM)
-	steps := []struct {
-		name string
-		run  func() error
-	}{
-		{"planner statistics", func() error { return tx.Exec("ANALYZE peaks, huts, places, lifts, areas").Error }},
-		{"terrain elevations", func() error { return refreshElevations(ctx, tx, terrain, bounds) }},
-		{"areas", func() error { return refreshAreas(tx, bounds) }},
-		{"importance", func() error { return refreshImportance(tx, rankingBounds) }},
-		{"peak clusters", func() error { return refreshClusters(tx, rankingBounds) }},
+	if err := tx.Exec("ANALYZE peaks").Error; err != nil {
+		return fmt.Errorf("analyze peaks: %w", err)
 	}
-	for _, step := range steps {
-		if err := step.run(); err != nil {
-			return fmt.Errorf("refresh %s: %w", step.name, err)
-		}
+	if err := RefreshElevations(ctx, tx, terrain, bounds); err != nil {
+		return err
 	}
-	return nil
+	if err := RefreshAreas(tx, bounds); err != nil {
+		return err
+	}
+	// A summit outside bounds can have its key col inside.
+	if err := prominence.UpdatePeaks(ctx, tx, terrain, orbgeo.BoundPad(bounds, maxIsolationM)); err != nil {
+		return fmt.Errorf("refresh prominence: %w", err)
+	}
+	return RefreshRanking(ctx, tx, bounds)
 }
 
 func buildBoundsArguments(bounds orb.Bound) map[string]any {

@@ -3,17 +3,20 @@ package osmtest
 
 import (
 	"context"
+	"image"
 	"io"
 	"math"
 	"strconv"
 	"testing"
 
 	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/maptile"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"toposcope/server/internal/dataset"
 	"toposcope/server/internal/osm"
+	"toposcope/server/internal/terrain"
 )
 
 // Terrain is an elevation model defined by a function, which returns metres or NaN.
@@ -31,6 +34,16 @@ func (getElevationM Terrain) SampleElevations(_ context.Context, points []orb.Po
 		elevationsM[index] = getElevationM(point)
 	}
 	return elevationsM, nil
+}
+
+// FindDeepestTile implements catalog.Terrain. At zoom 0 no prominence is computed.
+func (Terrain) FindDeepestTile(context.Context, orb.Point) (maptile.Tile, error) {
+	return maptile.Tile{}, nil
+}
+
+// ReadWindow implements catalog.Terrain.
+func (Terrain) ReadWindow(_ context.Context, _ maptile.Zoom, rect image.Rectangle) (*terrain.Raster, error) {
+	return terrain.NewRaster(rect), nil
 }
 
 // NewImporter returns an importer without terrain or output.
