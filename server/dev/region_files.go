@@ -18,24 +18,6 @@ type regionFiles struct {
 	osmPaths       []string
 }
 
-// findNewRegionFiles lists the files in directory that are not among sources, or changed since.
-func findNewRegionFiles(directory string, sources []dataset.Source) (regionFiles, error) {
-	files, err := findRegionFiles(directory)
-	if err != nil {
-		return regionFiles{}, fmt.Errorf("read REGION_DIRECTORY: %w", err)
-	}
-	isImported := func(path string) bool {
-		info, err := os.Stat(path)
-		return err == nil && slices.ContainsFunc(sources, func(source dataset.Source) bool {
-			return source.Name == path && source.ImportedAt.After(info.ModTime())
-		})
-	}
-	return regionFiles{
-		elevationPaths: slices.DeleteFunc(files.elevationPaths, isImported),
-		osmPaths:       slices.DeleteFunc(files.osmPaths, isImported),
-	}, nil
-}
-
 func findRegionFiles(directory string) (regionFiles, error) {
 	directory, err := filepath.Abs(directory)
 	if err != nil {
@@ -59,4 +41,20 @@ func findRegionFiles(directory string) (regionFiles, error) {
 		return regionFiles{}, fmt.Errorf("%s has no elevation or .osm.pbf file", directory)
 	}
 	return files, nil
+}
+
+// separateImported returns the files that are new or changed, and the sources of the others.
+func (f regionFiles) separateImported(sources []dataset.Source) (regionFiles, []dataset.Source) {
+	paths := slices.Concat(f.elevationPaths, f.osmPaths)
+	imported := slices.DeleteFunc(slices.Clone(sources), func(source dataset.Source) bool {
+		info, err := os.Stat(source.Name)
+		return !slices.Contains(paths, source.Name) || err != nil || info.ModTime().After(source.ImportedAt)
+	})
+	isImported := func(path string) bool {
+		return slices.ContainsFunc(imported, func(source dataset.Source) bool { return source.Name == path })
+	}
+	return regionFiles{
+		elevationPaths: slices.DeleteFunc(slices.Clone(f.elevationPaths), isImported),
+		osmPaths:       slices.DeleteFunc(slices.Clone(f.osmPaths), isImported),
+	}, imported
 }

@@ -17,7 +17,7 @@ const UnknownTotal = -1
 
 const (
 	barInterval  = 100 * time.Millisecond
-	lineInterval = 5 * time.Second
+	lineInterval = 10 * time.Second
 )
 
 // Task is a running task. It is safe for concurrent use, and ignores errors of its output.
