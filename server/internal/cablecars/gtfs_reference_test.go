@@ -33,5 +33,5 @@ func TestReferenceFeedYieldsZugerbergFunicular(t *testing.T) {
 
 	departures, err := schedule.ListUphillDepartures(*funicular.Timetable, time.Date(2021, 7, 1, 12, 0, 0, 0, time.UTC))
 	require.NoError(t, err)
-	assert.Len(t, departures, 35)
+	assert.Len(t, departures, 36, "half of the 72 trips run uphill")
 }
