@@ -73,7 +73,7 @@ func TestCSVDeparturesAreServed(t *testing.T) {
 func TestCSVIntervalIsNotExpanded(t *testing.T) {
 	server := newServer(t)
 
-	require.NoError(t, importRows(t, server, "osm-way-1,up,1 Jan,31 Dec,,,8:30,16:30,15"))
+	require.NoError(t, importRows(t, server, "osm-way-1,up,1 Jan,31 Dec,,,8:30,16:30,15.0"))
 
 	service := getCableCar(t, server, "osm-way-1").Timetable.Services[0]
 	assert.Empty(t, service.Times)

@@ -3,11 +3,14 @@ package cablecars
 import (
 	"errors"
 	"fmt"
+	"math"
 	"strconv"
 
 	"toposcope/server/internal/openapi"
 	"toposcope/server/internal/schedule"
 )
+
+const maxHeadwayMinutes = 720
 
 var directionsByName = map[string][]openapi.Direction{
 	"up":   {openapi.DirectionUp},
@@ -55,11 +58,11 @@ func parseIntervals(firstText, lastText, headwayText string) ([]openapi.ServiceI
 	}
 	interval := openapi.ServiceInterval{Start: schedule.FormatServiceTime(startMinute), End: schedule.FormatServiceTime(endMinute)}
 	if headwayText != "" {
-		headwayMinutes, err := strconv.Atoi(headwayText)
-		if err != nil || headwayMinutes <= 0 {
-			return nil, fmt.Errorf("invalid interval_minutes %q: expected a positive integer", headwayText)
+		headwayMinutes, err := strconv.ParseFloat(headwayText, 64)
+		if err != nil || headwayMinutes < 1 || headwayMinutes > maxHeadwayMinutes || headwayMinutes != math.Trunc(headwayMinutes) {
+			return nil, fmt.Errorf("invalid interval_minutes %q: expected an integer from 1 to %d", headwayText, maxHeadwayMinutes)
 		}
-		interval.HeadwayMinutes = &headwayMinutes
+		interval.HeadwayMinutes = new(int(headwayMinutes))
 	}
 	return []openapi.ServiceInterval{interval}, nil
 }

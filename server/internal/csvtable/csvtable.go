@@ -2,7 +2,6 @@
 package csvtable
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
@@ -24,7 +23,11 @@ const (
 	delimiters       = ",;\t|"
 )
 
-var nonAlphanumericPattern = regexp.MustCompile(`[^\pL\pN]`)
+var (
+	nonAlphanumericPattern = regexp.MustCompile(`[^\pL\pN]`)
+	// Excel's "CSV (Macintosh)" ends lines with CR, which encoding/csv does not recognize.
+	lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+)
 
 // Schema names the columns to read. Headers match whatever their letter case and punctuation.
 // Other columns are ignored.
@@ -51,8 +54,9 @@ func ReadRows(source io.Reader, schema Schema) ([]Row, error) {
 	if len(text) > MaxSizeBytes {
 		return nil, fmt.Errorf("file exceeds the limit of %d MiB", MaxSizeBytes>>20)
 	}
+	lines := lineEndingReplacer.Replace(string(text))
 	for _, delimiter := range delimiters {
-		reader := csv.NewReader(bytes.NewReader(text))
+		reader := csv.NewReader(strings.NewReader(lines))
 		reader.Comma = delimiter
 		reader.FieldsPerRecord = -1
 		reader.TrimLeadingSpace = delimiter != '\t'

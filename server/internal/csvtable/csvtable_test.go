@@ -14,6 +14,7 @@ func TestReadRowsAcceptsSpreadsheetDialects(t *testing.T) {
 	files := map[string]string{
 		"commas":          "id,dining_hours\na,\"11, 18\"\n",
 		"semicolons":      "id;dining_hours\r\na;11, 18\r\n",
+		"CR line endings": "id;dining_hours\ra;11, 18\r",
 		"tabs":            "id\tdining_hours\na\t11, 18",
 		"byte-order mark": "\ufeff\"id\";dining_hours\na;11, 18\n",
 		"letter case":     "ID;Dining Hours\na;11, 18\n",
