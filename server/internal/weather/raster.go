@@ -47,6 +47,9 @@ func openSnowRaster(ctx context.Context, path string, options SnowImportOptions)
 		return snowRaster{}, fmt.Errorf("date %s is in the future", date.Format(time.DateOnly))
 	}
 	bound := info.Extent.Geometry().Bound()
+	if bound.Left() < -180 || bound.Right() > 180 {
+		return snowRaster{}, fmt.Errorf("raster longitudes %g to %g exceed ±180", bound.Left(), bound.Right())
+	}
 	raster := snowRaster{
 		path:      path,
 		date:      date,
