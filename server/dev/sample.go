@@ -6,8 +6,10 @@ import (
 	"io"
 	"slices"
 	"sync"
+	"time"
 
 	"toposcope/server/dev/sample"
+	"toposcope/server/dev/sampleschedules"
 	"toposcope/server/internal/app"
 	"toposcope/server/internal/database"
 	"toposcope/server/internal/dataset"
@@ -41,7 +43,7 @@ func loadSample(ctx context.Context, storage app.Storage, output io.Writer) erro
 	if err := storeSampleFeatures(ctx, storage, getFeatures(), output); err != nil {
 		return fmt.Errorf("store sample features: %w", err)
 	}
-	return nil
+	return sampleschedules.Load(ctx, storage.DB, time.Now())
 }
 
 func storeSampleTerrain(ctx context.Context, storage app.Storage, sources []terrain.Source, output io.Writer) error {
