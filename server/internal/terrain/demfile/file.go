@@ -10,6 +10,7 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
 
+	"toposcope/server/internal/gdal"
 	"toposcope/server/internal/terrain"
 )
 
@@ -56,13 +57,13 @@ func openRasterFile(ctx context.Context, directory workDirectory, name, path str
 
 func createView(ctx context.Context, directory workDirectory, path string, info rasterInfo) (string, rasterInfo, error) {
 	unscaledPath := directory.newPath(".vrt")
-	_, err := runGDAL(ctx, "gdal_translate", "-q", "-ot", "Float32", "-unscale", "-colorinterp", "gray", path, unscaledPath)
+	_, err := gdal.Run(ctx, "gdal_translate", "-q", "-ot", "Float32", "-unscale", "-colorinterp", "gray", path, unscaledPath)
 	if err != nil || info.isNorthUp() {
 		return unscaledPath, info, err
 	}
 	// gdalbuildvrt takes only north-up rasters.
 	northUpPath := directory.newPath(".vrt")
-	if _, err := runGDAL(ctx, "gdalwarp", "-q", "-r", "cubic", "-dstnodata", noDataValue, unscaledPath, northUpPath); err != nil {
+	if _, err := gdal.Run(ctx, "gdalwarp", "-q", "-r", "cubic", "-dstnodata", noDataValue, unscaledPath, northUpPath); err != nil {
 		return "", rasterInfo{}, err
 	}
 	info, err = readRasterInfo(ctx, northUpPath)
@@ -76,17 +77,17 @@ func measureRaster(ctx context.Context, path string, info rasterInfo) (bounds or
 		x, y := width*float64(index)/outlineSegmentCount, height*float64(index)/outlineSegmentCount
 		positions = append(positions, orb.Point{x, 0}, orb.Point{x, height}, orb.Point{0, y}, orb.Point{width, y})
 	}
-	points, err := convertCellsToLonLat(ctx, path, positions)
+	points, err := gdal.ConvertCellsToLonLat(ctx, path, positions)
 	if err != nil {
 		return orb.Bound{}, 0, err
 	}
 	centre := points[0]
-	if !isTransformed(centre) || math.Abs(centre.Lat()) > 90 {
+	if !gdal.IsTransformed(centre) || math.Abs(centre.Lat()) > 90 {
 		return orb.Bound{}, 0, errors.New("its georeference is not a position on Earth")
 	}
 	bounds = centre.Bound()
 	for _, point := range points {
-		if isTransformed(point) {
+		if gdal.IsTransformed(point) {
 			// Longitudes stay continuous across the antimeridian.
 			bounds = bounds.Extend(orb.Point{centre.Lon() + math.Remainder(point.Lon()-centre.Lon(), 360), point.Lat()})
 		}

@@ -14,6 +14,7 @@ import (
 	"github.com/paulmach/orb/maptile"
 	"github.com/stretchr/testify/require"
 
+	"toposcope/server/internal/gdal"
 	"toposcope/server/internal/terrain"
 )
 
@@ -51,7 +52,7 @@ func writeGeoTIFF(t *testing.T, options string, getCell cellFunc) string {
 		grid = fmt.Appendln(grid, getCell(index%rasterSize, index/rasterSize))
 	}
 	path := filepath.Join(t.TempDir(), "model.tif")
-	_, err := runGDAL(t.Context(), "gdal_translate", append(strings.Fields(options), writeFile(t, "model.asc", grid), path)...)
+	_, err := gdal.Run(t.Context(), "gdal_translate", append(strings.Fields(options), writeFile(t, "model.asc", grid), path)...)
 	require.NoError(t, err)
 	return path
 }

@@ -9,6 +9,8 @@ import (
 	"math"
 	"regexp"
 	"strings"
+
+	"toposcope/server/internal/gdal"
 )
 
 const (
@@ -44,7 +46,7 @@ type rasterInfo struct {
 }
 
 func readRasterInfo(ctx context.Context, path string, options ...string) (rasterInfo, error) {
-	output, err := runGDAL(ctx, "gdalinfo", append(options, "-json", "-nomd", path)...)
+	output, err := gdal.Run(ctx, "gdalinfo", append(options, "-json", "-nomd", path)...)
 	if err != nil {
 		return rasterInfo{}, err
 	}

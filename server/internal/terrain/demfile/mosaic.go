@@ -7,6 +7,7 @@ import (
 	"slices"
 	"strings"
 
+	"toposcope/server/internal/gdal"
 	"toposcope/server/internal/terrain"
 )
 
@@ -49,7 +50,7 @@ func buildMosaic(ctx context.Context, directory workDirectory, files []rasterFil
 	if err := os.WriteFile(listPath, []byte(strings.Join(paths, "\n")), 0o600); err != nil {
 		return nil, err
 	}
-	_, err := runGDAL(ctx, "gdalbuildvrt", "-q", "-strict", "-vrtnodata", noDataValue, "-input_file_list", listPath, path)
+	_, err := gdal.Run(ctx, "gdalbuildvrt", "-q", "-strict", "-vrtnodata", noDataValue, "-input_file_list", listPath, path)
 	if err != nil {
 		return nil, err
 	}
@@ -69,8 +70,8 @@ func (m *mosaic) reduceResolution(ctx context.Context) error {
 	fullPath := m.path
 	m.path = m.directory.newPath(".vrt")
 	m.extent.Max = m.extent.Max.Add(image.Pt(factor-1, factor-1)).Div(factor)
-	arguments := append(formatIntegers("-outsize", m.extent.Dx(), m.extent.Dy()), "-q", "-r", "average", fullPath, m.path)
-	_, err := runGDAL(ctx, "gdal_translate", arguments...)
+	arguments := append(gdal.FormatOption("-outsize", m.extent.Dx(), m.extent.Dy()), "-q", "-r", "average", fullPath, m.path)
+	_, err := gdal.Run(ctx, "gdal_translate", arguments...)
 	return err
 }
 

@@ -12,6 +12,7 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/maptile"
 
+	"toposcope/server/internal/gdal"
 	"toposcope/server/internal/terrain"
 )
 
@@ -41,7 +42,7 @@ func (m *mosaic) ReadTile(ctx context.Context, tile maptile.Tile) (*terrain.Rast
 	}
 	return terrain.ComputeRaster(rect, func(x, y int) float32 {
 		position := mesh.interpolatePosition(x-rect.Min.X, y-rect.Min.Y)
-		if !isTransformed(position) {
+		if !gdal.IsTransformed(position) {
 			return terrain.Missing
 		}
 		return cells.InterpolateElevation(position.X(), position.Y())
@@ -66,8 +67,8 @@ func (m *mosaic) readCells(ctx context.Context, window image.Rectangle) (*terrai
 	}
 	defer os.RemoveAll(outputDirectory)
 	outputPath := filepath.Join(outputDirectory, "cells.raw")
-	arguments := formatIntegers("-srcwin", window.Min.X, window.Min.Y, window.Dx(), window.Dy())
-	if _, err := runGDAL(ctx, "gdal_translate", append(arguments, "-q", "-of", "ENVI", m.path, outputPath)...); err != nil {
+	arguments := gdal.FormatOption("-srcwin", window.Min.X, window.Min.Y, window.Dx(), window.Dy())
+	if _, err := gdal.Run(ctx, "gdal_translate", append(arguments, "-q", "-of", "ENVI", m.path, outputPath)...); err != nil {
 		return nil, err
 	}
 	content, err := os.ReadFile(outputPath)
@@ -103,13 +104,13 @@ func (m *mosaic) projectMesh(ctx context.Context, tile maptile.Tile) (mesh, erro
 			points = append(points, terrain.UnprojectPixel(x+0.5, y+0.5, tile.Z))
 		}
 	}
-	return convertLonLatToCells(ctx, m.path, points)
+	return gdal.ConvertLonLatToCells(ctx, m.path, points)
 }
 
 func (m mesh) getCellRect() image.Rectangle {
 	var rect image.Rectangle
 	for _, position := range m {
-		if isTransformed(position) {
+		if gdal.IsTransformed(position) {
 			x, y := int(math.Floor(position.X())), int(math.Floor(position.Y()))
 			rect = rect.Union(image.Rect(x, y, x+1, y+1))
 		}

@@ -1,4 +1,5 @@
-package demfile
+// Package gdal runs GDAL's command-line programs.
+package gdal
 
 import (
 	"bytes"
@@ -15,22 +16,22 @@ import (
 	"github.com/paulmach/orb"
 )
 
-var gdalErrorPattern = regexp.MustCompile(`(?m)^ERROR \d+: (.+)$`)
+var errorLinePattern = regexp.MustCompile(`(?m)^ERROR \d+: (.+)$`)
 
-// runGDAL runs a GDAL program and returns its standard output. GDAL reports some read errors with
+// Run runs a GDAL program and returns its standard output. GDAL reports some read errors with
 // exit status 0, so an error line on standard error is a failure too.
-func runGDAL(ctx context.Context, program string, arguments ...string) ([]byte, error) {
+func Run(ctx context.Context, program string, arguments ...string) ([]byte, error) {
 	var diagnostics bytes.Buffer
-	command := newGDALCommand(ctx, program, arguments...)
+	command := newCommand(ctx, program, arguments...)
 	command.Stderr = &diagnostics
 	output, err := command.Output()
-	if match := gdalErrorPattern.FindSubmatch(diagnostics.Bytes()); match != nil {
+	if match := errorLinePattern.FindSubmatch(diagnostics.Bytes()); match != nil {
 		return nil, fmt.Errorf("%s: %s", program, match[1])
 	}
 	return output, describeRunError(program, err)
 }
 
-func newGDALCommand(ctx context.Context, program string, arguments ...string) *exec.Cmd {
+func newCommand(ctx context.Context, program string, arguments ...string) *exec.Cmd {
 	command := exec.CommandContext(ctx, program, arguments...)
 	// By default GDAL writes an index file beside a gzip file.
 	command.Env = append(os.Environ(), "CPL_VSIL_GZIP_WRITE_PROPERTIES=NO")
@@ -47,13 +48,13 @@ func describeRunError(program string, err error) error {
 	return nil
 }
 
-// convertCellsToLonLat converts positions in the cell grid of the raster at path.
-func convertCellsToLonLat(ctx context.Context, path string, positions []orb.Point) ([]orb.Point, error) {
+// ConvertCellsToLonLat converts positions in the cell grid of the raster at path.
+func ConvertCellsToLonLat(ctx context.Context, path string, positions []orb.Point) ([]orb.Point, error) {
 	return transformPoints(ctx, positions, path)
 }
 
-// convertLonLatToCells is the inverse of convertCellsToLonLat.
-func convertLonLatToCells(ctx context.Context, path string, points []orb.Point) ([]orb.Point, error) {
+// ConvertLonLatToCells is the inverse of ConvertCellsToLonLat.
+func ConvertLonLatToCells(ctx context.Context, path string, points []orb.Point) ([]orb.Point, error) {
 	return transformPoints(ctx, points, "-i", path)
 }
 
@@ -64,7 +65,7 @@ func transformPoints(ctx context.Context, points []orb.Point, arguments ...strin
 	for _, point := range points {
 		fmt.Fprintln(&input, point.X(), point.Y())
 	}
-	command := newGDALCommand(ctx, program, append([]string{"-t_srs", "EPSG:4326", "-output_xy"}, arguments...)...)
+	command := newCommand(ctx, program, append([]string{"-t_srs", "EPSG:4326", "-output_xy"}, arguments...)...)
 	command.Stdin = &input
 	output, err := command.Output()
 	if err != nil {
@@ -85,11 +86,13 @@ func transformPoints(ctx context.Context, points []orb.Point, arguments ...strin
 	return transformed, nil
 }
 
-func isTransformed(point orb.Point) bool {
+// IsTransformed is false for a converted point that lay outside the domain of the projection.
+func IsTransformed(point orb.Point) bool {
 	return !math.IsNaN(point.X())
 }
 
-func formatIntegers(option string, values ...int) []string {
+// FormatOption returns the arguments of an option with integer values.
+func FormatOption(option string, values ...int) []string {
 	arguments := []string{option}
 	for _, value := range values {
 		arguments = append(arguments, strconv.Itoa(value))
