@@ -26,8 +26,10 @@ const (
 
 // region is connected ground above the sweep's level. Only the fields of a root are current.
 type region struct {
-	parent   regionID
-	reached  boundary
+	parent    regionID
+	reached   boundary
+	cellCount int
+	// highestM is the elevation of the highest summit or unnamed high ground.
 	highestM float64
 	// pendingSummit is the index of the summit at highestM while its key col is undecided.
 	pendingSummit int
@@ -68,6 +70,7 @@ func (s *regionSet) mergeRegions(first, second regionID, levelM float64) regionI
 	}
 	lower := &s.regions[lowerID]
 	lower.parent = higherID
+	s.regions[higherID].cellCount += lower.cellCount
 	s.decideKeyCol(lower, keyCol{elevationM: levelM})
 	if lower.reached != noBoundary {
 		s.markBoundary(higherID, lower.reached)
@@ -78,6 +81,21 @@ func (s *regionSet) mergeRegions(first, second regionID, levelM float64) regionI
 // isHigherThan breaks a tie by summit index, so that twin summits rank alike in every window.
 func (r region) isHigherThan(other region) bool {
 	return r.highestM > other.highestM || r.highestM == other.highestM && r.pendingSummit < other.pendingSummit
+}
+
+// countCell adds a cell to a region and returns the region's cell count.
+func (s *regionSet) countCell(id regionID) int {
+	root := &s.regions[s.findRoot(id)]
+	root.cellCount++
+	return root.cellCount
+}
+
+// markHighGround records that a region has ground above levelM, whatever summits it holds.
+func (s *regionSet) markHighGround(id regionID, levelM float64) {
+	if root := &s.regions[s.findRoot(id)]; levelM > root.highestM {
+		root.highestM = levelM
+		s.decideKeyCol(root, keyCol{elevationM: levelM})
+	}
 }
 
 func (s *regionSet) markBoundary(id regionID, reached boundary) {

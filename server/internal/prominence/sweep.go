@@ -7,10 +7,11 @@ import (
 )
 
 const (
-	// modelToleranceM is how far the terrain model must rise above a summit to count as higher
-	// ground. Surface models include trees, so they often read a rounded summit too high.
-	modelToleranceM = 30
-	maxElevationM   = 10_000
+	// Terrain counts as higher ground than a summit when at least minHighGroundAreaM2 of it is more
+	// than modelToleranceM higher. Surface models include trees, and have spikes where clouds were.
+	modelToleranceM     = 30
+	minHighGroundAreaM2 = 150_000
+	maxElevationM       = 10_000
 )
 
 var neighbourOffsets = [...]image.Point{
@@ -25,15 +26,21 @@ type summit struct {
 // sweep lowers a level from the highest cell of a raster to the sea. The level at which the region
 // around a summit first joins higher ground is its key col.
 type sweep struct {
-	raster  *terrain.Raster
-	regions *regionSet
+	raster     *terrain.Raster
+	cellAreaM2 float64
+	regions    *regionSet
 	// cellRegions is noRegion for a cell below the level.
 	cellRegions []regionID
 }
 
 // findKeyCols returns the key col of each summit. Their cells have an elevation in raster.
-func findKeyCols(raster *terrain.Raster, summits []summit) []keyCol {
-	s := sweep{raster: raster, regions: newRegionSet(len(summits)), cellRegions: make([]regionID, len(raster.ElevationsM))}
+func findKeyCols(raster *terrain.Raster, cellSizeM float64, summits []summit) []keyCol {
+	s := sweep{
+		raster:      raster,
+		cellAreaM2:  cellSizeM * cellSizeM,
+		regions:     newRegionSet(len(summits)),
+		cellRegions: make([]regionID, len(raster.ElevationsM)),
+	}
 	summitIndexesByCell := map[int32][]int{}
 	for summitIndex, summit := range summits {
 		cellIndex := int32(raster.GetIndex(summit.cell.X, summit.cell.Y))
@@ -68,7 +75,10 @@ func (s *sweep) addCell(cellIndex int, levelM float64) regionID {
 		}
 	}
 	if region == noRegion {
-		region = s.regions.addRegion(levelM-modelToleranceM, noSummit)
+		region = s.regions.addRegion(0, noSummit)
+	}
+	if areaM2 := float64(s.regions.countCell(region)) * s.cellAreaM2; areaM2 >= minHighGroundAreaM2 {
+		s.regions.markHighGround(region, levelM-modelToleranceM)
 	}
 	if reached != noBoundary {
 		s.regions.markBoundary(region, reached)

@@ -9,6 +9,8 @@ import (
 	"toposcope/server/internal/terrain"
 )
 
+const cellSizeM = 500
+
 // buildRidge returns a raster with profileM in its middle row, between two rows of surroundingM.
 func buildRidge(surroundingM float32, profileM ...float32) *terrain.Raster {
 	return terrain.ComputeRaster(image.Rect(0, 0, len(profileM), 3), func(x, y int) float32 {
@@ -26,13 +28,13 @@ func buildSummit(column int, elevationM float64) summit {
 func TestFindKeyColsReturnsTheHighestColToHigherGround(t *testing.T) {
 	ridge := buildRidge(10, 10, 900, 300, 700, 400, 800, 10)
 
-	assert.Equal(t, []keyCol{{elevationM: 400}}, findKeyCols(ridge, []summit{buildSummit(3, 700)}))
+	assert.Equal(t, []keyCol{{elevationM: 400}}, findKeyCols(ridge, cellSizeM, []summit{buildSummit(3, 700)}))
 }
 
 func TestFindKeyColsPassesOverLowerSummits(t *testing.T) {
 	ridge := buildRidge(10, 10, 700, 500, 600, 200, 900, 10)
 
-	keyCols := findKeyCols(ridge, []summit{buildSummit(1, 700), buildSummit(3, 600)})
+	keyCols := findKeyCols(ridge, cellSizeM, []summit{buildSummit(1, 700), buildSummit(3, 600)})
 
 	assert.Equal(t, []keyCol{{elevationM: 200}, {elevationM: 500}}, keyCols)
 }
@@ -40,7 +42,7 @@ func TestFindKeyColsPassesOverLowerSummits(t *testing.T) {
 func TestFindKeyColsRanksSummitsByCatalogueElevation(t *testing.T) {
 	ridge := buildRidge(10, 10, 690, 500, 700, 200, 900, 10)
 
-	keyCols := findKeyCols(ridge, []summit{buildSummit(1, 720), buildSummit(3, 705)})
+	keyCols := findKeyCols(ridge, cellSizeM, []summit{buildSummit(1, 720), buildSummit(3, 705)})
 
 	assert.Equal(t, []keyCol{{elevationM: 200}, {elevationM: 500}}, keyCols)
 }
@@ -48,7 +50,7 @@ func TestFindKeyColsRanksSummitsByCatalogueElevation(t *testing.T) {
 func TestFindKeyColsGivesTheFullDropToOneOfTwoEqualSummits(t *testing.T) {
 	ridge := buildRidge(10, 10, 700, 500, 700, 200, 900, 10)
 
-	keyCols := findKeyCols(ridge, []summit{buildSummit(1, 700), buildSummit(3, 700)})
+	keyCols := findKeyCols(ridge, cellSizeM, []summit{buildSummit(1, 700), buildSummit(3, 700)})
 
 	assert.Equal(t, []keyCol{{elevationM: 200}, {elevationM: 500}}, keyCols)
 }
@@ -56,23 +58,29 @@ func TestFindKeyColsGivesTheFullDropToOneOfTwoEqualSummits(t *testing.T) {
 func TestFindKeyColsIgnoresTerrainWithinTheModelTolerance(t *testing.T) {
 	ridge := buildRidge(10, 10, 700, 720, 200, 900, 10)
 
-	assert.Equal(t, []keyCol{{elevationM: 200}}, findKeyCols(ridge, []summit{buildSummit(1, 700)}))
+	assert.Equal(t, []keyCol{{elevationM: 200}}, findKeyCols(ridge, cellSizeM, []summit{buildSummit(1, 700)}))
+}
+
+func TestFindKeyColsIgnoresANarrowSpikeWithoutASummit(t *testing.T) {
+	ridge := buildRidge(10, 10, 700, 500, 950, 200, 900, 900, 10)
+
+	assert.Equal(t, []keyCol{{elevationM: 200}}, findKeyCols(ridge, 300, []summit{buildSummit(1, 700)}))
 }
 
 func TestFindKeyColsReturnsSeaLevelForTheHighestSummitOfAnIsland(t *testing.T) {
 	island := buildRidge(0, 0, 300, 700, 0)
 
-	assert.Equal(t, []keyCol{{elevationM: 0}}, findKeyCols(island, []summit{buildSummit(2, 700)}))
+	assert.Equal(t, []keyCol{{elevationM: 0}}, findKeyCols(island, cellSizeM, []summit{buildSummit(2, 700)}))
 }
 
 func TestFindKeyColsReportsARidgeThatLeavesTheWindowAboveTheCol(t *testing.T) {
 	ridge := buildRidge(10, 600, 700, 200, 900, 10)
 
-	assert.Equal(t, []keyCol{{unknownAt: windowEdge}}, findKeyCols(ridge, []summit{buildSummit(1, 700)}))
+	assert.Equal(t, []keyCol{{unknownAt: windowEdge}}, findKeyCols(ridge, cellSizeM, []summit{buildSummit(1, 700)}))
 }
 
 func TestFindKeyColsReportsARidgeThatReachesMissingTerrainAboveTheCol(t *testing.T) {
 	ridge := buildRidge(10, terrain.Missing, 650, 600, 700, 200, 900, 10)
 
-	assert.Equal(t, []keyCol{{unknownAt: missingTerrain}}, findKeyCols(ridge, []summit{buildSummit(3, 700)}))
+	assert.Equal(t, []keyCol{{unknownAt: missingTerrain}}, findKeyCols(ridge, cellSizeM, []summit{buildSummit(3, 700)}))
 }

@@ -62,7 +62,7 @@ func sweepWindow(ctx context.Context, tx *database.Tx, model Terrain, zoom mapti
 		}
 	}
 	keyCols := make(map[string]keyCol, len(summits))
-	for index, col := range findKeyCols(raster, summits) {
+	for index, col := range findKeyCols(raster, terrain.GetPixelSizeM(bounds.Center().Lat(), zoom), summits) {
 		keyCols[peakIDs[index]] = col
 	}
 	return keyCols, nil
