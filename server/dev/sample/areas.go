@@ -16,7 +16,7 @@ const (
 	// parkRadiusPerElevation extends the park along the ridges and keeps it out of the valleys.
 	parkRadiusPerElevation = 1.5
 	// parkOffsetM shifts the park from the highest summit away from the town.
-	parkOffsetM = 4_500
+	parkOffsetM = 3_500
 )
 
 func (b *builder) addLandCover(settlementMask *raster.Grid) {

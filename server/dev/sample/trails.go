@@ -20,7 +20,7 @@ const (
 	maxSummitSACGrade = 6
 	// The most important summits have two routes, the following ones one.
 	traversedSummitCount = 60
-	reachedSummitCount   = 220
+	reachedSummitCount   = 250
 	// ungradedInterval leaves every nth route to a minor summit without a grade.
 	ungradedInterval   = 6
 	maxFootpathLengthM = 6_000
@@ -37,7 +37,7 @@ func (b *builder) addTrails() {
 		}
 	}
 	for _, hut := range b.huts {
-		for _, neighbor := range takeFirst(landscape.SortByDistance(b.huts, hut)[1:], 2) {
+		for _, neighbor := range takeFirst(landscape.SortByDistance(b.huts, hut)[1:], 3) {
 			b.network.Connect(b.newNamedTrail(hut, maxHikingSACGrade), hut, neighbor)
 		}
 	}
@@ -62,9 +62,21 @@ func (b *builder) addSummitTraverses() []orb.LineString {
 			trail.MaxSACGrade = maxHikingSACGrade
 		}
 		normalRoutes = append(normalRoutes, b.network.Connect(trail, summit.Point, starts[0]))
-		b.network.Connect(trail, summit.Point, starts[1])
+		b.network.Connect(trail, summit.Point, selectDescentEnd(summit.Point, starts))
 	}
 	return normalRoutes
+}
+
+// selectDescentEnd returns the first of the next few starts that lies across summit from starts[0],
+// or starts[1] if none does.
+func selectDescentEnd(summit orb.Point, starts []orb.Point) orb.Point {
+	for _, start := range takeFirst(starts[1:], 4) {
+		// By the law of cosines, the angle at summit exceeds 90°.
+		if planar.DistanceSquared(start, starts[0]) > planar.DistanceSquared(start, summit)+planar.DistanceSquared(starts[0], summit) {
+			return start
+		}
+	}
+	return starts[1]
 }
 
 func (b *builder) addSummitSpurs() {

@@ -21,10 +21,7 @@ const (
 	meanderAmplitudeM     = 70
 )
 
-var (
-	meanderNoiseX = noise.Field{Seed: 40, WavelengthM: 380, OctaveCount: 2, Gain: 0.4}
-	meanderNoiseY = noise.Field{Seed: 41, WavelengthM: 380, OctaveCount: 2, Gain: 0.4}
-)
+var meanderNoise = noise.Field{Seed: 40, WavelengthM: 380, OctaveCount: 2, Gain: 0.4}
 
 func (b *builder) addOcean() {
 	elevation := b.land.Elevation
@@ -83,10 +80,8 @@ func (b *builder) shapeStream(cells []int, positions map[int]orb.Point) orb.Line
 	for index, cell := range cells {
 		point, isConfluence := positions[cell]
 		if !isConfluence {
-			center := b.land.Elevation.ToPoint(cell)
-			x, y := center[0], center[1]
 			amplitudeM := meanderAmplitudeM * noise.Smoothstep(2, 30, b.land.Drainage.AreaKm2.At(cell))
-			point = orb.Point{x + amplitudeM*meanderNoiseX.Sample(x, y), y + amplitudeM*meanderNoiseY.Sample(x, y)}
+			point = meanderNoise.Warp(b.land.Elevation.ToPoint(cell), amplitudeM)
 		}
 		line[index] = point
 	}

@@ -15,6 +15,8 @@ type site struct {
 	climateElevationM float64
 	// convexityM is positive on ridges and negative in gullies.
 	convexityM float64
+	// ribHeightM is the convexity at the scale of a few cells.
+	ribHeightM float64
 	slope      float64
 	// northness is the slope down towards north.
 	northness float64
@@ -52,8 +54,8 @@ func rateGlacier(s site) float64 {
 
 func rateRock(s site) float64 {
 	// Cliffs are bare at any elevation. Towards the summits, gentler ground is bare too.
-	minSlope := 1.1 - max(s.climateElevationM-1_700, 0)/1_900
-	return 8 * (s.slope + max(s.convexityM, 0)*s.elevationM/500_000 + 0.15*s.patchiness - minSlope)
+	minSlope := 1.3 - max(s.climateElevationM-1_500, 0)/1_650
+	return 8 * (s.slope + min(s.ribHeightM, 8)/25 + 0.15*s.patchiness - minSlope)
 }
 
 func rateScree(s site) float64 {
@@ -84,5 +86,5 @@ func rateGrassland(s site) float64 {
 // rateDryGround is negative along streams. That splits each belt into polygons of one mountainside,
 // which are cheap to clip to a tile.
 func rateDryGround(s site) float64 {
-	return 1 - 9*s.wetness
+	return 1 - 7*s.wetness
 }

@@ -10,14 +10,15 @@ import (
 )
 
 const (
-	minAreaM2        = 20_000
-	outlineSigmaM    = 30
+	minAreaM2        = 12_000
+	outlineSigmaM    = 25
 	minStreamAreaKm2 = 0.6
 )
 
 var (
-	beltNoise  = noise.Field{Seed: 20, WavelengthM: 1_800, OctaveCount: 4, Gain: 0.65}
-	patchNoise = noise.Field{Seed: 21, WavelengthM: 1_100, OctaveCount: 4, Gain: 0.6}
+	beltNoise   = noise.Field{Seed: 20, WavelengthM: 1_800, OctaveCount: 4, Gain: 0.65}
+	fringeNoise = noise.Field{Seed: 22, WavelengthM: 260, OctaveCount: 2, Gain: 0.6}
+	patchNoise  = noise.Field{Seed: 21, WavelengthM: 1_100, OctaveCount: 4, Gain: 0.6}
 )
 
 // Area is a polygon with the OSM tag of its cover.
@@ -63,19 +64,22 @@ func newSiteReader(land *landscape.Landscape, settlementMask *raster.Grid) func(
 		}
 		return (smoothed.At(cell) - smoothed.At(cell+smoothed.Size)) / smoothed.CellSizeM
 	})
-	slope := land.Slope.Blur(40)
+	slope := land.Slope.Blur(25)
+	fringe := renderNoise(fringeNoise, smoothed)
+	nearby := land.Elevation.Blur(60)
 	wetness := land.ComputeWaterMask(minStreamAreaKm2).Blur(30)
 	belt, patch := renderNoise(beltNoise, smoothed), renderNoise(patchNoise, smoothed)
 	return func(cell int) site {
 		elevationM := land.Elevation.At(cell)
 		return site{
 			elevationM:        elevationM,
-			climateElevationM: elevationM + 170*northness.At(cell) + 280*belt.At(cell),
+			climateElevationM: elevationM + 170*northness.At(cell) + 280*belt.At(cell) + 130*fringe.At(cell),
+			ribHeightM:        elevationM - nearby.At(cell),
 			convexityM:        elevationM - smoothed.At(cell),
 			slope:             slope.At(cell),
 			northness:         northness.At(cell),
 			wetness:           wetness.At(cell),
-			patchiness:        patch.At(cell),
+			patchiness:        patch.At(cell) + 0.2*fringe.At(cell),
 			settlement:        settlementMask.At(cell),
 		}
 	}

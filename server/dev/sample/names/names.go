@@ -3,6 +3,7 @@
 package names
 
 import (
+	"math"
 	"strconv"
 	"strings"
 
@@ -16,12 +17,15 @@ const languageBorderM = -7_000
 
 // Generator never returns a name twice.
 type Generator struct {
-	isUsed map[string]bool
+	isUsed        map[string]bool
+	stemUseCounts map[string]int
 }
+
+type candidateName struct{ name, stem string }
 
 // NewGenerator returns a generator that has used no name.
 func NewGenerator() *Generator {
-	return &Generator{isUsed: map[string]bool{}}
+	return &Generator{isUsed: map[string]bool{}, stemUseCounts: map[string]int{}}
 }
 
 // GenerateName returns a name in the language spoken at point, in metres from the island's centre.
@@ -32,9 +36,16 @@ func (g *Generator) GenerateName(kind Kind, point orb.Point) string {
 	for number := 2; len(candidates) == 0; number++ {
 		candidates = g.listUnusedNames(language, kind, " "+strconv.Itoa(number))
 	}
-	name := candidates[int(noise.Hash(int(point[0]), int(point[1]), int(kind))*float64(len(candidates)))]
-	g.isUsed[name] = true
-	return name
+	// The least used stem wins, and the hash breaks ties.
+	best, minRank := candidates[0], math.Inf(1)
+	for index, candidate := range candidates {
+		if rank := float64(g.stemUseCounts[candidate.stem]) + noise.Hash(int(point[0]), int(point[1]), index); rank < minRank {
+			best, minRank = candidate, rank
+		}
+	}
+	g.isUsed[best.name] = true
+	g.stemUseCounts[best.stem]++
+	return best.name
 }
 
 // GenerateSubsidiaryName names a lower top after its main summit, as in "Kleines Firnhorn". It
@@ -58,16 +69,16 @@ var subsidiaryForms = []struct{ suffix, adjective string }{
 	{"stein", "Kleiner"}, {"stock", "Hinterer"}, {"joch", "Niederes"},
 }
 
-func (g *Generator) listUnusedNames(language vocabulary, kind Kind, suffix string) []string {
-	var names []string
+func (g *Generator) listUnusedNames(language vocabulary, kind Kind, suffix string) []candidateName {
+	var candidates []candidateName
 	for _, pattern := range language.patterns[kind] {
 		for _, stem := range language.stems {
 			if name := strings.Replace(pattern, "*", stem, 1) + suffix; !g.isUsed[name] {
-				names = append(names, name)
+				candidates = append(candidates, candidateName{name, stem})
 			}
 		}
 	}
-	return names
+	return candidates
 }
 
 func selectVocabulary(point orb.Point) vocabulary {

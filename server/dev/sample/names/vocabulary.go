@@ -48,7 +48,7 @@ var german = vocabulary{
 		Stream:     {"*bach", "*graben"},
 		Lake:       {"*see"},
 		Trail:      {"*steig", "*weg", "*-Höhenweg"},
-		Lift:       {"*lift"},
+		Lift:       {"*lift", "*karlift"},
 		Piste:      {"*abfahrt", "*hang", "*piste"},
 	},
 }

@@ -1,7 +1,11 @@
 // Package noise provides stateless pseudo-random functions of position.
 package noise
 
-import "math"
+import (
+	"math"
+
+	"github.com/paulmach/orb"
+)
 
 const gradientCount = 16
 
@@ -34,6 +38,14 @@ func (f Field) Sample(xM, yM float64) float64 {
 		x, y = 2*x, 2*y
 	}
 	return sum / math.Sqrt(amplitudeSum)
+}
+
+// Warp displaces point along each axis by amplitudeM times an independent sample of the field.
+func (f Field) Warp(point orb.Point, amplitudeM float64) orb.Point {
+	x, y := point[0], point[1]
+	fieldY := f
+	fieldY.Seed++
+	return orb.Point{x + amplitudeM*f.Sample(x, y), y + amplitudeM*fieldY.Sample(x, y)}
 }
 
 // Hash maps three integers to a uniformly distributed value in [0, 1).

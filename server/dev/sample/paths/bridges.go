@@ -43,12 +43,14 @@ func findBridge(start, end orb.Point, riverSegments [][2]orb.Point) orb.LineStri
 	return nil
 }
 
+// selectSegments returns the segments of lines that overlap bound on the x axis.
 func selectSegments(lines []orb.LineString, bound orb.Bound) [][2]orb.Point {
 	var segments [][2]orb.Point
 	for _, line := range lines {
 		for index := 1; index < len(line); index++ {
-			if bound.Intersects(line[index-1].Bound().Extend(line[index])) {
-				segments = append(segments, [2]orb.Point{line[index-1], line[index]})
+			start, end := line[index-1], line[index]
+			if max(start[0], end[0]) >= bound.Left() && min(start[0], end[0]) <= bound.Right() {
+				segments = append(segments, [2]orb.Point{start, end})
 			}
 		}
 	}

@@ -5,10 +5,17 @@ import (
 	"github.com/paulmach/orb"
 
 	"toposcope/server/dev/sample/landscape"
+	"toposcope/server/dev/sample/noise"
 	"toposcope/server/dev/sample/polyline"
 )
 
-const smoothingPassCount = 4
+const (
+	smoothingPassCount = 4
+	bendAmplitudeM     = 50
+)
+
+// bendNoise curves the stretches that follow an axis of the grid.
+var bendNoise = noise.Field{Seed: 32, WavelengthM: 280, OctaveCount: 1}
 
 // Route is a request for a connection. Its Tags are OSM tags.
 type Route struct {
@@ -116,7 +123,7 @@ func (n *Network) positionCells(cells []int) orb.LineString {
 	pinned := map[int]bool{}
 	for index, cell := range cells {
 		if line[index], pinned[index] = n.positions[cell]; !pinned[index] {
-			line[index] = n.router.elevation.ToPoint(cell)
+			line[index] = bendNoise.Warp(n.router.elevation.ToPoint(cell), bendAmplitudeM)
 		}
 	}
 	line = polyline.Smooth(line, smoothingPassCount, pinned)

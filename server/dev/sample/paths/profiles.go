@@ -22,8 +22,8 @@ var (
 	Track      = Profile{maxGradient: 0.14, doubleCostSlope: 0.55, reuseFactor: 0.4, switchbackLengthM: 320}
 	Street     = Profile{maxGradient: 0.15, doubleCostSlope: 0.5, reuseFactor: 1.2}
 	Footpath   = Profile{maxGradient: 0.22, doubleCostSlope: 0.8, reuseFactor: 2, switchbackLengthM: 110}
-	Trail      = Profile{maxGradient: 0.26, doubleCostSlope: 0.8, reuseFactor: 0.55, switchbackLengthM: 130}
+	Trail      = Profile{maxGradient: 0.26, doubleCostSlope: 0.8, reuseFactor: 0.65, altitudeCost: 0.04, switchbackLengthM: 130}
 	ViaFerrata = Profile{maxGradient: 2, doubleCostSlope: 3, reuseFactor: 5}
 	SkiTour    = Profile{maxGradient: 0.45, doubleCostSlope: 0.55, reuseFactor: 1.3}
-	Piste      = Profile{maxGradient: 0.5, doubleCostSlope: 0.8, reuseFactor: 2, ascentCost: 40}
+	Piste      = Profile{maxGradient: 0.5, doubleCostSlope: 0.8, reuseFactor: 0.85, ascentCost: 40}
 )

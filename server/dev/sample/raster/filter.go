@@ -11,7 +11,22 @@ const kernelRadiusSigmas = 2.5
 // Blur returns the grid convolved with a Gaussian whose standard deviation is sigmaM.
 func (g *Grid) Blur(sigmaM float64) *Grid {
 	kernel := buildGaussianKernel(sigmaM / g.CellSizeM)
-	return g.convolveColumns(kernel).transpose().convolveColumns(kernel).transpose()
+	radius := len(kernel) / 2
+	result := NewGrid(g.Size, g.WidthM())
+	g.forEachRow(func(row int) {
+		// The row after the vertical pass, with its border values repeated on both sides.
+		padded := make([]float32, g.Size+2*radius)
+		for index, weight := range kernel {
+			addScaled(padded[radius:][:g.Size], g.getRow(g.clampIndex(row+index-radius)), weight)
+		}
+		for index := range radius {
+			padded[index], padded[radius+g.Size+index] = padded[radius], padded[radius+g.Size-1]
+		}
+		for index, weight := range kernel {
+			addScaled(result.getRow(row), padded[index:], weight)
+		}
+	})
+	return result
 }
 
 // ComputeSlope returns the magnitude of the gradient (rise over run), and 0 on the border.
@@ -25,24 +40,15 @@ func (g *Grid) ComputeSlope() *Grid {
 	})
 }
 
-func (g *Grid) convolveColumns(kernel []float32) *Grid {
-	result := NewGrid(g.Size, g.WidthM())
-	g.forEachRow(func(row int) {
-		target := result.Values[row*g.Size:][:g.Size]
-		for index, weight := range kernel {
-			sourceRow := g.clampIndex(row + index - len(kernel)/2)
-			for column, value := range g.Values[sourceRow*g.Size:][:g.Size] {
-				target[column] += weight * value
-			}
-		}
-	})
-	return result
+func (g *Grid) getRow(row int) []float32 {
+	return g.Values[row*g.Size:][:g.Size]
 }
 
-func (g *Grid) transpose() *Grid {
-	return g.Map(func(cell int, _ orb.Point) float64 {
-		return g.At(cell%g.Size*g.Size + cell/g.Size)
-	})
+// addScaled adds weight times the start of source to target.
+func addScaled(target, source []float32, weight float32) {
+	for index, value := range source[:len(target)] {
+		target[index] += weight * value
+	}
 }
 
 func buildGaussianKernel(sigmaCells float64) []float32 {

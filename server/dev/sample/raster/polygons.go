@@ -90,6 +90,9 @@ func (g *Grid) linkEdges() map[gridEdge]gridEdge {
 		// Counterclockwise.
 		corners := [4]int{southWest, southWest + 1, southWest + g.Size + 1, southWest + g.Size}
 		isInside := func(corner int) bool { return g.Values[corners[corner%4]] > 0 }
+		if isInside(0) == isInside(1) && isInside(1) == isInside(2) && isInside(2) == isInside(3) {
+			continue
+		}
 		for entry := range corners {
 			if !isInside(entry) || isInside(entry+1) {
 				continue

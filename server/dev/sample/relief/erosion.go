@@ -56,16 +56,12 @@ func (l erosionLevel) erodeValleys(elevation *raster.Grid) *raster.Grid {
 // resampleWarped resamples elevation onto the grid of landMask. The warp bends the straight
 // valleys of the coarser grid.
 func resampleWarped(elevation, landMask *raster.Grid) *raster.Grid {
-	warpX := noise.Field{Seed: 4, WavelengthM: 8 * landMask.CellSizeM, OctaveCount: 1}
-	warpY := noise.Field{Seed: 5, WavelengthM: 8 * landMask.CellSizeM, OctaveCount: 1}
-	amplitudeM := 1.5 * landMask.CellSizeM
+	warpNoise := noise.Field{Seed: 4, WavelengthM: 8 * landMask.CellSizeM, OctaveCount: 1}
 	return landMask.Map(func(cell int, point orb.Point) float64 {
 		if landMask.At(cell) <= 0 {
 			return 0
 		}
-		x, y := point[0], point[1]
-		warped := orb.Point{x + amplitudeM*warpX.Sample(x, y), y + amplitudeM*warpY.Sample(x, y)}
-		return max(elevation.SampleBilinear(warped), 0.1)
+		return max(elevation.SampleBilinear(warpNoise.Warp(point, 1.5*landMask.CellSizeM)), 0.1)
 	})
 }
 

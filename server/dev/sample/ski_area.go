@@ -24,7 +24,6 @@ const (
 	minSkiLiftLengthM    = 500
 	maxSkiLiftLengthM    = 1_700
 	skiAreaRadiusM       = 2_800
-	skiTourCount         = 12
 )
 
 var (
@@ -125,14 +124,4 @@ func (b *builder) addPiste(top, bottom orb.Point, bend float64, difficulty strin
 	midpoint := offsetPoint(polyline.Interpolate(top, bottom, 0.5), leftRad, bend*planar.Distance(top, bottom))
 	tags := osm.Tags{"piste:type": "downhill", "piste:difficulty": difficulty, "piste:name": b.names.GenerateName(names.Piste, midpoint)}
 	b.network.Connect(paths.Route{Profile: paths.Piste, Tags: tags, IsOverlay: true}, top, midpoint, bottom)
-}
-
-// addSkiTours leads from a settlement to every third of the most important summits.
-func (b *builder) addSkiTours() {
-	for group := range slices.Chunk(takeFirst(b.summits, 3*skiTourCount), 3) {
-		summit := group[0].Point
-		start := landscape.SortByDistance(b.settlements, summit)[0]
-		tags := osm.Tags{"piste:type": "skitour", "piste:difficulty": "intermediate"}
-		b.network.Connect(paths.Route{Profile: paths.SkiTour, Tags: tags, IsOverlay: true}, start, summit)
-	}
 }
