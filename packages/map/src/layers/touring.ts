@@ -1,0 +1,36 @@
+import type { LayerSpecification } from "maplibre-gl";
+
+import type { MapState } from "../mapProtocol";
+import { interpolateByZoom, ROUND_LINE, selectMapLayer } from "../style/expressions";
+import type { Palette } from "../style/palette";
+
+export function createTouringLayers(palette: Palette, { layers }: MapState): LayerSpecification[] {
+  if (!layers.touring) return [];
+  const opacity = layers.winter ? 1 : 0.6;
+
+  return [
+    {
+      id: "touring-casings",
+      type: "line",
+      ...selectMapLayer("touring"),
+      layout: ROUND_LINE,
+      paint: {
+        "line-color": palette.casing,
+        "line-opacity": 0.8 * opacity,
+        "line-width": interpolateByZoom([11, 2.2], [13, 3.6], [16, 5.5]),
+      },
+    },
+    {
+      id: "touring",
+      type: "line",
+      ...selectMapLayer("touring"),
+      layout: { "line-join": "round" },
+      paint: {
+        "line-color": palette.touring,
+        "line-dasharray": [3, 1],
+        "line-opacity": opacity,
+        "line-width": interpolateByZoom([11, 1.2], [13, 1.9], [16, 3]),
+      },
+    },
+  ];
+}

@@ -1,0 +1,3 @@
+export * from "./legend";
+export * from "./mapMessages";
+export * from "./mapState";

@@ -1,0 +1,64 @@
+import type { StyleSpecification } from "maplibre-gl";
+
+import { createAreaLayers, toAreaCollection } from "../layers/areas";
+import { createBoundaryLayers } from "../layers/boundaries";
+import { createContourLayers } from "../layers/contours";
+import { createHillshadeLayers } from "../layers/hillshade";
+import { createLandCoverLayers } from "../layers/landCover";
+import { createLiftLayers } from "../layers/lifts";
+import { createLineLayers, toLineCollection } from "../layers/lines";
+import { createPeakLayers } from "../layers/peaks";
+import { createPisteLayers } from "../layers/pistes";
+import { createReliefLayers } from "../layers/relief";
+import { createRoadLayers } from "../layers/roads";
+import { createSnowDepthLayers } from "../layers/snowDepth";
+import { createSteepnessLayers } from "../layers/steepness";
+import { createTouringLayers } from "../layers/touring";
+import { createTrailLayers } from "../layers/trails";
+import { createWaterLayers } from "../layers/water";
+import type { MapState } from "../mapProtocol";
+import { getPalette } from "./palette";
+import { createTileSources } from "./sources";
+
+export function createStyle(state: MapState): StyleSpecification {
+  const palette = getPalette(state);
+  const trails = createTrailLayers(palette, state);
+  const skiRoutes = [...createPisteLayers(palette, state), ...createTouringLayers(palette, state)];
+
+  return {
+    version: 8,
+    // Terrain textures are drawn once per change, so they would keep a transition's first frame.
+    transition: { duration: 0, delay: 0 },
+    ...(state.is3d && { terrain: { source: "mesh" } }),
+    sky: {
+      "sky-color": palette.sky,
+      "horizon-color": palette.horizon,
+      "fog-color": palette.fog,
+      "sky-horizon-blend": 0.55,
+      "horizon-fog-blend": 0.8,
+      "fog-ground-blend": 0.3,
+      "atmosphere-blend": 0,
+    },
+    sources: {
+      ...createTileSources(state),
+      areas: { type: "geojson", data: toAreaCollection(state.areas) },
+      lines: { type: "geojson", data: toLineCollection(state.lines) },
+    },
+    layers: [
+      ...createReliefLayers(),
+      ...createLandCoverLayers(palette),
+      ...createSnowDepthLayers(state),
+      ...createHillshadeLayers(palette),
+      ...createSteepnessLayers(state),
+      ...createContourLayers(palette),
+      ...createWaterLayers(palette),
+      ...createBoundaryLayers(palette),
+      ...createRoadLayers(palette),
+      ...(state.layers.winter ? [...trails, ...skiRoutes] : [...skiRoutes, ...trails]),
+      ...createLiftLayers(palette, state),
+      ...createAreaLayers(palette),
+      ...createLineLayers(),
+      ...createPeakLayers(),
+    ],
+  };
+}

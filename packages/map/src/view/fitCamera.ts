@@ -1,0 +1,33 @@
+import { fromMercator, normalizeSignedAngle, toMercator, type LatLon } from "@toposcope/shared/geo";
+
+import { createProjection, getPaddedRect, type GroundPoint, type Viewport } from "./projection";
+import { containsPoint, expandRect } from "./screenRect";
+
+const FIT_MARGIN = 32;
+const ZOOM_STEP = 0.05;
+
+/** Returns the centre of the points' bounding box, which may cross the antimeridian. */
+export function getPointsCenter(points: LatLon[]): LatLon {
+  const mercatorPoints = points.map(toMercator);
+  const xs = mercatorPoints.map(({ x }) => x - Math.round(x - mercatorPoints[0]!.x));
+  const ys = mercatorPoints.map(({ y }) => y);
+  const getMiddle = (values: number[]) => (Math.min(...values) + Math.max(...values)) / 2;
+  const { lat, lon } = fromMercator({ x: getMiddle(xs), y: getMiddle(ys) });
+  return { lat, lon: normalizeSignedAngle(lon) };
+}
+
+/** Returns the deepest zoom, up to the viewport's own, that shows every point inside the padding. */
+export function findFittingZoom(viewport: Viewport, points: GroundPoint[]): number {
+  const rect = getPaddedRect(viewport);
+  const frame = expandRect(rect, -Math.min(FIT_MARGIN, rect.width / 4, rect.height / 4));
+
+  for (let zoom = viewport.camera.zoom; zoom > 0; zoom -= ZOOM_STEP) {
+    const { projectPoint } = createProjection({
+      ...viewport,
+      camera: { ...viewport.camera, zoom },
+    });
+    if (points.map(projectPoint).every((point) => point && containsPoint(frame, point)))
+      return zoom;
+  }
+  return 0;
+}

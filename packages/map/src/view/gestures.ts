@@ -1,0 +1,70 @@
+import type { Map as MapLibreMap } from "maplibre-gl";
+
+import type { MapEvent, MapFeature, ScreenPoint } from "../mapProtocol";
+import { findMarkerId } from "./markers";
+import { readView, toLatLon } from "./viewport";
+
+const LONG_PRESS_DURATION_MS = 500;
+const LONG_PRESS_TOLERANCE = 8;
+const CAMERA_EVENT_INTERVAL_MS = 80;
+
+/** Emits taps and long presses. MapLibre itself handles panning, zooming, rotating and tilting. */
+export function listenForPresses(
+  map: MapLibreMap,
+  findFeature: (point: ScreenPoint) => MapFeature | null,
+  emitEvent: (event: MapEvent) => void,
+): void {
+  const container = map.getCanvasContainer();
+  let pressStart: ScreenPoint = { x: 0, y: 0 };
+  let timerId: number | undefined;
+  let wasLongPress = false;
+
+  const cancelLongPress = () => window.clearTimeout(timerId);
+
+  container.addEventListener("pointerdown", (event) => {
+    cancelLongPress();
+    wasLongPress = false;
+    if (!event.isPrimary || findMarkerId(event)) return;
+    pressStart = { x: event.clientX, y: event.clientY };
+    timerId = window.setTimeout(() => {
+      wasLongPress = true;
+      emitEvent({
+        type: "longPress",
+        point: toLatLon(map.unproject([pressStart.x, pressStart.y])),
+      });
+    }, LONG_PRESS_DURATION_MS);
+  });
+  container.addEventListener("pointermove", ({ clientX, clientY }) => {
+    const distance = Math.hypot(clientX - pressStart.x, clientY - pressStart.y);
+    if (distance > LONG_PRESS_TOLERANCE) cancelLongPress();
+  });
+  container.addEventListener("pointerup", cancelLongPress);
+  container.addEventListener("pointercancel", cancelLongPress);
+
+  map.on("click", ({ originalEvent, lngLat, point }) => {
+    if (wasLongPress) return;
+    const markerId = findMarkerId(originalEvent);
+    if (markerId) emitEvent({ type: "markerTap", markerId });
+    else emitEvent({ type: "tap", point: toLatLon(lngLat), feature: findFeature(point) });
+  });
+}
+
+/** Emits the camera at intervals while it moves, and once more when it stops. */
+export function listenForCameraChanges(
+  map: MapLibreMap,
+  emitEvent: (event: MapEvent) => void,
+): void {
+  let isGesture = false;
+  let emittedAtMs = 0;
+
+  function emitCamera(isMoving: boolean): void {
+    emittedAtMs = performance.now();
+    emitEvent({ type: "cameraChange", view: readView(map), isMoving, isGesture });
+  }
+
+  map.on("movestart", ({ originalEvent }) => (isGesture = Boolean(originalEvent)));
+  map.on("move", () => {
+    if (performance.now() - emittedAtMs >= CAMERA_EVENT_INTERVAL_MS) emitCamera(true);
+  });
+  map.on("moveend", () => emitCamera(false));
+}

@@ -1,0 +1,150 @@
+import { toMercator, type LatLon } from "@toposcope/shared/geo";
+import type { GeoJSONSource, Map as MapLibreMap } from "maplibre-gl";
+
+import type { Endpoint } from "../bridge";
+import { LabelOverlay } from "../labels/labelOverlay";
+import { createScene, type Scene } from "../labels/scene";
+import { toAreaCollection } from "../layers/areas";
+import { toLineCollection } from "../layers/lines";
+import type {
+  MapAppMethods,
+  MapCamera,
+  MapEvent,
+  MapFeature,
+  MapState,
+  ScreenPoint,
+} from "../mapProtocol";
+import { createStyle } from "../style/createStyle";
+import { getPalette } from "../style/palette";
+import { createTileSources } from "../style/sources";
+import { createAppTiles, type AppTiles } from "./appTiles";
+import { CameraController } from "./cameraController";
+import { createMap, waitUntilDrawn } from "./createMap";
+import { findLift } from "./findLift";
+import { listenForCameraChanges, listenForPresses } from "./gestures";
+import { MarkerOverlay } from "./markers";
+import { registerTileProtocol } from "./tileProtocol";
+import { readView, readViewport, toLatLon } from "./viewport";
+
+function applyPageColors(state: MapState): void {
+  document.body.dataset.colorScheme = state.colorScheme;
+  document.body.style.background = getPalette(state).fog;
+}
+
+/** Keeps a MapLibre map, its labels and its markers in line with a `MapState`. */
+export class MapController {
+  readonly camera: CameraController;
+  private readonly map: MapLibreMap;
+  private readonly labels: LabelOverlay;
+  private readonly markers: MarkerOverlay;
+
+  static async start(app: Endpoint<MapAppMethods, MapEvent>, state: MapState, camera: MapCamera) {
+    const tiles = createAppTiles(app);
+    const elevationM = state.is3d ? await tiles.loadElevationM(camera.center, camera.zoom) : null;
+    const controller = new MapController(app, tiles, state, camera);
+    await controller.map.once("style.load");
+    if (elevationM !== null) controller.camera.setInitialElevation(elevationM);
+    controller.markers.applyState(state);
+    return controller;
+  }
+
+  private constructor(
+    private readonly app: Endpoint<MapAppMethods, MapEvent>,
+    private readonly tiles: AppTiles,
+    private state: MapState,
+    camera: MapCamera,
+  ) {
+    const getState = () => this.state;
+    applyPageColors(state);
+    // A failed tile schedules no frame, and MapLibre reports idle only after a frame.
+    registerTileProtocol(tiles, getState, () => this.map.triggerRepaint());
+    this.map = createMap(state, camera);
+    this.camera = new CameraController(this.map, this.tiles, getState);
+    this.labels = new LabelOverlay(this.map, getState, () => this.getScene());
+    this.markers = new MarkerOverlay(this.map, app.emitEvent);
+    this.forwardEvents();
+  }
+
+  updateState(changes: Partial<MapState>): void {
+    const hasChanged = (...keys: (keyof MapState)[]) => keys.some((key) => key in changes);
+    const state = (this.state = { ...this.state, ...changes });
+
+    if (hasChanged("colorScheme")) applyPageColors(state);
+    if (hasChanged("lines")) this.getSource("lines").setData(toLineCollection(state.lines));
+    if (hasChanged("areas")) this.getSource("areas").setData(toAreaCollection(state.areas));
+    if (hasChanged("markers", "position", "selection")) this.markers.applyState(state);
+    if (hasChanged("colorScheme", "unitSystem", "is3d", "layers", "steepnessFilter", "selection")) {
+      this.applyStyle();
+    }
+    if (hasChanged("is3d")) this.camera.applyViewMode();
+    if (hasChanged("padding")) this.camera.moveCamera({});
+    if (hasChanged("unitSystem", "layers", "selection", "coveredRects")) {
+      this.labels.invalidateCandidates();
+      this.labels.updatePlacement();
+    }
+  }
+
+  projectPoint(point: LatLon): ScreenPoint | null {
+    return this.getScene().projectPoint(toMercator(point));
+  }
+
+  retryFailedTiles(): void {
+    const { failures } = this.tiles;
+    if (failures.size === 0) return;
+    const sourceIds = failures.has("tiles")
+      ? Object.keys(createTileSources(this.state))
+      : ["snowDepth"];
+    failures.clear();
+    sourceIds.forEach((sourceId) => this.map.refreshTiles(sourceId));
+  }
+
+  private forwardEvents(): void {
+    const { map, app } = this;
+    listenForPresses(map, (point) => this.findFeature(point), app.emitEvent);
+    listenForCameraChanges(map, app.emitEvent);
+    map.on("render", () => document.body.setAttribute("aria-busy", "true"));
+    map.on("webglcontextlost", () => app.emitEvent({ type: "contextLost" }));
+    void waitUntilDrawn(map).then(() => app.emitEvent({ type: "drawn" }));
+    map.on("idle", () => void this.reportIdle());
+    map.on("pitchend", () => {
+      if (!this.state.is3d && map.getTerrain()) this.applyStyle();
+    });
+  }
+
+  private async reportIdle(): Promise<void> {
+    this.labels.updatePlacement();
+    document.body.setAttribute("aria-busy", "false");
+    const center = toLatLon(this.map.getCenter());
+    const elevationM = await this.tiles.loadElevationM(center, this.map.getZoom());
+    const status = {
+      hasFailedTiles: this.tiles.failures.has("tiles"),
+      hasTerrainAtCenter: elevationM !== null,
+    };
+    this.app.emitEvent({ type: "idle", status, view: readView(this.map) });
+  }
+
+  /** The terrain stays raised until a switch to 2D has levelled the camera. */
+  private applyStyle(): void {
+    const is3d = this.state.is3d || this.map.getPitch() > 0;
+    this.map.setStyle(createStyle({ ...this.state, is3d }), { validate: false });
+    if (!is3d) this.map.setMaxPitch(0);
+  }
+
+  private getSource(sourceId: "lines" | "areas"): GeoJSONSource {
+    return this.map.getSource<GeoJSONSource>(sourceId)!;
+  }
+
+  private getScene(): Scene {
+    const hasTerrain = Boolean(this.map.getTerrain());
+    return createScene(readViewport(this.map), (point) =>
+      hasTerrain ? this.tiles.heightField.getElevationM(point) : 0,
+    );
+  }
+
+  private findFeature(point: ScreenPoint): MapFeature | null {
+    return (
+      this.labels.findFeature(point) ??
+      findLift(this.map, this.getScene(), this.state.layers, point)
+    );
+  }
+}
