@@ -1,6 +1,12 @@
 import { common } from "./common";
+import { layers } from "./layers";
+import { map } from "./map";
+import { peak } from "./peak";
 
 /** One file per feature. A key starts with its file's name: `t("common.retry")`. */
 export const en = {
   common,
+  layers,
+  map,
+  peak,
 };

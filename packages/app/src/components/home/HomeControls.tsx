@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { spacing } from "../../theme";
+import { LayerLegends } from "../layers/LayerLegends";
+import { SteepnessFilterChip } from "../layers/SteepnessFilterChip";
+import type { LayerPanel } from "../layers/LayerSheet";
+import { CompassButton, LocateButton, MapOverlay, MapStatusBanner, ViewModeButton } from "../map";
+import { MapButton } from "../ui";
+
+interface HomeControlsProps {
+  /** The height of the map that a sheet covers. Buttons hide while it is positive. */
+  bottomPadding: number;
+  onOpenLayers: (panel: LayerPanel) => void;
+}
+
+export function HomeControls({ bottomPadding, onOpenLayers }: HomeControlsProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const hasButtons = bottomPadding === 0;
+
+  return (
+    <View style={[styles.controls, { top: insets.top, bottom: bottomPadding }]}>
+      <View style={styles.topRow}>
+        <MapOverlay style={styles.notices}>
+          <MapStatusBanner />
+          <SteepnessFilterChip onPress={() => onOpenLayers("filter")} />
+        </MapOverlay>
+        {hasButtons && (
+          <MapOverlay style={styles.buttons}>
+            <MapButton
+              accessibilityLabel={t("layers.title")}
+              icon="layers-outline"
+              onPress={() => onOpenLayers("layers")}
+              testID="map-layers"
+            />
+            <ViewModeButton />
+            <CompassButton />
+          </MapOverlay>
+        )}
+      </View>
+      {hasButtons && (
+        <MapOverlay style={styles.trailing}>
+          <LocateButton />
+        </MapOverlay>
+      )}
+      <LayerLegends />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+    pointerEvents: "box-none",
+  },
+  topRow: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    gap: spacing.md,
+    pointerEvents: "box-none",
+  },
+  notices: { flex: 1, gap: spacing.xs },
+  buttons: { gap: spacing.sm },
+  trailing: { alignSelf: "flex-end" },
+});

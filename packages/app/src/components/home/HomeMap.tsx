@@ -1,0 +1,81 @@
+import type { MapCamera } from "@toposcope/map/mapProtocol";
+import { useEffect, useRef, type ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useCoverage } from "../../hooks/useCoverage";
+import { usePosition } from "../../hooks/usePosition";
+import { useServices } from "../../providers/ServicesContext";
+import { useMapStore } from "../../stores/mapStore";
+import { useSelectionStore } from "../../stores/selectionStore";
+import { centerMap, createCamera, MapPlaceholder, TerrainMap, type TerrainMapHandle } from "../map";
+import { chooseFirstCamera } from "./firstCamera";
+
+interface HomeMapProps {
+  /** The height of the map that a sheet covers. */
+  bottomPadding: number;
+  children: ReactNode;
+}
+
+/** The Map screen's map: it chooses the first view, remembers the camera and follows the selection. */
+export function HomeMap(props: HomeMapProps) {
+  const coverage = useCoverage();
+  const { position } = usePosition();
+  const hasRememberedCamera = useMapStore((state) => state.camera !== null);
+
+  if (!hasRememberedCamera && coverage.isPending) return <MapPlaceholder />;
+
+  const firstCamera = chooseFirstCamera({
+    position,
+    rememberedCamera: useMapStore.getState().camera,
+    firstView: coverage.data?.firstView ?? null,
+  });
+  return <SelectableMap {...props} firstCamera={firstCamera} />;
+}
+
+function SelectableMap({
+  firstCamera,
+  bottomPadding,
+  children,
+}: HomeMapProps & { firstCamera: MapCamera }) {
+  const { haptics } = useServices();
+  const insets = useSafeAreaInsets();
+  const { position } = usePosition();
+  const { selection, setSelection } = useSelectionStore();
+  const setCamera = useMapStore((state) => state.setCamera);
+  const mapRef = useRef<TerrainMapHandle>(null);
+  /** The first fix moves the map, unless the user has moved it already. */
+  const awaitsFirstFixRef = useRef(!position);
+
+  useEffect(() => {
+    if (!selection || !mapRef.current) return;
+    awaitsFirstFixRef.current = false;
+    centerMap(mapRef.current, selection);
+  }, [selection]);
+
+  useEffect(() => {
+    if (!position || !awaitsFirstFixRef.current) return;
+    awaitsFirstFixRef.current = false;
+    mapRef.current?.easeTo(createCamera(position, mapRef.current.getCamera().bearingDeg));
+  }, [position]);
+
+  return (
+    <TerrainMap
+      ref={mapRef}
+      initialCamera={firstCamera}
+      padding={{ top: insets.top, bottom: bottomPadding }}
+      position={position}
+      selection={selection}
+      onCameraChange={({ camera }, { isMoving, isGesture }) => {
+        if (isGesture) awaitsFirstFixRef.current = false;
+        if (!isMoving) setCamera(camera);
+      }}
+      onTap={(_point, feature) => setSelection(feature)}
+      onLongPress={(point) => {
+        haptics.playEffect("impact");
+        setSelection({ kind: "point", ...point });
+      }}
+    >
+      {children}
+    </TerrainMap>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+
+import { useCoverage } from "../../hooks/useCoverage";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { Banner } from "../ui";
+import { createCamera } from "./camera";
+import { useMap, useMapSnapshot } from "./MapContext";
+
+/** Explains gaps in the map: tiles that did not load, or an area without terrain. */
+export function MapStatusBanner() {
+  const { t } = useTranslation();
+  const map = useMap();
+  const isOnline = useIsOnline();
+  const coverage = useCoverage();
+  const status = useMapSnapshot((snapshot) => snapshot.status);
+  const firstView = coverage.data?.firstView;
+
+  function retryLoading() {
+    coverage.refetch();
+    map.retryFailedTiles();
+  }
+
+  if (status?.hasFailedTiles && !isOnline) {
+    return (
+      <Banner
+        isFloating
+        tone="info"
+        icon="cloud-offline"
+        message={t("map.status.offline")}
+        testID="map-offline"
+      />
+    );
+  }
+  if (status?.hasFailedTiles) {
+    return (
+      <Banner
+        isFloating
+        tone="warning"
+        message={t("map.status.failed")}
+        action={{ label: t("common.retry"), onPress: retryLoading }}
+        testID="map-tiles-failed"
+      />
+    );
+  }
+  if (!status || status.hasTerrainAtCenter) return null;
+
+  const showFirstView = firstView && {
+    label: t("map.status.showCoverage"),
+    onPress: () => map.jumpTo(createCamera(firstView, firstView.bearingDeg)),
+  };
+  return (
+    <Banner
+      isFloating
+      tone="info"
+      message={t("map.status.noTerrain")}
+      action={showFirstView ?? undefined}
+      testID="map-no-terrain"
+    />
+  );
+}

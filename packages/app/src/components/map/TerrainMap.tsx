@@ -1,0 +1,140 @@
+import type {
+  MapCamera,
+  MapEvent,
+  MapFeature,
+  MapPadding,
+  MapState,
+  MapView,
+} from "@toposcope/map/mapProtocol";
+import type { LatLon } from "@toposcope/shared/geo";
+import { useIsFocused } from "expo-router";
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+
+import { useSteepnessFilter } from "../../hooks/useSteepnessFilter";
+import { useMapLayers, useMapStore } from "../../stores/mapStore";
+import { useSettingsStore } from "../../stores/settingsStore";
+import { createStyles, useTheme } from "../../theme";
+import { MapAttribution } from "./MapAttribution";
+import { createMapConnection } from "./mapConnection";
+import { MapContext, type TerrainMapHandle } from "./MapContext";
+import { MapFailure, type MapFailureCause } from "./MapFailure";
+import { OverlayRegistryContext, useOverlayRegistry } from "./MapOverlay";
+import { MapPageHost } from "./MapPageHost";
+
+type ContentProps = Partial<
+  Pick<MapState, "coveredRects" | "position" | "selection" | "lines" | "markers" | "areas">
+>;
+
+interface TerrainMapProps extends ContentProps {
+  /** Read once. Move the camera through `ref`. */
+  initialCamera: MapCamera;
+  /** Both default to the user's choice on the Map screen. */
+  layers?: MapState["layers"];
+  is3d?: boolean;
+  /** The edges that bars and sheets cover. The camera and the labels use the rest. */
+  padding?: Partial<MapPadding>;
+  onIdle?: (view: MapView) => void;
+  onCameraChange?: (view: MapView, cause: { isMoving: boolean; isGesture: boolean }) => void;
+  onTap?: (point: LatLon, feature: MapFeature | null) => void;
+  onLongPress?: (point: LatLon) => void;
+  onMarkerTap?: (markerId: string) => void;
+  /** Called when a dragged marker is released. */
+  onMarkerDrag?: (markerId: string, point: LatLon) => void;
+  /** Controls above the map. Wrap each in a `MapOverlay`. */
+  children?: ReactNode;
+  ref?: Ref<TerrainMapHandle>;
+  style?: StyleProp<ViewStyle>;
+}
+
+function useMapState(props: TerrainMapProps, overlayRects: MapState["coveredRects"]): MapState {
+  const { position = null, selection = null, lines = [], markers = [], areas = [] } = props;
+  const storedLayers = useMapLayers();
+  const storedIs3d = useMapStore((state) => state.is3d);
+
+  return {
+    colorScheme: useTheme().isDark ? "dark" : "light",
+    unitSystem: useSettingsStore((state) => state.unitSystem),
+    steepnessFilter: useSteepnessFilter(),
+    is3d: props.is3d ?? storedIs3d,
+    layers: props.layers ?? storedLayers,
+    padding: { top: 0, right: 0, bottom: 0, left: 0, ...props.padding },
+    coveredRects: [...overlayRects, ...(props.coveredRects ?? [])],
+    position,
+    selection,
+    lines,
+    markers,
+    areas,
+  };
+}
+
+/** The 3D map. It fills its parent, and holds a WebView only while its screen is focused. */
+export function TerrainMap(props: TerrainMapProps) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const viewRef = useRef<View>(null);
+  const [connection] = useState(() => createMapConnection(props.initialCamera));
+  const [failureCause, setFailureCause] = useState<MapFailureCause | null>(null);
+  const { rects, registry } = useOverlayRegistry(viewRef);
+  const state = useMapState(props, rects);
+  const { padding } = state;
+
+  useImperativeHandle(props.ref, () => connection.handle, [connection]);
+  // Overlays that move with a sheet report no layout of their own.
+  useEffect(
+    () => registry.scheduleMeasurement(),
+    [registry, isFocused, padding.top, padding.bottom],
+  );
+
+  function handleEvent(event: MapEvent) {
+    switch (event.type) {
+      case "idle":
+        connection.snapshotStore.setState({ status: event.status });
+        return props.onIdle?.(event.view);
+      case "cameraChange":
+        connection.snapshotStore.setState({ camera: event.view.camera });
+        return props.onCameraChange?.(event.view, event);
+      case "tap":
+        return props.onTap?.(event.point, event.feature);
+      case "longPress":
+        return props.onLongPress?.(event.point);
+      case "markerTap":
+        return props.onMarkerTap?.(event.markerId);
+      case "markerDrag":
+        return props.onMarkerDrag?.(event.markerId, event.point);
+      default:
+        return;
+    }
+  }
+
+  return (
+    <View
+      ref={viewRef}
+      onLayout={registry.scheduleMeasurement}
+      style={[styles.map, props.style]}
+      testID="terrain-map"
+    >
+      {failureCause && (
+        <MapFailure cause={failureCause} padding={padding} onRetry={() => setFailureCause(null)} />
+      )}
+      {isFocused && !failureCause && (
+        <MapPageHost
+          connection={connection}
+          state={state}
+          onEvent={handleEvent}
+          onFailure={setFailureCause}
+        />
+      )}
+      <MapContext value={connection}>
+        <OverlayRegistryContext value={registry}>
+          <MapAttribution bottom={padding.bottom} />
+          {props.children}
+        </OverlayRegistryContext>
+      </MapContext>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  map: { flex: 1, overflow: "hidden", backgroundColor: colors.card },
+}));

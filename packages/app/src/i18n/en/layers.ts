@@ -1,0 +1,53 @@
+export const layers = {
+  title: "Map layers",
+  season: "Season",
+  summer: "Summer",
+  winter: "Winter",
+  names: {
+    trails: "Trails",
+    pistes: "Lifts & runs",
+    touring: "Ski touring",
+    huts: "Huts",
+    cableCars: "Cable cars",
+    steepness: "Steepness",
+    snowDepth: "Snow depth",
+    aspect: "Aspect",
+  },
+  trailGrades: {
+    hiking: "T1, ungraded",
+    mountain: "T2–T3",
+    alpine: "Alpine T4+",
+    viaFerrata: "Via ferrata",
+  },
+  steepness: {
+    bands: {
+      below27: "<27°",
+      "27to30": "27–30°",
+      "30to35": "30–35°",
+      "35to40": "35–40°",
+      above40: ">40°",
+    },
+    avalancheTerrain: "Avalanche terrain",
+    extreme: "Extreme",
+    caveat:
+      "A 30 m model misses short steep steps and does not replace the avalanche bulletin. Grey: no data.",
+    zoomIn: "Zoom in to see steepness",
+  },
+  snowDepth: {
+    unavailable: "No data for this area",
+    zoomIn: "Zoom in to see snow depth",
+  },
+  filter: {
+    title: "Aspect and elevation",
+    message: "Pick the slopes in today’s avalanche bulletin. Others are dimmed until midnight.",
+    above: "Above",
+    below: "Below",
+    noLimit: "Any",
+    allAspects: "All aspects",
+    aboveElevation: "above {{min}}",
+    belowElevation: "below {{max}}",
+    betweenElevations: "{{min}}–{{max}}",
+    reset: "Reset",
+    done: "Done",
+  },
+} as const;

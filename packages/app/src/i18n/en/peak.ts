@@ -1,0 +1,5 @@
+export const peak = {
+  elevation: "Elevation",
+  prominence: "Prominence",
+  distance: "From you",
+} as const;

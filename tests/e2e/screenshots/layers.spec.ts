@@ -1,0 +1,32 @@
+import { expect, test } from "../fixtures";
+import { FLAT_MAP_STORES, moveMapCamera, waitForMapIdle } from "../helpers/map";
+import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
+
+test("layers in winter", async ({ page, phone }) => {
+  await phone.launchApp({ stores: { "toposcope.map": { season: "winter" } } });
+  await page.getByTestId("map-layers").click();
+  await page.getByTestId("layers-steepness").click();
+  await moveMapCamera(page, { pitchDeg: 55 });
+  await captureScreen(page, "layers-winter", waitForMapIdle);
+});
+
+test("layers on a small phone", async ({ page, phone }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await phone.launchApp({ stores: FLAT_MAP_STORES });
+  await page.getByTestId("map-layers").click();
+  await expect(page.getByTestId("map-layers")).toBeHidden();
+  await captureScreen(page, "layers-small", waitForMapIdle);
+
+  await page.getByTestId("layers-aspect").click();
+  for (const name of ["N", "NE", "E"])
+    await page.getByRole("checkbox", { name, exact: true }).click();
+  await page.getByTestId("layers-filter-above").click();
+  await captureScreen(page, "layers-filter", waitForMapIdle);
+
+  await page.getByTestId("layers-filter-done").click();
+  await page.getByTestId("map-layers").click();
+  await page.getByTestId("layers-snowDepth").click();
+  await page.getByTestId("layers-close").click();
+  await moveMapCamera(page, { zoom: 9.5 });
+  await captureScreen(page, "layers-snow-depth", waitForMapIdle);
+});
