@@ -19,7 +19,7 @@ export function computePanorama(scene: Scene, catalog: PeakCatalog): Panorama {
     eyeElevationM: scene.eyeElevationM,
     peaks: findVisiblePeaks(scene, catalog.peaks, sweep),
     isCatalogComplete: catalog.isComplete,
-    ridges: extractRidges(sweep),
+    ridges: extractRidges(scene, sweep),
     horizonAltitudesDeg,
     gaps: listGaps(scene, sweep),
     imageBounds: listImageBounds(horizonAltitudesDeg),

@@ -1,22 +1,25 @@
 import simplify from "simplify-js";
 
 import { linkCrests, type CrestChain } from "./crestChains";
-import { roundAngle, toAltitudeDeg } from "./ray";
+import { getEyeLevelM, roundAngle, sampleSurface, toAltitudeDeg } from "./ray";
 import type { Crest, RayTrace } from "./rayTracer";
+import type { Scene } from "./scene";
 import { HORIZON_STEP_DEG, type RidgeLine } from "./types";
 
 const SIMPLIFICATION_TOLERANCE_DEG = 0.025;
 /** Reached by a ridge 0.6° wide whose background is twice as distant. */
 const MIN_SALIENCE_DEG = 0.3;
+/** A crest that hides a shallower dip is noise of the elevation model on level ground. */
+const MIN_CLEARANCE_M = 25;
 /** A skyline crest beyond this fraction of a gap's distance is only the edge of the data. */
 const DATA_EDGE_FRACTION = 0.98;
 
 /** Returns the skyline, and the ridges beneath it that stand out from their background. */
-export function extractRidges(sweep: RayTrace[]): RidgeLine[] {
+export function extractRidges(scene: Scene, sweep: RayTrace[]): RidgeLine[] {
   // The first ray is repeated at 360°, which closes the panorama.
   const crestsByRay = [...sweep, sweep[0]!].map(listRidgeCrests);
   return linkCrests(crestsByRay)
-    .filter(isSalient)
+    .filter((chain) => isSalient(scene, sweep, chain))
     .map((chain) =>
       toRidgeLine(chain, crestsByRay[chain.firstRayIndex + chain.crests.length] ?? []),
     )
@@ -32,10 +35,23 @@ function isOnSkyline(crest: Crest): boolean {
   return crest.backgroundDistanceM === Infinity;
 }
 
-function isSalient({ crests }: CrestChain): boolean {
-  let depthSum = 0;
-  for (const crest of crests) depthSum += 1 - crest.distanceM / crest.backgroundDistanceM;
-  return depthSum * HORIZON_STEP_DEG >= MIN_SALIENCE_DEG || crests.some(isOnSkyline);
+function isSalient(
+  scene: Scene,
+  sweep: RayTrace[],
+  { firstRayIndex, crests }: CrestChain,
+): boolean {
+  if (crests.some(isOnSkyline)) return true;
+
+  let salienceDeg = 0;
+  return crests.some(({ distanceM, backgroundDistanceM, tangent }, index) => {
+    const { ray } = sweep[(firstRayIndex + index) % sweep.length]!;
+    const midDistanceM = (distanceM + backgroundDistanceM) / 2;
+    const sightLineM = getEyeLevelM(scene, midDistanceM) + tangent * midDistanceM;
+    if (sightLineM - sampleSurface(scene, ray, midDistanceM) < MIN_CLEARANCE_M) return false;
+
+    salienceDeg += HORIZON_STEP_DEG * (1 - distanceM / backgroundDistanceM);
+    return salienceDeg >= MIN_SALIENCE_DEG;
+  });
 }
 
 function toRidgeLine({ firstRayIndex, crests }: CrestChain, nextRayCrests: Crest[]): RidgeLine {

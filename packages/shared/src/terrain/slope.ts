@@ -1,4 +1,4 @@
-import { fromMercator, normalizeAzimuth, toDegrees } from "../geo";
+import { fromMercator, toDegrees } from "../geo";
 import { getTileBbox, type TileAddress } from "../tiles";
 import { sampleBilinear, type ElevationGrid } from "./elevationGrid";
 import type { ElevationLoader } from "./elevationLoader";
@@ -51,7 +51,8 @@ export function getSlopeDeg({ east, north }: Gradient): number {
 /** Returns the downhill direction, clockwise from north, or NaN for level ground. */
 export function getAspectDeg({ east, north }: Gradient): number {
   if (east === 0 && north === 0) return NaN;
-  return normalizeAzimuth(toDegrees(Math.atan2(-east, -north)));
+  const uphillDeg = toDegrees(Math.atan2(east, north));
+  return uphillDeg === 180 ? 0 : uphillDeg + 180;
 }
 
 /** Loads a tile with enough padding for `computeGradient` anywhere inside it. */

@@ -1,5 +1,5 @@
 import { toRadians } from "../../geo";
-import { clamp, lerp } from "../interpolation";
+import { clamp, lerp, smoothstep } from "../interpolation";
 import {
   findBandIndex,
   getTangent,
@@ -7,15 +7,19 @@ import {
   MAX_TERRAIN_GRADIENT,
   sampleSurface,
   toAltitudeDeg,
-  type Ray,
 } from "../ray";
 import type { Scene } from "../scene";
 import { PANORAMA_RADIUS_M } from "../types";
+import { sampleGroundTexture } from "./groundTexture";
 import { PIXELS_PER_DEGREE } from "./imageLayout";
+import type { ColumnView } from "./shader";
 
-const FIRST_DISTANCE_M = 2;
+const FIRST_DISTANCE_M = 3;
 const MAX_RELATIVE_STEP = 0.015;
 const STEP_CELLS = 0.5;
+const MAX_DISPLACEMENT_DISTANCE_M = 2500;
+const MIN_EYE_CLEARANCE_M = 6;
+const DISPLACEMENT_SCALE = 0.6;
 
 /** The upper edge of terrain that hides what is behind it. */
 export interface Silhouette {
@@ -24,6 +28,8 @@ export interface Silhouette {
   distanceM: number;
   /** Infinity on the skyline. */
   backgroundDistanceM: number;
+  /** The greatest height of the line of sight above the hidden ground. */
+  clearanceM: number;
 }
 
 export interface DepthColumn {
@@ -41,19 +47,21 @@ export function createColumnCaster(scene: Scene, maxAltitudeDeg: number, height:
   );
   const toY = (tangent: number) => (maxAltitudeDeg - toAltitudeDeg(tangent)) * PIXELS_PER_DEGREE;
 
-  return (ray: Ray): DepthColumn => {
+  return (view: ColumnView): DepthColumn => {
     const distancesM = new Float32Array(height);
     const silhouettes: Silhouette[] = [];
     let row = height - 1;
     let previousDistanceM = FIRST_DISTANCE_M;
-    let previousTangent = getDrawnTangent(scene, ray, previousDistanceM);
+    let previousTangent = getDrawnTangent(view, previousDistanceM);
     let crestDistanceM = previousDistanceM;
     let crestTangent = previousTangent;
+    let maxClearanceM = 0;
 
     while (previousDistanceM < PANORAMA_RADIUS_M) {
       const clearanceM = (crestTangent - previousTangent) * previousDistanceM;
+      maxClearanceM = Math.max(maxClearanceM, clearanceM);
       const distanceM = getNextDistanceM(scene, previousDistanceM, clearanceM);
-      const tangent = getDrawnTangent(scene, ray, distanceM);
+      const tangent = getDrawnTangent(view, distanceM);
       if (Number.isNaN(tangent)) break;
 
       if (tangent > crestTangent) {
@@ -62,6 +70,7 @@ export function createColumnCaster(scene: Scene, maxAltitudeDeg: number, height:
             y: toY(crestTangent),
             distanceM: crestDistanceM,
             backgroundDistanceM: distanceM,
+            clearanceM: maxClearanceM,
           });
         }
         for (; row >= 0 && rowTangents[row]! <= tangent; row--) {
@@ -71,6 +80,7 @@ export function createColumnCaster(scene: Scene, maxAltitudeDeg: number, height:
         if (row < 0) return { distancesM, silhouettes, endDistanceM: PANORAMA_RADIUS_M };
         crestDistanceM = distanceM;
         crestTangent = tangent;
+        maxClearanceM = 0;
       }
       previousDistanceM = distanceM;
       previousTangent = tangent;
@@ -80,6 +90,7 @@ export function createColumnCaster(scene: Scene, maxAltitudeDeg: number, height:
       y: toY(crestTangent),
       distanceM: crestDistanceM,
       backgroundDistanceM: Infinity,
+      clearanceM: Infinity,
     });
     return { distancesM, silhouettes, endDistanceM: previousDistanceM };
   };
@@ -94,11 +105,35 @@ function getNextDistanceM(scene: Scene, distanceM: number, clearanceM: number): 
   );
 }
 
-/** The ground that lines of sight ignore is drawn low enough to hide nothing behind it. */
-function getDrawnTangent(scene: Scene, ray: Ray, distanceM: number): number {
-  const tangent = getTangent(scene, sampleSurface(scene, ray, distanceM), distanceM);
-  if (distanceM >= IGNORED_END_DISTANCE_M) return tangent;
+function getDrawnTangent(view: ColumnView, distanceM: number): number {
+  const { scene, ray } = view;
+  const elevationM = sampleSurface(scene, ray, distanceM);
+  const tangent = Math.min(
+    getTangent(scene, elevationM, distanceM),
+    getMaxTangent(view, distanceM),
+  );
+  return tangent + getDisplacementM(view, elevationM, distanceM) / distanceM;
+}
 
-  const limitTangent = getDrawnTangent(scene, ray, IGNORED_END_DISTANCE_M);
-  return Math.min(tangent, limitTangent - 0.1 * (IGNORED_END_DISTANCE_M / distanceM - 1));
+/** The ground that lines of sight ignore is drawn low enough to hide nothing behind it. */
+function getMaxTangent({ scene, ray }: ColumnView, distanceM: number): number {
+  if (distanceM >= IGNORED_END_DISTANCE_M) return Infinity;
+  const limitElevationM = sampleSurface(scene, ray, IGNORED_END_DISTANCE_M);
+  const clearanceM = MIN_EYE_CLEARANCE_M * (1 - distanceM / IGNORED_END_DISTANCE_M);
+  return getTangent(scene, limitElevationM, IGNORED_END_DISTANCE_M) - clearanceM / distanceM;
+}
+
+/** Roughens near ground above the tree line, where the model's cells would be smooth domes. */
+function getDisplacementM(view: ColumnView, elevationM: number, distanceM: number): number {
+  const heightM = elevationM - Math.max(0, view.treeLineM);
+  if (distanceM >= MAX_DISPLACEMENT_DISTANCE_M || heightM <= 0) return 0;
+
+  const weight =
+    smoothstep(MAX_DISPLACEMENT_DISTANCE_M, 0, distanceM) * smoothstep(0, 300, heightM);
+  const texture = sampleGroundTexture(
+    view.viewEast * distanceM,
+    view.viewNorth * distanceM,
+    distanceM,
+  );
+  return DISPLACEMENT_SCALE * weight * texture.heightM;
 }

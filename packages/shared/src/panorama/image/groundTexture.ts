@@ -1,11 +1,14 @@
 const OCTAVE_COUNT = 5;
-/** The shortest wavelength as a fraction of the distance: about three pixels. */
-const MIN_RELATIVE_WAVELENGTH = 0.0024;
+/** The shortest wavelength as a fraction of the distance: about five pixels. */
+const MIN_RELATIVE_WAVELENGTH = 0.004;
+const MEAN_ABSOLUTE_NOISE = 0.18;
 
 /** Fractal noise that stands in for the detail that the elevation model lacks. */
 export interface GroundTexture {
   /** Mostly within ±1. */
   value: number;
+  /** The height and gradient of the same noise with each octave folded into sharp ridges. */
+  heightM: number;
   eastGradient: number;
   northGradient: number;
 }
@@ -30,6 +33,7 @@ export function sampleGroundTexture(
   const fade = level - firstOctave;
   let frequency = 2 ** -firstOctave;
   let value = 0;
+  let heightM = 0;
   let eastGradient = 0;
   let northGradient = 0;
 
@@ -55,9 +59,12 @@ export function sampleGroundTexture(
     const gradientX = 6 * u * (1 - u) * (deltaX + deltaXY * easedV);
     const gradientY = 6 * v * (1 - v) * (deltaY + deltaXY * easedU);
 
-    value += weight * (origin + deltaX * easedU + (deltaY + deltaXY * easedU) * easedV);
-    eastGradient += weight * (cos * gradientX - sin * gradientY);
-    northGradient += weight * (sin * gradientX + cos * gradientY);
+    const noise = origin + deltaX * easedU + (deltaY + deltaXY * easedU) * easedV;
+    const foldedWeight = noise > 0 ? -weight : weight;
+    value += weight * noise;
+    heightM += (weight * MEAN_ABSOLUTE_NOISE + foldedWeight * noise) / frequency;
+    eastGradient += foldedWeight * (cos * gradientX - sin * gradientY);
+    northGradient += foldedWeight * (sin * gradientX + cos * gradientY);
   }
-  return { value, eastGradient, northGradient };
+  return { value, heightM, eastGradient, northGradient };
 }

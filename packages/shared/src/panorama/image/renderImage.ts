@@ -26,11 +26,13 @@ export function renderImage(scene: Scene, bounds: AngularBounds): RgbaImage {
     const azimuthDeg = bounds.startAzimuthDeg + (x + 0.5) / PIXELS_PER_DEGREE;
     const ray = createRay(scene.viewpoint, azimuthDeg);
     const view = createColumnView(scene, ray, azimuthDeg);
-    const column = castColumn(ray);
+    const column = castColumn(view);
     drawSurface(image, x, view, column);
     // From far to near, so that a nearer edge covers a farther one in the same pixel.
     for (const silhouette of column.silhouettes.reverse()) {
-      drawSilhouette(image, x, view, silhouette, getOpacity(column, silhouette.distanceM));
+      const opacity = getOpacity(column, silhouette.distanceM);
+      antialiasEdge(image, x, view, silhouette, opacity);
+      drawOutline(image, x, silhouette, opacity);
     }
   }
   return image;
@@ -50,39 +52,44 @@ function drawSurface(image: RgbaImage, x: number, view: ColumnView, column: Dept
   }
 }
 
-/** Draws an anti-aliased outline that is centred on the edge, and so hides its pixel steps. */
-function drawSilhouette(
+/** Mixes foreground and background by their coverage in the pixel that a silhouette crosses. */
+function antialiasEdge(
   image: RgbaImage,
   x: number,
   view: ColumnView,
   silhouette: Silhouette,
   opacity: number,
 ): void {
-  const { y: edgeY, distanceM, backgroundDistanceM } = silhouette;
-  const color = createColor(0);
-  const edgeRow = Math.floor(edgeY);
-  if (edgeRow >= 0 && edgeRow < image.height) {
-    const coverage = edgeRow + 1 - edgeY;
-    const alphaIndex = (edgeRow * image.width + x) * 4 + 3;
-    if (coverage < 0.5) {
-      shadeTerrain(color, view, distanceM);
-      compositePixel(image, x, edgeRow, color, coverage * opacity);
-    } else if (backgroundDistanceM === Infinity) {
-      image.data[alphaIndex]! *= coverage;
-    } else {
-      shadeTerrain(color, view, backgroundDistanceM);
-      compositePixel(image, x, edgeRow, color, (1 - coverage) * opacity);
-    }
-  }
+  const row = Math.floor(silhouette.y);
+  if (row < 0 || row >= image.height) return;
 
-  const outlineColor = createColor(OUTLINE_COLOR);
-  applyHaze(outlineColor, distanceM);
-  const strength =
-    opacity * OUTLINE_OPACITY * smoothstep(0.01, 0.25, 1 - distanceM / backgroundDistanceM);
-  const bottomY = edgeY + OUTLINE_WIDTH_PX;
-  for (let y = Math.max(0, edgeRow); y < Math.min(image.height, bottomY); y++) {
-    const coverage = clamp(bottomY, y, y + 1) - clamp(edgeY, y, y + 1);
-    compositePixel(image, x, y, outlineColor, coverage * strength);
+  const coverage = row + 1 - silhouette.y;
+  const isForegroundDrawn = coverage >= 0.5;
+  if (isForegroundDrawn && silhouette.backgroundDistanceM === Infinity) {
+    image.data[(row * image.width + x) * 4 + 3]! *= coverage;
+    return;
+  }
+  const color = createColor(0);
+  shadeTerrain(
+    color,
+    view,
+    isForegroundDrawn ? silhouette.backgroundDistanceM : silhouette.distanceM,
+  );
+  compositePixel(image, x, row, color, opacity * Math.min(coverage, 1 - coverage));
+}
+
+/** The more terrain a silhouette hides, the darker its outline. */
+function drawOutline(image: RgbaImage, x: number, silhouette: Silhouette, opacity: number): void {
+  const { y: topY, distanceM, backgroundDistanceM, clearanceM } = silhouette;
+  const salience =
+    smoothstep(0.01, 0.25, 1 - distanceM / backgroundDistanceM) * smoothstep(2, 25, clearanceM);
+  const color = createColor(OUTLINE_COLOR);
+  applyHaze(color, distanceM);
+
+  const bottomY = topY + OUTLINE_WIDTH_PX;
+  for (let y = Math.max(0, Math.floor(topY)); y < Math.min(image.height, bottomY); y++) {
+    const coverage = clamp(bottomY, y, y + 1) - clamp(topY, y, y + 1);
+    compositePixel(image, x, y, color, OUTLINE_OPACITY * opacity * salience * coverage);
   }
 }
 

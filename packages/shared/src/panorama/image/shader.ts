@@ -11,7 +11,7 @@ import { sampleRelief } from "./relief";
 const LIGHT_RELATIVE_AZIMUTH_DEG = 100;
 const LIGHT_ALTITUDE_DEG = 34;
 
-const WATER = createColor(0x5b9bc8);
+const WATER = createColor(0x3d7fb0);
 const NEAR_HAZE = createColor(0x8fb0d6);
 const FAR_HAZE = createColor(0xd3e2f3);
 const NEAR_HAZE_DISTANCE_M = 55_000;
@@ -55,35 +55,41 @@ export function shadeTerrain(color: Color, view: ColumnView, distanceM: number):
     distanceM,
   );
   // Farther away, the elevation model itself has detail at the scale of a pixel.
-  const textureWeight = lerp(1, 0.3, smoothstep(1500, 14_000, distanceM));
+  const textureWeight = lerp(1, 0.4, smoothstep(1500, 14_000, distanceM));
 
   const bumpStrength =
     textureWeight * applyLandCover(color, relief, view.treeLineM, textureWeight * texture.value);
-  const east = relief.eastGradient + bumpStrength * texture.eastGradient;
-  const north = relief.northGradient + bumpStrength * texture.northGradient;
-  applyLight(color, view, east, north, relief.convexity);
+  // Added to the incidence, not to the normal, so that a face turned to the light keeps its texture.
+  const bump = texture.eastGradient * view.lightEast + texture.northGradient * view.lightNorth;
+  applyLight(color, view, relief, bumpStrength * (0.35 * texture.value - 0.7 * bump));
 
   // Elevation models flatten seas and lakes exactly.
-  blendColor(color, WATER, smoothstep(0.3, 0, relief.roughnessM));
+  const water = smoothstep(0.3, 0, relief.roughnessM);
+  if (water > 0) {
+    // Water reflects more of the sky at a grazing angle.
+    const depression = Math.abs(view.scene.eyeElevationM - relief.elevationM) / distanceM;
+    blendColor(color, WATER, water);
+    blendColor(
+      color,
+      FAR_HAZE,
+      water * (0.6 / (1 + 12 * depression) + 0.07 * textureWeight * texture.value),
+    );
+  }
   applyHaze(color, distanceM);
 }
 
-/** Multiplies by blue light from the sky, which gullies receive less of, and warm direct light. */
-function applyLight(
-  color: Color,
-  view: ColumnView,
-  eastGradient: number,
-  northGradient: number,
-  convexity: number,
-): void {
+/** Multiplies by blue light from the sky and warm direct light, and darkens gullies. */
+function applyLight(color: Color, view: ColumnView, relief: Relief, incidenceOffset: number): void {
+  const { eastGradient, northGradient, convexity } = relief;
   const normalUp = 1 / Math.sqrt(1 + eastGradient * eastGradient + northGradient * northGradient);
   const incidence =
     normalUp * (view.lightUp - eastGradient * view.lightEast - northGradient * view.lightNorth);
-  const direct = smoothstep(-0.15, 1.05, incidence);
-  const ambient = 0.72 + 0.28 * normalUp + clamp(0.8 * convexity, -0.25, 0.15);
-  color.red *= 0.44 * ambient + 0.76 * direct;
-  color.green *= 0.51 * ambient + 0.66 * direct;
-  color.blue *= 0.66 * ambient + 0.47 * direct;
+  const openness = 1 + clamp(0.5 * convexity, -0.18, 0.08);
+  const direct = openness * clamp(0.1 + 0.9 * incidence + incidenceOffset, 0, 1.1);
+  const ambient = openness * (0.8 + 0.2 * normalUp + 0.45 * incidenceOffset);
+  color.red *= 0.47 * ambient + 0.68 * direct;
+  color.green *= 0.55 * ambient + 0.58 * direct;
+  color.blue *= 0.68 * ambient + 0.43 * direct;
 }
 
 /** Distant terrain first turns blue, then pale. */
