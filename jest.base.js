@@ -3,6 +3,6 @@ module.exports = {
   transform: { "\\.[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
   transformIgnorePatterns: ["/node_modules/(?!(flatbush|flatqueue)/)"],
   // Global lookups are slow inside Jest's VM context, which dominates numeric loops.
-  sandboxInjectedGlobals: ["Math"],
+  sandboxInjectedGlobals: ["Math", "Number"],
   testTimeout: 30_000,
 };

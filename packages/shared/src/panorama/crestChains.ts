@@ -3,7 +3,7 @@ import type { Crest } from "./rayTracer";
 /** The largest differences between the crests of one ridge on adjacent rays. */
 const MAX_RELATIVE_DISTANCE_DELTA = 0.05;
 const MAX_ABSOLUTE_DISTANCE_DELTA_M = 80;
-const MAX_TANGENT_DELTA = 0.008;
+const MAX_TANGENT_DELTA = 0.012;
 
 /** The crests of one ridge on consecutive rays. */
 export interface CrestChain {

@@ -2,7 +2,7 @@ import type { CatalogEntry } from "../api";
 import { getDestination } from "../geo";
 import { createTerrainService, type TerrainService } from "../terrainService";
 import { createSyntheticSource } from "../testing";
-import type { AngularBounds, Panorama } from "./types";
+import { HORIZON_STEP_DEG, type AngularBounds, type Panorama } from "./types";
 
 /** 1.1 km west of the antimeridian, so that every eastward ray crosses it. */
 const VIEWPOINT = { lat: 0, lon: 179.99 };
@@ -97,7 +97,7 @@ describe("horizon", () => {
   });
 
   it("rises to the highest summit in its azimuth", () => {
-    expect(panorama.horizonAltitudesDeg[900]).toBeCloseTo(11.17, 1);
+    expect(panorama.horizonAltitudesDeg[90 / HORIZON_STEP_DEG]).toBeCloseTo(11.17, 1);
   });
 });
 
@@ -136,7 +136,7 @@ describe("gaps", () => {
       {
         startAzimuthDeg: expect.closeTo(170, 0) as number,
         endAzimuthDeg: expect.closeTo(190, 0) as number,
-        distanceM: expect.closeTo(8000, -2) as number,
+        distanceM: expect.closeTo(7950, -2) as number,
         cause: "notCovered",
       },
     ]);
@@ -202,7 +202,9 @@ describe("images", () => {
     const uncoveredAltitudesDeg = panorama.horizonAltitudesDeg.flatMap((horizonDeg, index) =>
       [-50, -30, -10, horizonDeg].filter(
         (altitudeDeg) =>
-          !panorama.imageBounds.some((bounds) => containsAngle(bounds, index / 10, altitudeDeg)),
+          !panorama.imageBounds.some((bounds) =>
+            containsAngle(bounds, index * HORIZON_STEP_DEG, altitudeDeg),
+          ),
       ),
     );
 

@@ -3,8 +3,6 @@ import { getEyeLevelM, getRayColumn, getRayRow, IGNORED_END_DISTANCE_M, type Ray
 import { getGapCause, type Scene, type SceneBand } from "./scene";
 import type { TerrainGapCause } from "./types";
 
-/** Near the viewpoint, a step is at most this fraction of the distance. */
-const MAX_RELATIVE_STEP = 0.12;
 /** A crest is reported when the next visible terrain is this many times as distant. */
 const MIN_OCCLUSION_RATIO = 1.03;
 
@@ -20,12 +18,15 @@ export interface RayTrace {
   ray: Ray;
   /** From near to far, so that tangents ascend. The last is on the skyline. */
   crests: Crest[];
-  /** The first missing terrain, at which the ray ended. */
+  /** Set when missing terrain ended the ray. `distanceM` is that of the last step before it. */
   gap: { distanceM: number; cause: TerrainGapCause } | null;
 }
 
+/** Returns the distance from a sample to the next. */
+export type StepFunction = (cellSizeM: number, distanceM: number) => number;
+
 export interface RayTracerOptions {
-  stepCells: number;
+  getStepM: StepFunction;
   /**
    * The most that the tangent at one distance rises from a ray to the next. A sample is skipped
    * when an earlier ray found the terrain there too low to have risen into view.
@@ -36,18 +37,16 @@ export interface RayTracerOptions {
 /** The distances at which every ray samples one band. */
 interface StepTable {
   band: SceneBand;
+  /** The last distance of the preceding band. */
+  previousDistanceM: number;
   distancesM: Float64Array;
   eyeLevelsM: Float64Array;
   /** The last tangent sampled at each distance, minus the `totalTangentDelta` of that ray. */
   tangentBounds: Float64Array;
 }
 
-export function getStepM(band: SceneBand, stepCells: number, distanceM: number): number {
-  return Math.min(stepCells * band.cellSizeM, MAX_RELATIVE_STEP * distanceM);
-}
-
-export function createRayTracer(scene: Scene, { stepCells, maxTangentDelta }: RayTracerOptions) {
-  const stepTables = createStepTables(scene, stepCells);
+export function createRayTracer(scene: Scene, { getStepM, maxTangentDelta }: RayTracerOptions) {
+  const stepTables = createStepTables(scene, getStepM);
   let totalTangentDelta = 0;
 
   return (ray: Ray, maxDistanceM: number): RayTrace => {
@@ -60,16 +59,20 @@ export function createRayTracer(scene: Scene, { stepCells, maxTangentDelta }: Ra
   };
 }
 
-function createStepTables(scene: Scene, stepCells: number): StepTable[] {
+function createStepTables(scene: Scene, getStepM: StepFunction): StepTable[] {
   let distanceM = IGNORED_END_DISTANCE_M;
+  let lastDistanceM = 0;
   return scene.bands.map((band) => {
+    const previousDistanceM = lastDistanceM;
     const bandDistancesM: number[] = [];
-    for (; distanceM <= band.endDistanceM; distanceM += getStepM(band, stepCells, distanceM)) {
+    for (; distanceM <= band.endDistanceM; distanceM += getStepM(band.cellSizeM, distanceM)) {
       bandDistancesM.push(distanceM);
+      lastDistanceM = distanceM;
     }
     const distancesM = Float64Array.from(bandDistancesM);
     return {
       band,
+      previousDistanceM,
       distancesM,
       eyeLevelsM: distancesM.map((stepDistanceM) => getEyeLevelM(scene, stepDistanceM)),
       tangentBounds: new Float64Array(distancesM.length).fill(Infinity),
@@ -100,7 +103,8 @@ function extendTrace(
     const row = getRayRow(band, ray, distanceM);
     const tangent = (sampleBilinear(grid, column, row) - eyeLevelsM[step]!) / distanceM;
     if (Number.isNaN(tangent)) {
-      trace.gap = { distanceM, cause: getGapCause(band, column, row) };
+      const lastKnownDistanceM = distancesM[step - 1] ?? table.previousDistanceM;
+      trace.gap = { distanceM: lastKnownDistanceM, cause: getGapCause(band, column, row) };
       return;
     }
     tangentBounds[step] = tangent - totalTangentDelta;

@@ -11,8 +11,6 @@ const SIMPLIFICATION_TOLERANCE_DEG = 0.025;
 const MIN_SALIENCE_DEG = 0.3;
 /** A crest that hides a shallower dip is noise of the elevation model on level ground. */
 const MIN_CLEARANCE_M = 25;
-/** A skyline crest beyond this fraction of a gap's distance is only the edge of the data. */
-const DATA_EDGE_FRACTION = 0.98;
 
 /** Returns the skyline, and the ridges beneath it that stand out from their background. */
 export function extractRidges(scene: Scene, sweep: RayTrace[]): RidgeLine[] {
@@ -26,9 +24,9 @@ export function extractRidges(scene: Scene, sweep: RayTrace[]): RidgeLine[] {
     .filter((line) => line.points.length > 1);
 }
 
+/** Leaves out a crest that is only the edge of the data. */
 function listRidgeCrests({ crests, gap }: RayTrace): Crest[] {
-  if (!gap) return crests;
-  return crests.filter((crest) => crest.distanceM < DATA_EDGE_FRACTION * gap.distanceM);
+  return gap ? crests.filter((crest) => crest.distanceM < gap.distanceM) : crests;
 }
 
 function isOnSkyline(crest: Crest): boolean {

@@ -9,12 +9,15 @@ import {
   sampleSurface,
   type Ray,
 } from "./ray";
-import { createRayTracer, getStepM, type Crest, type RayTrace } from "./rayTracer";
+import { createRayTracer, type Crest, type RayTrace } from "./rayTracer";
 import type { Scene } from "./scene";
 import { HORIZON_STEP_DEG, PANORAMA_RADIUS_M } from "./types";
 
 const RAY_COUNT = Math.round(360 / HORIZON_STEP_DEG);
 const STEP_CELLS = 2;
+/** Limits of a step, as fractions of its distance. */
+const MIN_RELATIVE_STEP = 0.01;
+const MAX_RELATIVE_STEP = 0.12;
 
 /** The most that the tangent at one distance changes from a swept ray to the next. */
 export const MAX_TANGENT_DELTA = MAX_TERRAIN_GRADIENT * toRadians(HORIZON_STEP_DEG);
@@ -22,7 +25,7 @@ export const MAX_TANGENT_DELTA = MAX_TERRAIN_GRADIENT * toRadians(HORIZON_STEP_D
 /** Traces a ray at each azimuth `index × HORIZON_STEP_DEG`. */
 export function sweepHorizon(scene: Scene): RayTrace[] {
   const traceRay = createRayTracer(scene, {
-    stepCells: STEP_CELLS,
+    getStepM,
     maxTangentDelta: MAX_TANGENT_DELTA,
   });
   return Array.from({ length: RAY_COUNT }, (_, index) => {
@@ -30,6 +33,14 @@ export function sweepHorizon(scene: Scene): RayTrace[] {
     const { crests, gap } = traceRay(ray, PANORAMA_RADIUS_M);
     return { ray, crests: refineCrests(scene, ray, crests), gap };
   });
+}
+
+function getStepM(cellSizeM: number, distanceM: number): number {
+  return clamp(
+    STEP_CELLS * cellSizeM,
+    MIN_RELATIVE_STEP * distanceM,
+    MAX_RELATIVE_STEP * distanceM,
+  );
 }
 
 /** Raises each crest to the drawn surface, and drops those that a nearer one then hides. */
@@ -49,7 +60,7 @@ function refineCrests(scene: Scene, ray: Ray, crests: Crest[]): Crest[] {
 /** Returns the highest tangent within a step of `crestDistanceM`, or NaN beside a gap. */
 function findMaxTangent(scene: Scene, ray: Ray, crestDistanceM: number): number {
   const band = scene.bands[findBandIndex(scene, crestDistanceM)]!;
-  const stepM = getStepM(band, STEP_CELLS, crestDistanceM);
+  const stepM = getStepM(band.cellSizeM, crestDistanceM);
   const near = getSurfaceTangent(scene, ray, crestDistanceM - stepM / 2);
   const middle = getSurfaceTangent(scene, ray, crestDistanceM);
   const far = getSurfaceTangent(scene, ray, crestDistanceM + stepM / 2);

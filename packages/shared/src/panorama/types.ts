@@ -5,7 +5,8 @@ import type { LatLon } from "../geo";
 // Every type here is plain JSON, because it crosses the WebView bridge.
 
 export const PANORAMA_RADIUS_M = 100_000;
-export const HORIZON_STEP_DEG = 0.1;
+/** About the angle that a terrain cell subtends beyond the nearest distance band. */
+export const HORIZON_STEP_DEG = 0.15;
 
 export interface VisiblePeak extends CatalogEntry {
   elevationM: number;
@@ -33,7 +34,7 @@ export interface TerrainGap {
   /** 0 ≤ start < end ≤ 360: a gap that crosses north is two gaps. */
   startAzimuthDeg: number;
   endAzimuthDeg: number;
-  /** The distance to the nearest missing terrain in this range. */
+  /** Terrain is known up to this distance throughout the range. */
   distanceM: number;
   cause: TerrainGapCause;
 }

@@ -8,17 +8,22 @@ import {
   sampleSurface,
   toAltitudeDeg,
 } from "./ray";
-import { createRayTracer, type RayTrace } from "./rayTracer";
+import { createRayTracer, type RayTrace, type RayTracerOptions } from "./rayTracer";
 import type { Scene } from "./scene";
 import { MAX_TANGENT_DELTA } from "./sweep";
 import { HORIZON_STEP_DEG, PANORAMA_RADIUS_M, type VisiblePeak } from "./types";
 
 /** The viewer stands on a nearer summit, and its azimuth is position error. */
 const MIN_PEAK_DISTANCE_M = 100;
-/** No two tangents differ by this `maxTangentDelta`, so no sample is skipped. */
-const EXHAUSTIVE_TRACE = { stepCells: 1, maxTangentDelta: 1000 };
+const EXHAUSTIVE_TRACE: RayTracerOptions = {
+  getStepM: (cellSizeM) => cellSizeM,
+  // No two tangents differ by this much, so no sample is skipped.
+  maxTangentDelta: 1000,
+};
 /** The sweep's crests are on the bicubic surface, which can be this much above the bilinear one. */
 const CREST_TOLERANCE_M = 4;
+/** A swept crest beyond this fraction of a peak's distance can be the peak itself. */
+const SUMMIT_CREST_FRACTION = 0.98;
 
 /** Returns the peaks in line of sight, most important first. */
 export function findVisiblePeaks(
@@ -68,7 +73,7 @@ export function findVisiblePeaks(
 function isClearlyHidden({ crests }: RayTrace, tangent: number, maxDistanceM: number): boolean {
   return crests.some(
     (crest) =>
-      crest.distanceM <= maxDistanceM &&
+      crest.distanceM <= SUMMIT_CREST_FRACTION * maxDistanceM &&
       crest.tangent - CREST_TOLERANCE_M / crest.distanceM > tangent + MAX_TANGENT_DELTA / 2,
   );
 }

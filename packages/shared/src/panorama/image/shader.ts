@@ -5,7 +5,7 @@ import type { Scene } from "../scene";
 import { blendColor, createColor, type Color } from "./color";
 import { sampleGroundTexture } from "./groundTexture";
 import { applyLandCover, getTreeLineM } from "./landCover";
-import { sampleRelief } from "./relief";
+import { sampleRelief, type Relief } from "./relief";
 
 /** The light turns with the view, so that every azimuth has the side light that shows relief. */
 const LIGHT_RELATIVE_AZIMUTH_DEG = 100;
