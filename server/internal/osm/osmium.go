@@ -14,13 +14,14 @@ import (
 
 const outputBufferBytes = 1 << 16
 
-// osmiumMemoryLimits bounds the decoded blocks that osmium holds. Its defaults grow with the number
-// of processor cores.
+// osmiumMemoryLimits bounds the decoded blocks that osmium holds. It is faster than its consumer, so
+// its queues are always full.
 var osmiumMemoryLimits = []string{
-	"OSMIUM_POOL_THREADS=2",
-	"OSMIUM_MAX_OSMDATA_QUEUE_SIZE=4",
-	"OSMIUM_MAX_OUTPUT_QUEUE_SIZE=4",
-	"OSMIUM_MAX_WORK_QUEUE_SIZE=4",
+	"OSMIUM_POOL_THREADS=1",
+	"OSMIUM_MAX_INPUT_QUEUE_SIZE=2",
+	"OSMIUM_MAX_OSMDATA_QUEUE_SIZE=2",
+	"OSMIUM_MAX_OUTPUT_QUEUE_SIZE=2",
+	"OSMIUM_MAX_WORK_QUEUE_SIZE=2",
 }
 
 // runOsmium yields the lines of osmium's standard output. It yields an error last when osmium
