@@ -11,19 +11,22 @@ import (
 // locateSQL defines "located": the enclosing areas of each row of table %[1]s within the bounds.
 // The smallest range and the largest protected area win, so that a summit is in "Wetterstein" rather
 // than "Alps", and in a national park rather than one of its zones. An OSM country boundary wins
-// over an imported polygon. Subdividing keeps each point-in-polygon test short.
+// over an imported polygon. A country extends about 50 m beyond its polygon, because the node of a
+// border summit is often just outside. Subdividing keeps each point-in-polygon test short.
 const locateSQL = `
 	WITH parts AS MATERIALIZED (
-		SELECT id, kind, name, country_code, ST_Area(geom) AS size, ST_Subdivide(ST_MakeValid(geom), 128) AS geom
+		SELECT id, kind, name, country_code, ST_Area(geom) AS size, ST_Subdivide(ST_MakeValid(geom), 128) AS geom,
+			CASE kind WHEN 'country' THEN 0.0005 ELSE 0 END::double precision AS tolerance_deg
 		FROM areas WHERE geom && ` + boundsSQL + `
 	), enclosed AS (
 		SELECT feature.id,
-			(array_agg(parts.country_code ORDER BY parts.id LIKE 'osm-%%' DESC, size) FILTER (WHERE kind = 'country'))[1] AS country_code,
+			(array_agg(parts.country_code ORDER BY parts.id LIKE 'osm-%%' DESC, ST_Distance(parts.geom, feature.geom), size)
+				FILTER (WHERE kind = 'country'))[1] AS country_code,
 			bool_or(kind = 'country' AND parts.id LIKE 'osm-%%') AS is_country_from_osm,
 			(array_agg(parts.name ORDER BY size) FILTER (WHERE kind = 'range'))[1] AS range_name,
 			(array_agg(parts.name ORDER BY size DESC) FILTER (WHERE kind = 'protected_area'))[1] AS protected_area
-		FROM parts JOIN %[1]s AS feature ON ST_Intersects(parts.geom, feature.geom)
-		WHERE parts.geom && ` + boundsSQL + `
+		FROM parts JOIN %[1]s AS feature ON ST_DWithin(parts.geom, feature.geom, tolerance_deg)
+		WHERE feature.geom && ` + boundsSQL + `
 		GROUP BY feature.id
 	), located AS (
 		SELECT id, enclosed.country_code, is_country_from_osm, enclosed.range_name, enclosed.protected_area

@@ -120,6 +120,16 @@ func TestPeakTakesAreasImportedLater(t *testing.T) {
 	assert.Equal(t, []string{"AT", "Park"}, []string{peak.CountryCode, peak.ProtectedArea})
 }
 
+func TestBorderSummitJustOutsidePolygonTakesCountry(t *testing.T) {
+	t.Parallel()
+	db := importFeatures(t,
+		osmtest.NewPeak(1, "Grauspitz", 46.9999, 11, 2599),
+		osmtest.NewSquare(1, 48, 11, 1, osm.Tags{"boundary": "administrative", "admin_level": "2", "ISO3166-1": "LI", "name": "Liechtenstein"}),
+	)
+
+	assert.Equal(t, "LI", getPeak(t, db, "Grauspitz").CountryCode)
+}
+
 func TestPeakTakesSmallestEnclosingRange(t *testing.T) {
 	t.Parallel()
 	db := importFeatures(t,
