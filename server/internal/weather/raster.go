@@ -8,12 +8,13 @@ import (
 	"errors"
 	"fmt"
 	"os"
-	"os/exec"
 	"path/filepath"
 	"time"
 
 	"github.com/paulmach/orb/maptile"
 	"github.com/paulmach/orb/project"
+
+	"toposcope/server/internal/gdal"
 )
 
 const maxRasterTileCount = 4096
@@ -68,7 +69,7 @@ func readRasterInfo(ctx context.Context, path string) (rasterInfo, error) {
 	if _, err := os.Stat(path); err != nil {
 		return rasterInfo{}, err
 	}
-	output, err := runGDAL(ctx, "gdalinfo", "-json", path)
+	output, err := gdal.Run(ctx, "gdalinfo", "-json", path)
 	if err != nil {
 		return rasterInfo{}, err
 	}
@@ -121,7 +122,7 @@ func (r snowRaster) warpTileRow(ctx context.Context, y uint32) ([]float32, error
 	bound := maptile.New(r.northWest.X, y, snowZoom).Bound().Union(maptile.New(r.southEast.X, y, snowZoom).Bound())
 	extent := project.Bound(bound, project.WGS84.ToMercator)
 	width := r.getColumnCount() * rasterGridSize
-	_, err = runGDAL(ctx, "gdalwarp", "-q", "-of", "ENVI", "-ot", "Float32", "-dstnodata", "nan",
+	_, err = gdal.Run(ctx, "gdalwarp", "-q", "-of", "ENVI", "-ot", "Float32", "-dstnodata", "nan",
 		"-r", "bilinear", "-t_srs", "EPSG:3857", "-ts", fmt.Sprint(width), fmt.Sprint(rasterGridSize),
 		"-te", fmt.Sprint(extent.Left()), fmt.Sprint(extent.Bottom()), fmt.Sprint(extent.Right()), fmt.Sprint(extent.Top()),
 		r.path, outputPath)
@@ -135,12 +136,4 @@ func (r snowRaster) warpTileRow(ctx context.Context, y uint32) ([]float32, error
 	values := make([]float32, width*rasterGridSize)
 	_, err = binary.Decode(encoded, binary.NativeEndian, values)
 	return values, err
-}
-
-func runGDAL(ctx context.Context, program string, arguments ...string) ([]byte, error) {
-	output, err := exec.CommandContext(ctx, program, arguments...).Output()
-	if exitErr, ok := errors.AsType[*exec.ExitError](err); ok {
-		return nil, fmt.Errorf("%s: %w: %s", program, err, exitErr.Stderr)
-	}
-	return output, err
 }
