@@ -39,6 +39,12 @@ export function getFocalPx(size: Size, focalLength35mm: number): number {
   return (Math.max(longSidePx, (shortSidePx * 4) / 3) * focalLength35mm) / FILM_4_BY_3_LONG_SIDE_MM;
 }
 
+/** Returns the scale at the centre of the screen. */
+export function getPxPerDeg(lens: Lens): number {
+  "worklet";
+  return lens.focalPx * toRadians(1);
+}
+
 /** Returns level coordinates, or null for a direction beside or behind a perspective camera. */
 export function projectToLevel(direction: Direction, pose: Pose, lens: Lens): Point | null {
   "worklet";

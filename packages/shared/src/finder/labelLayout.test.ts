@@ -140,6 +140,12 @@ describe("layOutLabels", () => {
     expect(getVisibleIds(layOutPose([buildPeak({ altitudeDeg: -25 })]))).toEqual([]);
   });
 
+  it("hides the label of a summit under the corner inset", () => {
+    const viewport = { ...PHONE, insets: { ...PHONE.insets, corner: { width: 200, height: 240 } } };
+
+    expect(getVisibleIds(layOutPose([buildPeak({})], {}, viewport))).toEqual([]);
+  });
+
   it("focuses the label nearest the centre line", () => {
     const peaks = [
       buildPeak({ id: "left", azimuthDeg: 355, importance: 0.9 }),

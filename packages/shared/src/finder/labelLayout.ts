@@ -5,6 +5,7 @@ import {
   type Direction,
   type Lens,
   type Point,
+  type Size,
 } from "./camera";
 import {
   chooseLabelSide,
@@ -23,10 +24,17 @@ export interface Label extends Direction {
   lengthPx: number;
 }
 
+/** The parts of the screen that controls cover. */
+export interface ControlInsets {
+  top: number;
+  bottom: number;
+  /** A block at the right edge, directly above the bottom inset. */
+  corner?: Size;
+}
+
 export interface LabelViewport {
   lens: Lens;
-  /** The heights that controls cover at the top and bottom of the screen. */
-  insets: { top: number; bottom: number };
+  insets: ControlInsets;
   thicknessPx: number;
 }
 
@@ -71,7 +79,13 @@ const ROUNDING_TOLERANCE_PX = 0.01;
 /** Returns the distance from a screen point to the unobstructed area's edge; negative outside. */
 function getClearancePx({ x, y }: Point, { lens, insets }: LabelViewport): number {
   "worklet";
-  return Math.min(x, lens.width - x, y - insets.top, lens.height - insets.bottom - y);
+  const { top, bottom, corner } = insets;
+  const toRightPx = lens.width - x;
+  const toBottomPx = lens.height - bottom - y;
+  const toCornerPx = corner
+    ? Math.max(toRightPx - corner.width, toBottomPx - corner.height)
+    : Infinity;
+  return Math.min(x, y - top, toRightPx, toBottomPx, toCornerPx);
 }
 
 /** Returns the extent of the unobstructed area along the world's vertical through the centre. */

@@ -1,7 +1,7 @@
 import { toRadians } from "../geo";
 import type { RidgePoint } from "../panorama";
 import { projectToScreen, type Lens } from "./camera";
-import { buildRidgePath, getReprojection, splitRidges } from "./ridgePath";
+import { buildRidgePath, getReprojection, isRedrawDue, splitRidges } from "./ridgePath";
 
 const LENS: Lens = { width: 400, height: 800, focalPx: 600, projection: "perspective" };
 const NORTH = { azimuthDeg: 0, pitchDeg: 0, rollDeg: 0 };
@@ -34,12 +34,25 @@ describe("getReprojection", () => {
     const drawn = projectToScreen(direction, drawnPose, LENS)!;
     const expected = projectToScreen(direction, pose, LENS)!;
 
-    const { translateX, translateY, rotationDeg } = getReprojection(drawnPose, pose, LENS)!;
+    const { translateX, translateY, rotationDeg } = getReprojection(drawnPose, pose, LENS);
 
     const radiusPx = Math.hypot(drawn.x - 200, drawn.y - 400);
     const angleRad = Math.atan2(drawn.y - 400, drawn.x - 200) + toRadians(rotationDeg);
     const errorX = 200 + translateX + radiusPx * Math.cos(angleRad) - expected.x;
     const errorY = 400 + translateY + radiusPx * Math.sin(angleRad) - expected.y;
     expect(Math.hypot(errorX, errorY)).toBeLessThan(1);
+  });
+});
+
+describe("isRedrawDue", () => {
+  it.each([
+    [false, "hand tremor", 0.45, 0.5],
+    [true, "a phone at rest 2° from the drawing", 2, 2],
+    [false, "a turn 2° from the drawing", 1.5, 2],
+    [true, "a turn beyond the overscan", 3, 5],
+  ])("returns %s for %s", (expected, _name, previousAzimuthDeg, azimuthDeg) => {
+    const previousPose = { ...NORTH, azimuthDeg: previousAzimuthDeg };
+
+    expect(isRedrawDue(NORTH, previousPose, { ...NORTH, azimuthDeg }, LENS)).toBe(expected);
   });
 });

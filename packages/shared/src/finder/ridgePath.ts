@@ -1,6 +1,6 @@
 import { normalizeSignedAngle, toDegrees, toRadians } from "../geo";
 import type { RidgeLine, RidgePoint } from "../panorama";
-import { projectToScreen, type Lens } from "./camera";
+import { convertLevelToScreen, getPxPerDeg, projectToScreen, type Lens } from "./camera";
 import type { Pose } from "./pose";
 
 /** A rotation about the screen's centre, followed by a translation. */
@@ -11,6 +11,11 @@ export interface ScreenTransform {
   rotationDeg: number;
 }
 
+/** The margin that is drawn around the screen, which limits how far a drawing can be moved. */
+export const RIDGE_OVERSCAN_PX = 48;
+
+const REST_TOLERANCE_PX = 12;
+const FRAMES_PER_REDRAW = 8;
 const SECTION_WIDTH_DEG = 5;
 const MAX_PITCH_FOR_CULLING_DEG = 60;
 
@@ -61,21 +66,43 @@ export function buildRidgePath(sections: RidgePoint[][], pose: Pose, lens: Lens)
 }
 
 /**
- * Returns the transform that moves a drawing made for `drawnPose` to `pose`. It is exact at the
- * centre, and about one pixel wrong at the side edges per degree between the poses.
+ * Returns the transform that moves a drawing made for `drawnPose` to a nearby `pose`. With a
+ * perspective lens it is about one pixel wrong at the side edges per degree between the poses.
  */
-export function getReprojection(drawnPose: Pose, pose: Pose, lens: Lens): ScreenTransform | null {
+export function getReprojection(drawnPose: Pose, pose: Pose, lens: Lens): ScreenTransform {
   "worklet";
-  const { azimuthDeg, pitchDeg, rollDeg } = drawnPose;
-  const center = projectToScreen({ azimuthDeg, altitudeDeg: pitchDeg }, pose, lens);
-  if (!center) return null;
-
-  const turnDeg = normalizeSignedAngle(pose.azimuthDeg - azimuthDeg);
-  const convergenceDeg =
-    lens.projection === "perspective" ? turnDeg * Math.sin(toRadians(pose.pitchDeg)) : 0;
+  const pxPerDeg = getPxPerDeg(lens);
+  const turnDeg = normalizeSignedAngle(pose.azimuthDeg - drawnPose.azimuthDeg);
+  // A pitched camera sees a turn about the vertical partly as a rotation of its picture.
+  const pitchRad = lens.projection === "perspective" ? toRadians(pose.pitchDeg) : 0;
+  const shift = {
+    x: -turnDeg * Math.cos(pitchRad) * pxPerDeg,
+    y: (pose.pitchDeg - drawnPose.pitchDeg) * pxPerDeg,
+  };
+  const center = convertLevelToScreen(shift, pose.rollDeg, lens);
   return {
     translateX: center.x - lens.width / 2,
     translateY: center.y - lens.height / 2,
-    rotationDeg: normalizeSignedAngle(rollDeg - pose.rollDeg + convergenceDeg),
+    rotationDeg: normalizeSignedAngle(
+      drawnPose.rollDeg - pose.rollDeg + turnDeg * Math.sin(pitchRad),
+    ),
   };
+}
+
+/** Returns how far the ends of the screen move between two poses. */
+function getDisplacementPx(from: Pose, to: Pose, lens: Lens): number {
+  "worklet";
+  const { translateX, translateY, rotationDeg } = getReprojection(from, to, lens);
+  return Math.hypot(translateX, translateY) + (Math.abs(toRadians(rotationDeg)) * lens.height) / 2;
+}
+
+/**
+ * Returns true when the drawing made for `drawnPose` has moved too far. The tolerance grows with
+ * the movement since `previousPose`, one frame ago, because a turn hides the error.
+ */
+export function isRedrawDue(drawnPose: Pose, previousPose: Pose, pose: Pose, lens: Lens): boolean {
+  "worklet";
+  const turnTolerancePx = FRAMES_PER_REDRAW * getDisplacementPx(previousPose, pose, lens);
+  const tolerancePx = Math.min(RIDGE_OVERSCAN_PX, Math.max(REST_TOLERANCE_PX, turnTolerancePx));
+  return getDisplacementPx(drawnPose, pose, lens) > tolerancePx;
 }

@@ -1,0 +1,59 @@
+import { toDegrees } from "../geo";
+import { HORIZON_STEP_DEG, type Panorama, type RidgePoint } from "../panorama";
+import { splitRidges } from "./ridgePath";
+
+type Terrain = Pick<Panorama, "ridges" | "horizonAltitudesDeg" | "gaps">;
+
+/** Polylines for `buildRidgePath`. */
+export interface Outlines {
+  skyline: RidgePoint[][];
+  innerRidges: RidgePoint[][];
+  /** Diagonal strokes above the skyline, where unknown terrain could stand. */
+  gapHatching: RidgePoint[][];
+}
+
+const SKYLINE_TOLERANCE_DEG = 0.05;
+const HATCH_SPACING_DEG = 0.6;
+const HATCH_AZIMUTH_PER_ALTITUDE = 0.6;
+const MIN_HATCH_HEIGHT_DEG = 0.8;
+const MAX_HATCH_ALTITUDE_DEG = 12;
+/** The hatching reaches the top of a mountain this far above the eye, at the gap's near edge. */
+const UNKNOWN_RELIEF_M = 1500;
+
+function getHorizonAltitudeDeg({ horizonAltitudesDeg }: Terrain, azimuthDeg: number): number {
+  return (
+    horizonAltitudesDeg[Math.round(azimuthDeg / HORIZON_STEP_DEG) % horizonAltitudesDeg.length] ?? 0
+  );
+}
+
+function buildGapHatching(terrain: Terrain): RidgePoint[][] {
+  const strokes: RidgePoint[][] = [];
+  for (const { startAzimuthDeg, endAzimuthDeg, distanceM } of terrain.gaps) {
+    const topDeg = Math.min(
+      MAX_HATCH_ALTITUDE_DEG,
+      toDegrees(Math.atan2(UNKNOWN_RELIEF_M, distanceM)),
+    );
+    const firstIndex = Math.ceil(startAzimuthDeg / HATCH_SPACING_DEG);
+    for (let index = firstIndex; index * HATCH_SPACING_DEG < endAzimuthDeg; index++) {
+      const azimuthDeg = index * HATCH_SPACING_DEG;
+      const baseDeg = getHorizonAltitudeDeg(terrain, azimuthDeg);
+      const heightDeg = Math.max(MIN_HATCH_HEIGHT_DEG, topDeg - baseDeg);
+      strokes.push([
+        [azimuthDeg, baseDeg],
+        [azimuthDeg + heightDeg * HATCH_AZIMUTH_PER_ALTITUDE, baseDeg + heightDeg],
+      ]);
+    }
+  }
+  return strokes;
+}
+
+export function buildOutlines(terrain: Terrain): Outlines {
+  const isOnSkyline = ([azimuthDeg, altitudeDeg]: RidgePoint) =>
+    altitudeDeg > getHorizonAltitudeDeg(terrain, azimuthDeg) - SKYLINE_TOLERANCE_DEG;
+  const sections = splitRidges(terrain.ridges);
+  return {
+    skyline: sections.filter((section) => section.some(isOnSkyline)),
+    innerRidges: sections.filter((section) => !section.some(isOnSkyline)),
+    gapHatching: buildGapHatching(terrain),
+  };
+}
