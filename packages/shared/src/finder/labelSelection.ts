@@ -2,7 +2,7 @@ import { normalizeSignedAngle, toDegrees, toRadians } from "../geo";
 import type { VisiblePeak } from "../panorama";
 
 /** The angle of every label above the horizon. */
-export const LABEL_SLANT_DEG = 68;
+export const LABEL_SLANT_DEG = 74;
 export const MAX_LABEL_COUNT = 30;
 /**
  * Meridians converge when the camera pitches. Labels follow them down to this fraction of their
@@ -10,7 +10,7 @@ export const MAX_LABEL_COUNT = 30;
  */
 export const MIN_SPACING_SCALE = 0.95;
 
-const LABEL_GAP_PX = 1;
+const LABEL_GAP_PX = 2;
 
 /** The tie-breakers make the order independent of the input order. */
 function compareByPriority(a: VisiblePeak, b: VisiblePeak): number {

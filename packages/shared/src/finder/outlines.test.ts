@@ -1,5 +1,5 @@
-import type { RidgeLine } from "../panorama";
-import { buildOutlines } from "./outlines";
+import type { RidgeLine, TerrainGap } from "../panorama";
+import { buildOutlines, findGapIndex } from "./outlines";
 
 const TERRAIN = { ridges: [], gaps: [], horizonAltitudesDeg: Array<number>(3600).fill(2) };
 
@@ -23,7 +23,22 @@ describe("buildOutlines", () => {
 
     expect(gapHatching.map(([start]) => start)).toEqual([
       [90, 2],
-      [90.6, 2],
+      [90.5, 2],
     ]);
+  });
+});
+
+describe("findGapIndex", () => {
+  const gaps: TerrainGap[] = [
+    { startAzimuthDeg: 0, endAzimuthDeg: 40, distanceM: 9000, cause: "notCovered" },
+    { startAzimuthDeg: 350, endAzimuthDeg: 360, distanceM: 4000, cause: "notCovered" },
+  ];
+
+  it("returns the less distant of two gaps on either side of north", () => {
+    expect(findGapIndex(gaps, 5)).toBe(1);
+  });
+
+  it("returns −1 when no gap is near the azimuth", () => {
+    expect(findGapIndex(gaps, 180)).toBe(-1);
   });
 });

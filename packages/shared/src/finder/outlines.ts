@@ -1,5 +1,5 @@
-import { toDegrees } from "../geo";
-import { HORIZON_STEP_DEG, type Panorama, type RidgePoint } from "../panorama";
+import { normalizeSignedAngle, toDegrees } from "../geo";
+import { HORIZON_STEP_DEG, type Panorama, type RidgePoint, type TerrainGap } from "../panorama";
 import { splitRidges } from "./ridgePath";
 
 type Terrain = Pick<Panorama, "ridges" | "horizonAltitudesDeg" | "gaps">;
@@ -13,12 +13,13 @@ export interface Outlines {
 }
 
 const SKYLINE_TOLERANCE_DEG = 0.05;
-const HATCH_SPACING_DEG = 0.6;
-const HATCH_AZIMUTH_PER_ALTITUDE = 0.6;
-const MIN_HATCH_HEIGHT_DEG = 0.8;
+const MAX_GAP_BEARING_DEG = 12;
+const HATCH_SPACING_DEG = 0.5;
+const HATCH_AZIMUTH_PER_ALTITUDE = 1;
+const MIN_HATCH_HEIGHT_DEG = 0.6;
 const MAX_HATCH_ALTITUDE_DEG = 12;
 /** The hatching reaches the top of a mountain this far above the eye, at the gap's near edge. */
-const UNKNOWN_RELIEF_M = 1500;
+const UNKNOWN_RELIEF_M = 900;
 
 function getHorizonAltitudeDeg({ horizonAltitudesDeg }: Terrain, azimuthDeg: number): number {
   return (
@@ -56,4 +57,17 @@ export function buildOutlines(terrain: Terrain): Outlines {
     innerRidges: sections.filter((section) => !section.some(isOnSkyline)),
     gapHatching: buildGapHatching(terrain),
   };
+}
+
+/** Returns the index of the least distant gap around `azimuthDeg`, or −1. */
+export function findGapIndex(gaps: TerrainGap[], azimuthDeg: number): number {
+  "worklet";
+  let nearestIndex = -1;
+  gaps.forEach(({ startAzimuthDeg, endAzimuthDeg, distanceM }, index) => {
+    const halfWidthDeg = (endAzimuthDeg - startAzimuthDeg) / 2;
+    const bearingDeg = normalizeSignedAngle(startAzimuthDeg + halfWidthDeg - azimuthDeg);
+    if (Math.abs(bearingDeg) > halfWidthDeg + MAX_GAP_BEARING_DEG) return;
+    if (distanceM < (gaps[nearestIndex]?.distanceM ?? Infinity)) nearestIndex = index;
+  });
+  return nearestIndex;
 }
