@@ -15,6 +15,10 @@ export interface SimulatedPose {
   pitchDeg: number;
   rollDeg: number;
   compassAccuracy: "good" | "poor";
+  /** The azimuth that the compass reports, minus the true one. */
+  compassErrorDeg: number;
+  /** Read when the Finder first opens. */
+  hasCompass: boolean;
 }
 
 /** The phone that the browser preview simulates. */
@@ -44,7 +48,14 @@ export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
   isOnline: true,
   permissionAnswers: { camera: "granted", location: "granted" },
   permissions: { camera: "granted", location: "granted" },
-  pose: { azimuthDeg: null, pitchDeg: 0, rollDeg: 0, compassAccuracy: "good" },
+  pose: {
+    azimuthDeg: null,
+    pitchDeg: 0,
+    rollDeg: 0,
+    compassAccuracy: "good",
+    compassErrorDeg: 0,
+    hasCompass: true,
+  },
   position: null,
 };
 

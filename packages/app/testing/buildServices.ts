@@ -15,12 +15,18 @@ const doNothing = () => undefined;
 export function buildServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: TEST_API_URL,
+    CameraFeed: () => null,
     clock: { now: () => new Date("2027-01-15T12:00:00Z") },
     connectivity: buildConnectivity(true),
     haptics: { playEffect: doNothing },
     httpAdapter: createFakeServer().adapter,
     location: { watchPosition: () => doNothing },
     openDatabase: () => openNodeDatabase(":memory:"),
+    orientation: {
+      isAvailable: () => Promise.resolve(true),
+      watchPose: () => doNothing,
+      watchCompassAccuracy: () => doNothing,
+    },
     PageHost: () => null,
     permissions: buildPermissions(),
     SafeAreaProvider: Fragment,

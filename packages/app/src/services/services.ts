@@ -2,10 +2,12 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType, PropsWithChildren } from "react";
 
 import type { OpenDatabase } from "../db/database";
+import type { CameraFeedProps } from "./cameraFeed";
 import type { Clock } from "./clock";
 import type { ConnectivityService } from "./connectivityService";
 import type { HapticsService } from "./hapticsService";
 import type { LocationService } from "./locationService";
+import type { OrientationService } from "./orientationService";
 import type { PageHostProps } from "./pageHost";
 import type { PermissionService } from "./permissionService";
 
@@ -13,6 +15,7 @@ import type { PermissionService } from "./permissionService";
 export interface Services {
   /** Base URL of the Toposcope server. */
   apiUrl: string;
+  CameraFeed: ComponentType<CameraFeedProps>;
   clock: Clock;
   connectivity: ConnectivityService;
   haptics: HapticsService;
@@ -20,6 +23,7 @@ export interface Services {
   httpAdapter: AxiosAdapter;
   location: LocationService;
   openDatabase: OpenDatabase;
+  orientation: OrientationService;
   PageHost: ComponentType<PageHostProps>;
   permissions: PermissionService;
   /** Supplies the values of `useSafeAreaInsets`. */
