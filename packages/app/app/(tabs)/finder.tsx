@@ -1,0 +1,5 @@
+import { FinderScreen } from "../../src/components/finder/FinderScreen";
+
+export default function FinderRoute() {
+  return <FinderScreen />;
+}

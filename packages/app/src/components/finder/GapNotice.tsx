@@ -1,0 +1,62 @@
+import { findGapIndex } from "@toposcope/shared/finder";
+import type { Panorama } from "@toposcope/shared/panorama";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useDerivedValue } from "react-native-reanimated";
+
+import { useSharedValueState } from "../../hooks/finder/useSharedValueState";
+import { useFormat } from "../../hooks/useFormat";
+import { createStyles, radii, sizes, spacing } from "../../theme";
+import { Icon, Text } from "../ui";
+import type { SceneCamera } from "./scene/sceneCamera";
+
+interface GapNoticeProps extends Pick<SceneCamera, "pose"> {
+  panorama: Panorama;
+  /** The distance from the bottom of the screen. */
+  bottom: number;
+}
+
+/** Explains the hatching while the view faces missing terrain. */
+export function GapNotice({ panorama: { gaps, eyeElevationM }, pose, bottom }: GapNoticeProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const gapIndex = useSharedValueState(
+    useDerivedValue(() => findGapIndex(gaps, pose.get().azimuthDeg)),
+  );
+  const gap = gaps[gapIndex ?? -1];
+
+  if (!gap || eyeElevationM === null) return null;
+  return (
+    <View style={[styles.row, { bottom }]}>
+      <View style={styles.notice} testID="finder-gap-notice">
+        <Icon name="eye-off-outline" size={13} color="onInverse" />
+        <Text variant="smallLabel" color="onInverse" style={styles.text}>
+          {t(`finder.gap.${gap.cause}`, { distance: format.distance(gap.distanceM).text })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.xl + sizes.mapButton,
+    flexDirection: "row",
+    pointerEvents: "none",
+  },
+  notice: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.inverse,
+    opacity: 0.8,
+  },
+  text: { flexShrink: 1 },
+}));

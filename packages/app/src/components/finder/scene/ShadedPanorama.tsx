@@ -1,0 +1,72 @@
+import { toRadians } from "@toposcope/shared/geo";
+import type { Panorama } from "@toposcope/shared/panorama";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { useCoarseAzimuth } from "../../../hooks/finder/useCoarseAzimuth";
+import { useTheme } from "../../../theme";
+import type { SceneCamera } from "./sceneCamera";
+import { skyColors } from "./sceneColors";
+import { TerrainImages } from "./TerrainImages";
+import { VerticalGradient } from "./VerticalGradient";
+
+const SKY_GRADIENT_HEIGHT_DEG = 34;
+
+interface ShadedPanoramaProps extends SceneCamera {
+  /** Without it only the sky is drawn. */
+  panorama: Panorama | undefined;
+  onError: (error: Error) => void;
+}
+
+/** Shaded terrain under a sky, for an equirectangular lens and a pose without roll. */
+export const ShadedPanorama = memo(function ShadedPanorama({
+  panorama,
+  pose,
+  lens,
+  onError,
+}: ShadedPanoramaProps) {
+  const colors = skyColors[useTheme().isDark ? "dark" : "light"];
+  const azimuthDeg = useCoarseAzimuth(pose);
+  const gradientHeight = Math.round(lens.focalPx * toRadians(SKY_GRADIENT_HEIGHT_DEG));
+
+  const skyStyle = useAnimatedStyle(() => {
+    const horizonY = lens.height / 2 + lens.focalPx * toRadians(pose.get().pitchDeg);
+    return { transform: [{ translateY: Math.round(horizonY) - gradientHeight }] };
+  });
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.layer, { backgroundColor: colors.zenith }]}
+      testID="finder-panorama"
+    >
+      <Animated.View style={skyStyle}>
+        <VerticalGradient
+          height={gradientHeight}
+          stops={[
+            { offset: 0, color: colors.zenith },
+            { offset: 0.55, color: colors.middle },
+            { offset: 0.96, color: colors.horizon },
+            { offset: 1, color: colors.ground },
+          ]}
+        />
+        <View style={{ height: lens.height, backgroundColor: colors.ground }} />
+      </Animated.View>
+      {panorama && azimuthDeg !== null && (
+        <TerrainImages
+          panorama={panorama}
+          azimuthDeg={azimuthDeg}
+          pose={pose}
+          lens={lens}
+          onError={onError}
+        />
+      )}
+      <View style={[styles.layer, { backgroundColor: colors.tint }]} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
+});
