@@ -1,0 +1,105 @@
+import type { Page } from "@playwright/test";
+import { getCoverage, getPeak } from "@toposcope/shared/api";
+import { getAzimuthDeg, toDegrees } from "@toposcope/shared/geo";
+
+import { runInspect } from "../../support/runProgram";
+import { test as baseTest, expect } from "../fixtures";
+import { dragPanorama, getBoundingBox, readHeadingDeg, waitForPeaks } from "../helpers/finder";
+
+/** The simulated camera's focal length, as a fraction of the height of its picture. */
+const FOCAL_LENGTH_PER_HEIGHT = 24 / 34.6;
+const SLIDER_THUMB_WIDTH = 24;
+
+const test = baseTest.extend<{ summit: { id: string; name: string; azimuthDeg: number } }>({
+  /** The most important peak in sight of the first view. */
+  summit: async ({ api }, use) => {
+    const firstView = (await getCoverage({ client: api })).data.firstView!;
+    const position = [String(firstView.lat), String(firstView.lon)];
+    const { peaks } = await runInspect<{ peaks: { id: string }[] }>(["panorama", ...position]);
+    const { data: peak } = await getPeak({ client: api, path: { id: peaks[0]!.id } });
+    await use({ id: peak.id, name: peak.name, azimuthDeg: getAzimuthDeg(firstView, peak) });
+  },
+});
+
+/** Returns the horizontal angle between the camera's axis and the foot of a peak's label. */
+async function measureLabelErrorDeg(page: Page, peakId: string): Promise<number> {
+  const camera = await getBoundingBox(page.getByTestId("simulated-camera"));
+  const marker = await getBoundingBox(page.getByTestId(`finder-summit-${peakId}`));
+  const offsetPx = Math.abs(marker.x + marker.width / 2 - camera.width / 2);
+  return toDegrees(Math.atan2(offsetPx, camera.height * FOCAL_LENGTH_PER_HEIGHT));
+}
+
+async function setCalibration(page: Page, calibrationDeg: number): Promise<void> {
+  const slider = page.getByTestId("finder-calibration-slider");
+  const { width, height } = await getBoundingBox(slider);
+  const x = width / 2 + (calibrationDeg / 30) * (width - SLIDER_THUMB_WIDTH);
+  await slider.click({ position: { x, y: height / 2 } });
+}
+
+test("labels a known summit within 3° after calibration", async ({ page, phone, summit }) => {
+  const pose = { azimuthDeg: summit.azimuthDeg, compassErrorDeg: 9 };
+  await phone.launchApp({ path: "/finder", simulator: { pose } });
+  await expect.poll(() => measureLabelErrorDeg(page, summit.id)).toBeCloseTo(9, 0);
+
+  await setCalibration(page, -9);
+
+  await expect.poll(() => measureLabelErrorDeg(page, summit.id)).toBeLessThan(3);
+  await expect(page.getByTestId(`finder-label-${summit.id}`)).toBeInViewport();
+  await expect(page.getByTestId("finder-peak-card")).toContainText(summit.name);
+
+  await test.step("the calibration survives a restart", async () => {
+    await page.reload();
+    await waitForPeaks(page);
+    expect(await measureLabelErrorDeg(page, summit.id)).toBeLessThan(3);
+  });
+});
+
+test("opens the peak whose label is tapped", async ({ page, phone, summit }) => {
+  await phone.launchApp({
+    path: "/finder",
+    simulator: { pose: { azimuthDeg: summit.azimuthDeg } },
+  });
+  await waitForPeaks(page);
+
+  await page.getByTestId(`finder-label-${summit.id}`).click();
+
+  await expect(page.getByTestId("peak-name")).toHaveText(summit.name);
+});
+
+test("shows the Calibrate banner while compass accuracy is poor", async ({ page, phone }) => {
+  await phone.launchApp({ path: "/finder", simulator: { pose: { compassAccuracy: "poor" } } });
+  await expect(page.getByTestId("finder-calibrate-banner")).toContainText("Calibrate");
+
+  await phone.updateState({ pose: { compassAccuracy: "good" } });
+
+  await expect(page.getByTestId("finder-calibrate-banner")).toBeHidden();
+});
+
+test("shows the terrain panorama when the camera is denied", async ({ page, phone }) => {
+  await phone.launchApp({ path: "/finder", simulator: { permissions: { camera: "denied" } } });
+
+  await waitForPeaks(page);
+  await expect(page.getByTestId("finder-terrain-image").first()).toBeVisible();
+  await expect(page.getByTestId("simulated-camera")).toBeHidden();
+
+  await test.step("dragging left turns the view clockwise", async () => {
+    await phone.updateState({ pose: { azimuthDeg: 100 } });
+    await expect.poll(() => readHeadingDeg(page)).toBe(100);
+    await dragPanorama(page, -150);
+    await expect.poll(() => readHeadingDeg(page)).toBeGreaterThan(108);
+  });
+
+  await test.step("the camera can still be allowed", async () => {
+    await page.getByTestId("finder-allow-camera").click();
+    await expect(page.getByTestId("simulated-camera")).toBeVisible();
+  });
+});
+
+test("explains a denied location, and names peaks once it is allowed", async ({ page, phone }) => {
+  await phone.launchApp({ path: "/finder", simulator: { permissions: { location: "denied" } } });
+  await expect(page.getByText("The Finder needs your location")).toBeVisible();
+
+  await page.getByTestId("finder-allow-location").click();
+
+  await waitForPeaks(page);
+});
