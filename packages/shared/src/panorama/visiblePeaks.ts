@@ -57,6 +57,8 @@ export function findVisiblePeaks(
     const drawnTangent = Math.max(getTangent(scene, surfaceElevationM, distanceM), horizonTangent);
     return {
       ...peak,
+      // Left out, so that thousands of peaks fit in one bridge message.
+      alternateNames: undefined,
       elevationM,
       azimuthDeg: roundAngle(azimuthDeg) % 360,
       altitudeDeg: roundAngle(toAltitudeDeg(drawnTangent)),
