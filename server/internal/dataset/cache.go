@@ -5,8 +5,9 @@ import (
 	"sync"
 	"time"
 
-	"github.com/maypok86/otter/v2"
 	"gorm.io/gorm"
+
+	"toposcope/server/internal/memorycache"
 )
 
 const (
@@ -19,7 +20,7 @@ const (
 type Cache struct {
 	db            *gorm.DB
 	versionMaxAge time.Duration
-	bodies        *otter.Cache[cacheKey, []byte]
+	bodies        *memorycache.Cache[cacheKey, []byte]
 
 	mutex         sync.Mutex
 	version       int64
@@ -36,10 +37,7 @@ func NewCache(db *gorm.DB, versionMaxAge time.Duration) *Cache {
 	return &Cache{
 		db:            db,
 		versionMaxAge: versionMaxAge,
-		bodies: otter.Must(&otter.Options[cacheKey, []byte]{
-			MaximumWeight: maxCacheBytes,
-			Weigher:       func(_ cacheKey, body []byte) uint32 { return uint32(cap(body) + entryOverheadBytes) },
-		}),
+		bodies:        memorycache.New[cacheKey](maxCacheBytes, func(body []byte) int { return cap(body) + entryOverheadBytes }),
 	}
 }
 
@@ -71,5 +69,5 @@ func (c *Cache) GetBody(ctx context.Context, key string, load func(context.Conte
 		defer cancel()
 		return load(ctx)
 	}
-	return c.bodies.Get(ctx, cacheKey{version, key}, otter.LoaderFunc[cacheKey, []byte](loader))
+	return c.bodies.GetOrLoad(ctx, cacheKey{version, key}, loader)
 }

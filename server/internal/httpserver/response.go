@@ -3,14 +3,17 @@ package httpserver
 import (
 	"bytes"
 	"compress/gzip"
+	"context"
 	"crypto/sha256"
 	"encoding/hex"
+	"errors"
 	"net/http"
 	"strconv"
 	"strings"
 
 	"github.com/gin-gonic/gin"
-	"github.com/maypok86/otter/v2"
+
+	"toposcope/server/internal/memorycache"
 )
 
 const (
@@ -33,14 +36,12 @@ type digest = [sha256.Size]byte
 // responseEncoder gives successful GET responses an ETag, answers a matching If-None-Match with
 // 304, and compresses. It keeps compressed bodies by digest, so a cached tile is compressed once.
 type responseEncoder struct {
-	compressedBodies *otter.Cache[digest, []byte]
+	compressedBodies *memorycache.Cache[digest, []byte]
 }
 
 func newResponseEncoder() gin.HandlerFunc {
-	return responseEncoder{otter.Must(&otter.Options[digest, []byte]{
-		MaximumWeight: maxCompressedCacheBytes,
-		Weigher:       func(_ digest, body []byte) uint32 { return uint32(cap(body)) },
-	})}.handleRequest
+	getSizeBytes := func(body []byte) int { return cap(body) }
+	return responseEncoder{memorycache.New[digest](maxCompressedCacheBytes, getSizeBytes)}.handleRequest
 }
 
 func (e responseEncoder) handleRequest(c *gin.Context) {
@@ -66,7 +67,12 @@ func (e responseEncoder) handleRequest(c *gin.Context) {
 	}
 	acceptsGzip := strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
 	if acceptsGzip && isCompressible[header.Get("Content-Type")] && len(body) >= minCompressedBodyBytes {
-		body = e.compressBody(bodyDigest, body)
+		compressed, err := e.compressBody(c, bodyDigest, body)
+		if err != nil {
+			AbortWithError(c, err)
+			return
+		}
+		body = compressed
 		header.Set("Content-Encoding", "gzip")
 	}
 	header.Set("Content-Length", strconv.Itoa(len(body)))
@@ -75,17 +81,14 @@ func (e responseEncoder) handleRequest(c *gin.Context) {
 	}
 }
 
-func (e responseEncoder) compressBody(bodyDigest digest, body []byte) []byte {
-	if compressed, ok := e.compressedBodies.GetIfPresent(bodyDigest); ok {
-		return compressed
-	}
-	// Writing to a bytes.Buffer cannot fail.
-	var compressed bytes.Buffer
-	writer := gzip.NewWriter(&compressed)
-	_, _ = writer.Write(body)
-	_ = writer.Close()
-	e.compressedBodies.Set(bodyDigest, compressed.Bytes())
-	return compressed.Bytes()
+func (e responseEncoder) compressBody(ctx context.Context, bodyDigest digest, body []byte) ([]byte, error) {
+	return e.compressedBodies.GetOrLoad(ctx, bodyDigest, func(context.Context, digest) ([]byte, error) {
+		var compressed bytes.Buffer
+		writer := gzip.NewWriter(&compressed)
+		_, err := writer.Write(body)
+		err = errors.Join(err, writer.Close())
+		return compressed.Bytes(), err
+	})
 }
 
 // captureBody runs the handler. It returns the body if it was buffered, and nothing if it was sent.

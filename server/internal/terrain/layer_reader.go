@@ -4,8 +4,9 @@ import (
 	"context"
 	"image"
 
-	"github.com/maypok86/otter/v2"
 	"github.com/paulmach/orb/maptile"
+
+	"toposcope/server/internal/memorycache"
 )
 
 const (
@@ -18,19 +19,18 @@ const (
 type layerReader struct {
 	store *store
 	layer layer
-	tiles *otter.Cache[maptile.Tile, *Raster]
+	tiles *memorycache.Cache[maptile.Tile, *Raster]
 }
 
 func newLayerReader(store *store, layer layer) *layerReader {
-	return &layerReader{store: store, layer: layer, tiles: otter.Must(&otter.Options[maptile.Tile, *Raster]{
-		MaximumWeight: maxDecodedCacheBytes,
-		Weigher: func(_ maptile.Tile, raster *Raster) uint32 {
-			if raster == nil {
-				return emptyTileBytes
-			}
-			return decodedTileBytes
-		},
-	})}
+	return &layerReader{store: store, layer: layer, tiles: memorycache.New[maptile.Tile](maxDecodedCacheBytes, getCachedTileBytes)}
+}
+
+func getCachedTileBytes(raster *Raster) int {
+	if raster == nil {
+		return emptyTileBytes
+	}
+	return decodedTileBytes
 }
 
 func (r *layerReader) readWindow(ctx context.Context, zoom maptile.Zoom, rect image.Rectangle) (*Raster, error) {
@@ -49,7 +49,7 @@ func (r *layerReader) readWindow(ctx context.Context, zoom maptile.Zoom, rect im
 
 // getTile returns nil where the layer has no data. The caller must not modify the result.
 func (r *layerReader) getTile(ctx context.Context, tile maptile.Tile) (*Raster, error) {
-	return r.tiles.Get(ctx, tile, otter.LoaderFunc[maptile.Tile, *Raster](r.loadTile))
+	return r.tiles.GetOrLoad(ctx, tile, r.loadTile)
 }
 
 func (r *layerReader) loadTile(ctx context.Context, tile maptile.Tile) (*Raster, error) {

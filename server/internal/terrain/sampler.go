@@ -8,11 +8,11 @@ import (
 	"math"
 	"slices"
 
-	"github.com/maypok86/otter/v2"
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/maptile"
 	"gorm.io/gorm"
 
+	"toposcope/server/internal/memorycache"
 	"toposcope/server/internal/objectstore"
 )
 
@@ -22,14 +22,14 @@ const maxCachedAddressCount = 100_000
 // reads, so create one per import or job, after any terrain that it has to see is written.
 type Sampler struct {
 	reader   *layerReader
-	isStored *otter.Cache[maptile.Tile, bool]
+	isStored *memorycache.Cache[maptile.Tile, bool]
 }
 
 // NewSampler returns a sampler. When db is a transaction, it sees that transaction's tiles.
 func NewSampler(db *gorm.DB, objects *objectstore.Store) *Sampler {
 	return &Sampler{
 		reader:   newLayerReader(newStore(db, objects), servedLayer),
-		isStored: otter.Must(&otter.Options[maptile.Tile, bool]{MaximumSize: maxCachedAddressCount}),
+		isStored: memorycache.New[maptile.Tile](maxCachedAddressCount, func(bool) int { return 1 }),
 	}
 }
 
@@ -72,7 +72,7 @@ func (s *Sampler) FindDeepestTile(ctx context.Context, point orb.Point) (maptile
 	var deepest maptile.Tile
 	for zoom := maptile.Zoom(1); zoom <= maxZoom; zoom++ {
 		tile := maptile.New(finest.X>>(maxZoom-zoom), finest.Y>>(maxZoom-zoom), zoom)
-		isStored, err := s.isStored.Get(ctx, tile, otter.LoaderFunc[maptile.Tile, bool](s.hasStoredTile))
+		isStored, err := s.isStored.GetOrLoad(ctx, tile, s.hasStoredTile)
 		if err != nil || !isStored {
 			return deepest, err
 		}
