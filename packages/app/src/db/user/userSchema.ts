@@ -1,8 +1,9 @@
 import type { DatabaseSchema } from "../schema";
+import { CREATE_CLIMBS } from "./migrations/001-climbs";
 
 /** What the user creates, which exists only on this phone. */
 export const USER_SCHEMA: DatabaseSchema = {
   fileName: "user.db",
   synchronous: "FULL",
-  migrations: [],
+  migrations: [CREATE_CLIMBS],
 };
