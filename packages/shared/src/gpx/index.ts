@@ -1,0 +1,4 @@
+export * from "./fileName";
+export * from "./gpx";
+export * from "./readGpx";
+export * from "./writeGpx";
