@@ -4,6 +4,7 @@ import type { Services } from "@toposcope/app/src/services/services";
 import { getApiUrl } from "../apiUrl";
 import { attachSimulatorToWindow, useSimulatorStore } from "../simulator/simulatorStore";
 import { attachArrowKeys } from "./arrowKeys";
+import { browserFiles } from "./browserFiles";
 import { SimulatedCameraFeed } from "./camera/SimulatedCameraFeed";
 import { IframePageHost } from "./IframePageHost";
 import { loadFirstView, simulatedLocation } from "./simulatedLocation";
@@ -23,6 +24,7 @@ export function createBrowserServices(): Services {
     CameraFeed: SimulatedCameraFeed,
     clock: { now: () => new Date(Date.now() + useSimulatorStore.getState().clockOffsetMs) },
     connectivity: simulatedConnectivity,
+    files: browserFiles,
     haptics: { playEffect: () => undefined },
     httpAdapter: simulatedHttpAdapter,
     location: simulatedLocation,

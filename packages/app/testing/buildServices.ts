@@ -18,6 +18,11 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     CameraFeed: () => null,
     clock: { now: () => new Date("2027-01-15T12:00:00Z") },
     connectivity: buildConnectivity(true),
+    files: {
+      pickDocument: () => Promise.resolve(null),
+      shareText: () => Promise.resolve(),
+      shareFile: () => Promise.resolve(),
+    },
     haptics: { playEffect: doNothing },
     httpAdapter: createFakeServer().adapter,
     location: { watchPosition: () => doNothing },

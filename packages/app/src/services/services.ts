@@ -5,6 +5,7 @@ import type { OpenDatabase } from "../db/database";
 import type { CameraFeedProps } from "./cameraFeed";
 import type { Clock } from "./clock";
 import type { ConnectivityService } from "./connectivityService";
+import type { FileService } from "./fileService";
 import type { HapticsService } from "./hapticsService";
 import type { LocationService } from "./locationService";
 import type { OrientationService } from "./orientationService";
@@ -18,6 +19,7 @@ export interface Services {
   CameraFeed: ComponentType<CameraFeedProps>;
   clock: Clock;
   connectivity: ConnectivityService;
+  files: FileService;
   haptics: HapticsService;
   /** Transport of every API request. */
   httpAdapter: AxiosAdapter;

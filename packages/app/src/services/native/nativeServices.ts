@@ -6,6 +6,7 @@ import type { Services } from "../services";
 import { openExpoDatabase } from "./expoDatabase";
 import { NativeCameraFeed } from "./NativeCameraFeed";
 import { createNativeConnectivity } from "./nativeConnectivity";
+import { nativeFiles } from "./nativeFiles";
 import { nativeHaptics } from "./nativeHaptics";
 import { nativeLocation } from "./nativeLocation";
 import { nativeOrientation } from "./nativeOrientation";
@@ -18,6 +19,7 @@ export function createNativeServices(apiUrl: string): Services {
     CameraFeed: NativeCameraFeed,
     clock: systemClock,
     connectivity: createNativeConnectivity(),
+    files: nativeFiles,
     haptics: nativeHaptics,
     httpAdapter: axios.getAdapter("xhr"),
     location: nativeLocation,
