@@ -1,9 +1,10 @@
 import type { DatabaseSchema } from "../schema";
 import { CREATE_CLIMBS } from "./migrations/001-climbs";
+import { CREATE_ROUTES } from "./migrations/002-routes";
 
 /** What the user creates, which exists only on this phone. */
 export const USER_SCHEMA: DatabaseSchema = {
   fileName: "user.db",
   synchronous: "FULL",
-  migrations: [CREATE_CLIMBS],
+  migrations: [CREATE_CLIMBS, CREATE_ROUTES],
 };

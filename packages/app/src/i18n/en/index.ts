@@ -1,13 +1,17 @@
+import { chart } from "./chart";
 import { common } from "./common";
 import { finder } from "./finder";
+import { gpx } from "./gpx";
 import { layers } from "./layers";
 import { map } from "./map";
 import { peak } from "./peak";
 
 /** One file per feature. A key starts with its file's name: `t("common.retry")`. */
 export const en = {
+  chart,
   common,
   finder,
+  gpx,
   layers,
   map,
   peak,
