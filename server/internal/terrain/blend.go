@@ -2,6 +2,7 @@ package terrain
 
 import (
 	"context"
+	"image"
 	"slices"
 
 	"github.com/paulmach/orb/maptile"
@@ -37,41 +38,79 @@ func blendLayers(ctx context.Context, readers []*layerReader, tile maptile.Tile)
 
 // blendFinerRaster writes finer over coarser, which has the same Rect.
 func blendFinerRaster(coarser, finer *Raster) {
-	distances := computeEdgeDistances(coarser, finer)
-	for index, finerM := range finer.ElevationsM {
-		coarserM := coarser.ElevationsM[index]
-		switch {
-		case IsMissing(finerM):
-		case IsMissing(coarserM):
-			coarser.ElevationsM[index] = finerM
-		default:
-			weight := float32(distances[index]) / blendWidthPixels
-			coarser.ElevationsM[index] = weight*finerM + (1-weight)*coarserM
+	band := edgeBand{coarser: coarser, finer: finer, differences: NewRaster(finer.Rect)}
+	blended := NewRaster(finer.Rect)
+	for ringIndex, ring := range band.listRings() {
+		coarserWeight := 1 - float32(ringIndex+1)/blendWidthPixels
+		differencesM := make([]float32, len(ring))
+		for position, index := range ring {
+			differencesM[position] = band.estimateDifference(finer.GetCell(index))
+		}
+		for position, index := range ring {
+			band.differences.ElevationsM[index] = differencesM[position]
+			blended.ElevationsM[index] = finer.ElevationsM[index] + coarserWeight*differencesM[position]
 		}
 	}
+	coarser.overlayRaster(finer)
+	coarser.overlayRaster(blended)
 }
 
-// computeEdgeDistances returns the Manhattan distance from each cell to the nearest cell that only
-// coarser has, up to blendWidthPixels.
-func computeEdgeDistances(coarser, finer *Raster) []uint8 {
-	width := finer.Rect.Dx()
-	distances := slices.Repeat([]uint8{blendWidthPixels}, len(finer.ElevationsM))
-	for index := range distances {
-		if IsMissing(finer.ElevationsM[index]) && !IsMissing(coarser.ElevationsM[index]) {
-			distances[index] = 0
+var sideOffsets = [...]image.Point{{X: -1}, {X: 1}, {Y: -1}, {Y: 1}}
+
+// edgeBand is the part of finer within blendWidthPixels of a cell that only coarser has.
+type edgeBand struct {
+	coarser, finer *Raster
+	// differences holds coarser minus finer for the rings that are already blended.
+	differences *Raster
+}
+
+// listRings returns the indexes of the band's cells by distance from the edge, the nearest first.
+func (b edgeBand) listRings() [][]int {
+	var previousRing []int
+	for index, finerM := range b.finer.ElevationsM {
+		if IsMissing(finerM) && !IsMissing(b.coarser.ElevationsM[index]) {
+			previousRing = append(previousRing, index)
 		}
 	}
-	// The second pass runs on the reversed slice, and so propagates north and west.
-	for range 2 {
-		for index := range distances {
-			if index%width > 0 {
-				distances[index] = min(distances[index], distances[index-1]+1)
-			}
-			if index >= width {
-				distances[index] = min(distances[index], distances[index-width]+1)
+	rings := make([][]int, blendWidthPixels-1)
+	isListed := make([]bool, len(b.finer.ElevationsM))
+	for ringIndex := range rings {
+		rings[ringIndex] = b.listNextRing(previousRing, isListed)
+		previousRing = rings[ringIndex]
+	}
+	return rings
+}
+
+func (b edgeBand) listNextRing(previousRing []int, isListed []bool) []int {
+	var ring []int
+	for _, previousIndex := range previousRing {
+		for _, offset := range sideOffsets {
+			cell := b.finer.GetCell(previousIndex).Add(offset)
+			if index := b.finer.GetIndex(cell.X, cell.Y); !IsMissing(b.finer.GetElevation(cell.X, cell.Y)) && !isListed[index] {
+				isListed[index] = true
+				ring = append(ring, index)
 			}
 		}
-		slices.Reverse(distances)
 	}
-	return distances
+	return ring
+}
+
+// estimateDifference returns coarser minus finer at cell. Where coarser only adjoins finer, its
+// slope is continued into the first ring, and later rings inherit from the ring before.
+func (b edgeBand) estimateDifference(cell image.Point) float32 {
+	finerM := b.finer.GetElevation(cell.X, cell.Y)
+	if coarserM := b.coarser.GetElevation(cell.X, cell.Y); !IsMissing(coarserM) {
+		return coarserM - finerM
+	}
+	neighbours := NewRaster(image.Rect(cell.X-1, cell.Y-1, cell.X+2, cell.Y+2))
+	neighbours.overlayRaster(b.differences)
+	if inheritedM := averageElevations(neighbours.ElevationsM...); !IsMissing(inheritedM) {
+		return inheritedM
+	}
+	var continuedM [len(sideOffsets)]float32
+	for side, offset := range sideOffsets {
+		near, far := cell.Add(offset), cell.Add(offset.Mul(2))
+		continuedM[side] = extrapolateIfMissing(Missing, b.coarser.GetElevation(near.X, near.Y), b.coarser.GetElevation(far.X, far.Y))
+	}
+	return averageElevations(continuedM[:]...) - finerM
 }

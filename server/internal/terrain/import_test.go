@@ -72,6 +72,17 @@ func TestImportOfCoarserDataAroundFinerData(t *testing.T) {
 	})
 }
 
+func TestImportSpreadsTheStepToCoarserDataThatOnlyAdjoins(t *testing.T) {
+	f := newFixture(t)
+	fineBounds := orb.Bound{Min: orb.Point{35, 10}, Max: orb.Point{45, 20}}
+	coarseBounds := orb.Bound{Min: orb.Point{45, 10}, Max: orb.Point{55, 20}}
+
+	f.importSources(terraintest.NewFlatGrid(fineBounds, fineSize, 620), terraintest.NewFlatGrid(coarseBounds, 10, 500))
+
+	elevationsM := f.sampleElevations(orb.Point{43.8, 15}, orb.Point{44.517, 15}, orb.Point{45.2, 15})
+	assert.InDeltaSlice(t, []float64{620, 560, 500}, elevationsM, 1)
+}
+
 func TestImportGivesTheSameTilesInEitherOrderOfResolutions(t *testing.T) {
 	fine := terraintest.NewFlatGrid(westBounds, fineSize, 620)
 	coarse := terraintest.NewFlatGrid(outerBounds, coarseSize, 500)
