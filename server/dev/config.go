@@ -28,5 +28,6 @@ func parseServerConfig(devSettings devConfig, databaseName, s3Endpoint string) (
 		"S3_ENDPOINT="+s3Endpoint,
 		"S3_ACCESS_KEY_ID=development",
 		"S3_SECRET_ACCESS_KEY=development",
+		"JWT_SECRET=development-secret-of-the-dev-server",
 	))
 }

@@ -2,11 +2,13 @@
 package httpserver
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
 	ginmiddleware "github.com/oapi-codegen/gin-middleware"
 
@@ -21,6 +23,8 @@ type Options struct {
 	TrustedProxies []string
 	// Middleware runs on every request, before validation.
 	Middleware []gin.HandlerFunc
+	// Authenticate runs before each operation that has a security requirement. Its error is the response.
+	Authenticate func(*gin.Context) error
 }
 
 func init() {
@@ -29,7 +33,7 @@ func init() {
 
 // NewRouter returns a router that validates requests against openapi.yaml and passes them to handlers.
 func NewRouter(handlers openapi.StrictServerInterface, options Options) (*gin.Engine, error) {
-	validateRequest, err := newRequestValidator()
+	validateRequest, err := newRequestValidator(options.Authenticate)
 	if err != nil {
 		return nil, err
 	}
@@ -60,12 +64,23 @@ func NewRouter(handlers openapi.StrictServerInterface, options Options) (*gin.En
 	return router, nil
 }
 
-func newRequestValidator() (gin.HandlerFunc, error) {
+func newRequestValidator(authenticate func(*gin.Context) error) (gin.HandlerFunc, error) {
 	document, err := openapi3.NewLoader().LoadFromData(api.Document)
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}
 	return ginmiddleware.OapiRequestValidatorWithOptions(document, &ginmiddleware.Options{
+		Options: openapi3filter.Options{
+			AuthenticationFunc: func(ctx context.Context, _ *openapi3filter.AuthenticationInput) error {
+				c := ginmiddleware.GetGinContext(ctx)
+				err := authenticate(c)
+				// ErrorHandler receives only the text, so the response is sent here.
+				if err != nil {
+					AbortWithError(c, err)
+				}
+				return err
+			},
+		},
 		ErrorHandler: func(c *gin.Context, message string, _ int) {
 			message = strings.TrimPrefix(message, "error in openapi3filter.RequestError: ")
 			AbortWithError(c, apierror.NewInvalidRequest("%s", message))
