@@ -15,6 +15,154 @@ paths:
       responses:
         "204": { description: The process is running. }
 
+  /auth/request:
+    post:
+      operationId: requestSignInCode
+      tags: [auth]
+      summary: Mails a six-digit code, which replaces any earlier one.
+      description: >-
+        Answers alike for known and unknown addresses. More than 5 codes an hour for one address, or
+        30 for one client, get 429 rate_limited.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CodeRequest" }
+      responses:
+        "204": { description: The mail server accepted the message. }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      tags: [auth]
+      summary: Exchanges a code for a session, and creates the account of a new address.
+      description: >-
+        A code works once, for 10 minutes, and allows 5 attempts. Failures are 401 code_wrong, 401
+        code_expired and 429 code_locked.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/CodeAttempt" }
+      responses:
+        "200":
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SignInResult" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      tags: [auth]
+      summary: Exchanges a refresh token for new tokens.
+      description: >-
+        A refresh token works until its successor is used, so a client can repeat a request whose
+        response was lost. Using it after that ends the session.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SessionReference" }
+      responses:
+        "200":
+          description: The new tokens.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SessionTokens" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /auth/sign-out:
+    post:
+      operationId: endSession
+      tags: [auth]
+      summary: Ends the session of a refresh token.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SessionReference" }
+      responses:
+        "204": { description: The session's tokens no longer work. }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /account:
+    get:
+      operationId: getAccount
+      tags: [account]
+      summary: Returns the signed-in user.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/User" }
+        default: { $ref: "#/components/responses/Failure" }
+    patch:
+      operationId: updateAccount
+      tags: [account]
+      summary: Sets the display name.
+      security: [{ bearerAuth: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/AccountUpdate" }
+      responses:
+        "200":
+          description: The updated user.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/User" }
+        default: { $ref: "#/components/responses/Failure" }
+    delete:
+      operationId: deleteAccount
+      tags: [account]
+      summary: Deletes the user with every row and stored file.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "204": { description: The account is deleted. }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /entitlement:
+    get:
+      operationId: getEntitlement
+      tags: [entitlement]
+      summary: Returns what the account's purchases grant.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "200":
+          description: The entitlement.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Entitlement" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /entitlement/sync:
+    post:
+      operationId: syncEntitlement
+      tags: [entitlement]
+      summary: Verifies a receipt with its store and adds the purchase to the account.
+      description: >-
+        Failures are 422 receipt_invalid, 409 purchase_owned when another account has the purchase,
+        and 503 store_not_configured.
+      security: [{ bearerAuth: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/Receipt" }
+      responses:
+        "200":
+          description: The entitlement that results.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Entitlement" }
+        default: { $ref: "#/components/responses/Failure" }
+
   /coverage:
     get:
       operationId: getCoverage
@@ -230,6 +378,13 @@ paths:
         default: { $ref: "#/components/responses/Failure" }
 
 components:
+  securitySchemes:
+    bearerAuth:
+      description: An access token. A missing or invalid one gets 401 unauthorized.
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+
   parameters:
     Id:
       name: id
@@ -282,6 +437,105 @@ components:
       properties:
         code: { type: string, example: not_found }
         message: { type: string }
+
+    EmailAddress:
+      description: Surrounding spaces and letter case are ignored.
+      type: string
+      maxLength: 254
+
+    CodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: "#/components/schemas/EmailAddress" }
+
+    CodeAttempt:
+      type: object
+      required: [email, code]
+      properties:
+        email: { $ref: "#/components/schemas/EmailAddress" }
+        code: { type: string, pattern: "^[0-9]{6}$" }
+
+    SessionReference:
+      type: object
+      required: [refreshToken]
+      properties:
+        refreshToken: { type: string, maxLength: 1024 }
+
+    SessionTokens:
+      type: object
+      required: [accessToken, refreshToken]
+      properties:
+        accessToken:
+          description: A JWT that expires after 15 minutes.
+          type: string
+        refreshToken:
+          description: Expires after a year without use.
+          type: string
+
+    SignInResult:
+      allOf:
+        - $ref: "#/components/schemas/SessionTokens"
+        - type: object
+          required: [user, isNewUser]
+          properties:
+            user: { $ref: "#/components/schemas/User" }
+            isNewUser:
+              description: A new user has a generated display name.
+              type: boolean
+
+    User:
+      type: object
+      required: [id, email, displayName]
+      properties:
+        id: { type: string }
+        email: { type: string }
+        displayName: { type: string }
+
+    AccountUpdate:
+      type: object
+      required: [displayName]
+      properties:
+        displayName:
+          description: 3 to 24 printable characters, not counting surrounding spaces.
+          type: string
+          maxLength: 100
+
+    PlanId:
+      type: string
+      enum: [monthly, yearly, lifetime]
+
+    Receipt:
+      type: object
+      required: [store, planId, token]
+      properties:
+        store: { type: string, enum: [apple, google] }
+        planId: { $ref: "#/components/schemas/PlanId" }
+        token:
+          description: Apple's signed transaction or Google's purchase token.
+          type: string
+          minLength: 1
+          maxLength: 16384
+
+    Entitlement:
+      type: object
+      required: [tier, expiresAt, trial, ownsLifetime, isRenewalUnconfirmed]
+      properties:
+        tier: { type: string, enum: [free, premium, lifetime] }
+        expiresAt:
+          description: The end of the subscription period. Null unless the tier is premium.
+          type: string
+          format: date-time
+          nullable: true
+        trial: { type: boolean }
+        ownsLifetime:
+          description: True when the tier is lifetime, or falls back to it after the subscription.
+          type: boolean
+        isRenewalUnconfirmed:
+          description: >-
+            True when expiresAt has passed and the store has not been reached since. Premium then
+            holds for 14 days.
+          type: boolean
 
     Coverage:
       type: object

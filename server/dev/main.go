@@ -15,8 +15,10 @@ import (
 	"github.com/gin-gonic/gin"
 	"golang.org/x/sync/errgroup"
 
+	"toposcope/server/dev/fakebilling"
 	"toposcope/server/dev/fakeweather"
 	"toposcope/server/internal/app"
+	"toposcope/server/internal/auth"
 	"toposcope/server/internal/config"
 	"toposcope/server/internal/database"
 	"toposcope/server/internal/terrain"
@@ -68,9 +70,15 @@ func run(ctx context.Context) error {
 }
 
 func runApp(ctx context.Context, settings config.Config, storage app.Storage) error {
+	sessions, err := auth.NewSessions(storage.DB, settings.JWTSecret)
+	if err != nil {
+		return err
+	}
 	application, err := app.New(settings, app.Dependencies{
 		Storage:              storage,
-		Middleware:           []gin.HandlerFunc{newCORSMiddleware()},
+		Middleware:           []gin.HandlerFunc{newCORSMiddleware(), newTestLoginMiddleware(storage.DB, sessions)},
+		Mailer:               printingMailer{output: os.Stdout},
+		ReceiptVerifiers:     fakebilling.NewVerifiers(),
 		DefaultWeatherSource: fakeweather.Source{Terrain: terrain.NewSampler(storage.DB, storage.Objects)},
 	})
 	if err != nil {

@@ -4,11 +4,14 @@ package app
 import (
 	"github.com/gin-gonic/gin"
 
+	"toposcope/server/internal/account"
+	"toposcope/server/internal/auth"
 	"toposcope/server/internal/cablecars"
 	"toposcope/server/internal/catalog"
 	"toposcope/server/internal/config"
 	"toposcope/server/internal/coverage"
 	"toposcope/server/internal/dataset"
+	"toposcope/server/internal/entitlement"
 	"toposcope/server/internal/health"
 	"toposcope/server/internal/httpserver"
 	"toposcope/server/internal/huts"
@@ -27,27 +30,36 @@ type Dependencies struct {
 	Middleware []gin.HandlerFunc
 	// DefaultWeatherSource applies when FORECAST_URL is not set. It can be nil.
 	DefaultWeatherSource weather.Source
+	Mailer               auth.Mailer
+	// ReceiptVerifiers has an entry for each configured store.
+	ReceiptVerifiers entitlement.Verifiers
 }
 
 // The aliases give the embedded handlers distinct field names.
 type (
-	cableCarsHandler  = cablecars.Handler
-	catalogHandler    = catalog.Handler
-	coverageHandler   = coverage.Handler
-	healthHandler     = health.Handler
-	hutsHandler       = huts.Handler
-	peaksHandler      = peaks.Handler
-	terrainHandler    = terrain.Handler
-	vectorTileHandler = vectortile.Handler
-	weatherHandler    = weather.Handler
+	accountHandler     = account.Handler
+	authHandler        = auth.Handler
+	cableCarsHandler   = cablecars.Handler
+	catalogHandler     = catalog.Handler
+	coverageHandler    = coverage.Handler
+	entitlementHandler = entitlement.Handler
+	healthHandler      = health.Handler
+	hutsHandler        = huts.Handler
+	peaksHandler       = peaks.Handler
+	terrainHandler     = terrain.Handler
+	vectorTileHandler  = vectortile.Handler
+	weatherHandler     = weather.Handler
 )
 
 // handlers implements every operation by embedding the handler of each feature.
 type handlers struct {
 	unimplementedHandler
+	*accountHandler
+	*authHandler
 	*cableCarsHandler
 	*catalogHandler
 	*coverageHandler
+	*entitlementHandler
 	*healthHandler
 	*hutsHandler
 	*peaksHandler
@@ -68,21 +80,40 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	sessions, err := auth.NewSessions(dependencies.DB, settings.JWTSecret)
+	if err != nil {
+		return nil, err
+	}
+	queue := jobs.NewQueue(dependencies.Redis)
+	accountOperations := &account.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Queue: queue}
+	authOperations := auth.NewHandler(sessions, dependencies.Redis, dependencies.Mailer)
+	entitlementOperations := &entitlement.Handler{DB: dependencies.DB, Queue: queue, Verifiers: dependencies.ReceiptVerifiers}
 	router, err := httpserver.NewRouter(handlers{
-		cableCarsHandler:  &cablecars.Handler{DB: dependencies.DB},
-		catalogHandler:    &catalog.Handler{DB: dependencies.DB, Cache: cache},
-		coverageHandler:   &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
-		healthHandler:     &health.Handler{},
-		hutsHandler:       &huts.Handler{DB: dependencies.DB},
-		peaksHandler:      &peaks.Handler{Store: peakStore},
-		terrainHandler:    &terrain.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
-		vectorTileHandler: &vectortile.Handler{DB: dependencies.DB, Cache: cache},
-		weatherHandler:    weatherOperations,
-	}, httpserver.Options{TrustedProxies: settings.TrustedProxies, Middleware: dependencies.Middleware})
+		accountHandler:     accountOperations,
+		authHandler:        authOperations,
+		cableCarsHandler:   &cablecars.Handler{DB: dependencies.DB},
+		catalogHandler:     &catalog.Handler{DB: dependencies.DB, Cache: cache},
+		coverageHandler:    &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
+		entitlementHandler: entitlementOperations,
+		healthHandler:      &health.Handler{},
+		hutsHandler:        &huts.Handler{DB: dependencies.DB},
+		peaksHandler:       &peaks.Handler{Store: peakStore},
+		terrainHandler:     &terrain.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
+		vectorTileHandler:  &vectortile.Handler{DB: dependencies.DB, Cache: cache},
+		weatherHandler:     weatherOperations,
+	}, httpserver.Options{
+		TrustedProxies: settings.TrustedProxies,
+		Middleware:     dependencies.Middleware,
+		Authenticate:   sessions.AuthenticateRequest,
+	})
 	if err != nil {
 		return nil, err
 	}
 	backgroundJobs := []jobs.Job{
+		accountOperations.NewFileDeletionJob(),
+		authOperations.NewCleanupJob(),
+		entitlementOperations.NewRecheckJob(),
+		entitlementOperations.NewRecheckSchedulingJob(),
 		weatherOperations.NewRefreshJob(),
 	}
 	return &App{Handler: router, settings: settings, redis: dependencies.Redis, jobs: backgroundJobs}, nil

@@ -41,13 +41,15 @@ type Config struct {
 	// DataVersionMaxAge bounds how long cached tiles are served after an import.
 	DataVersionMaxAge time.Duration `env:"DATA_VERSION_MAX_AGE" envDefault:"1s"`
 	WorkerConcurrency int           `env:"WORKER_CONCURRENCY" envDefault:"4"`
+	// JWTSecret signs tokens and keys the hashes of sign-in codes.
+	JWTSecret string `env:"JWT_SECRET,notEmpty"`
 	// ForecastURL addresses an Open-Meteo-compatible server.
 	ForecastURL string `env:"FORECAST_URL"`
 }
 
 // Parse reads settings from variables in the form of os.Environ; of two with the same name the
 // later wins. The error names every missing or invalid setting.
-func Parse[Settings Database | Storage | Config](variables []string) (Settings, error) {
+func Parse[Settings Database | Storage | Config | Production](variables []string) (Settings, error) {
 	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: env.ToMap(variables)})
 	if err != nil {
 		return settings, fmt.Errorf("read settings: %w", err)

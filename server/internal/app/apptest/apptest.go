@@ -30,7 +30,7 @@ type Option func(*config.Config, *app.Dependencies)
 // NewServer returns a server with empty storage that lasts until the test ends.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	settings := config.Config{WorkerConcurrency: 2}
+	settings := config.Config{WorkerConcurrency: 2, JWTSecret: JWTSecret}
 	dependencies := app.Dependencies{
 		Storage: app.Storage{DB: databasetest.Open(t), Redis: redistest.Open(t), Objects: objectstoretest.Open(t)},
 	}
