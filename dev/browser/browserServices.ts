@@ -1,7 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { openExpoDatabase } from "@toposcope/app/src/services/native/expoDatabase";
 import type { Services } from "@toposcope/app/src/services/services";
 
 import { getApiUrl } from "../apiUrl";
+import { FakeBilling } from "../billing/FakeBilling";
+import { simulatedClock } from "../simulator/simulatedClock";
 import { attachSimulatorToWindow, useSimulatorStore } from "../simulator/simulatorStore";
 import { attachArrowKeys } from "./arrowKeys";
 import { browserFiles } from "./browserFiles";
@@ -21,17 +24,21 @@ export function createBrowserServices(): Services {
 
   return {
     apiUrl,
+    billing: new FakeBilling(simulatedClock),
     CameraFeed: SimulatedCameraFeed,
-    clock: { now: () => new Date(Date.now() + useSimulatorStore.getState().clockOffsetMs) },
+    clock: simulatedClock,
     connectivity: simulatedConnectivity,
     files: browserFiles,
+    getFreeStorageBytes: () => useSimulatorStore.getState().freeStorageBytes,
     haptics: { playEffect: () => undefined },
     httpAdapter: simulatedHttpAdapter,
+    keyValueStorage: AsyncStorage,
     location: simulatedLocation,
     openDatabase: openExpoDatabase,
     orientation: simulatedOrientation,
     PageHost: IframePageHost,
     permissions: simulatedPermissions,
     SafeAreaProvider: SimulatedSafeAreaProvider,
+    secureStorage: AsyncStorage,
   };
 }

@@ -1,5 +1,6 @@
 import { openAppData, type AppData } from "@toposcope/app/src/data/appData";
 import { systemClock } from "@toposcope/app/src/services/clock";
+import { createMemoryStorage } from "@toposcope/app/testing/memoryStorage";
 import { openNodeDatabase } from "@toposcope/app/testing/nodeDatabase";
 import { createTerrainService, type TerrainService } from "@toposcope/shared/terrainService";
 import axios, { isAxiosError } from "axios";
@@ -23,7 +24,9 @@ export async function runInSession<Result>(
     apiUrl: API_URL,
     clock: systemClock,
     httpAdapter: axios.getAdapter("http"),
+    keyValueStorage: createMemoryStorage(),
     openDatabase: () => openNodeDatabase(":memory:"),
+    secureStorage: createMemoryStorage(),
   });
   const { readTile } = appData;
   const terrainService = createTerrainService({ readTile, decodeImage, encodeImage });

@@ -6,6 +6,8 @@ import type {
 import type { FirstView } from "@toposcope/shared/api";
 import type { LatLon } from "@toposcope/shared/geo";
 
+import { buildPurchases, type FakePurchase } from "../billing/fakePurchases";
+
 /** The localStorage key of the state. Its value is a `SimulatorPatch` as JSON. */
 export const SIMULATOR_STORAGE_KEY = "toposcope.simulator";
 
@@ -28,26 +30,35 @@ export interface SimulatorState {
   clockOffsetMs: number;
   /** The server's first view, loaded at launch. */
   firstView: FirstView | null;
+  freeStorageBytes: number;
   /** "searching" delivers no fix; "disabled" reports that location services are off. */
   gps: "available" | "searching" | "disabled";
   /** While false, every API request fails. */
   isOnline: boolean;
+  /** While true, the app sees `purchases` only after a restore, as on a new phone. */
+  needsRestore: boolean;
   /** The state that a request for each permission results in. */
   permissionAnswers: Record<PermissionKind, Exclude<PermissionState, "undetermined">>;
   permissions: Record<PermissionKind, PermissionState>;
   pose: SimulatedPose;
   /** Null stands at the first view. */
   position: (LatLon & { altitudeM?: number | null; accuracyM?: number }) | null;
+  /** What the store account has bought. */
+  purchases: FakePurchase[];
+  /** The result of the next purchase. "unavailable" fails every billing call. */
+  storeAnswer: "purchased" | "pending" | "cancelled" | "failed" | "unavailable";
 }
 
 export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
   apiUrl: null,
   clockOffsetMs: 0,
   firstView: null,
+  freeStorageBytes: 41e9,
   gps: "available",
   isOnline: true,
-  permissionAnswers: { camera: "granted", location: "granted" },
-  permissions: { camera: "granted", location: "granted" },
+  needsRestore: false,
+  permissionAnswers: { camera: "granted", location: "granted", backgroundLocation: "granted" },
+  permissions: { camera: "granted", location: "granted", backgroundLocation: "granted" },
   pose: {
     azimuthDeg: null,
     pitchDeg: 0,
@@ -57,6 +68,8 @@ export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
     hasCompass: true,
   },
   position: null,
+  purchases: buildPurchases("lifetime", new Date()),
+  storeAnswer: "purchased",
 };
 
 type MergedField = "permissionAnswers" | "permissions" | "pose";

@@ -1,6 +1,8 @@
 import type { ExpoConfig } from "expo/config";
 
 const PURPOSE_TEXTS = {
+  backgroundLocation:
+    "Toposcope records your track while the screen is off, and only during a recording that you started.",
   camera:
     "Toposcope uses the camera to label the summits you point at. Nothing it sees leaves your phone.",
   location: "Toposcope uses your location to show you on the map and name the peaks around you.",
@@ -71,8 +73,9 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
         "expo-location",
         {
           locationWhenInUsePermission: PURPOSE_TEXTS.location,
-          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysAndWhenInUsePermission: PURPOSE_TEXTS.backgroundLocation,
           locationAlwaysPermission: false,
+          isAndroidBackgroundLocationEnabled: true,
           motionUsagePermission: PURPOSE_TEXTS.motion,
         },
       ],

@@ -1,14 +1,23 @@
+import { randomBytes } from "node:crypto";
+
 import { expect, test as base } from "@playwright/test";
+import { REFRESH_TOKEN_KEY, USER_KEY } from "@toposcope/app/src/data/sessionKeys";
+import { buildPurchases, type TestPlan } from "@toposcope/dev/billing/fakePurchases";
 import {
   SIMULATOR_STORAGE_KEY,
   type SimulatorPatch,
 } from "@toposcope/dev/simulator/simulatorState";
+import { requestTestLogin } from "@toposcope/dev/testLogin";
 import { createApiClient, type ApiClient } from "@toposcope/shared/api";
 
 import { requireVariable } from "../support/environment";
 
 export interface LaunchOptions {
   path?: string;
+  /** Defaults to "lifetime". */
+  plan?: TestPlan;
+  /** Signs in a new test user with this display name. */
+  signedInAs?: string;
   simulator?: SimulatorPatch;
   /** Initial state of persisted stores, by storage key. */
   stores?: Record<string, object>;
@@ -21,12 +30,29 @@ export interface Phone {
   updateState: (patch: SimulatorPatch) => Promise<void>;
 }
 
-function buildStorageEntries({ simulator, stores = {} }: LaunchOptions): [string, string][] {
+const DEFAULT_STORES = { "toposcope.onboarding": { isComplete: true } };
+
+function buildStorageEntries(options: LaunchOptions): [string, string][] {
+  const { plan = "lifetime", simulator } = options;
+  const stores = { ...DEFAULT_STORES, ...options.stores };
+  const purchases = buildPurchases(plan, new Date());
   const entries: [string, object][] = [
-    [SIMULATOR_STORAGE_KEY, { apiUrl: requireVariable("API_URL"), ...simulator }],
+    [SIMULATOR_STORAGE_KEY, { apiUrl: requireVariable("API_URL"), purchases, ...simulator }],
     ...Object.entries(stores).map(([key, state]): [string, object] => [key, { state }]),
   ];
   return entries.map(([key, value]) => [key, JSON.stringify(value)]);
+}
+
+async function createSessionEntries(
+  api: ApiClient,
+  displayName: string,
+): Promise<[string, string][]> {
+  const username = randomBytes(4).toString("hex");
+  const { user, refreshToken } = await requestTestLogin(api, { username, displayName });
+  return [
+    [USER_KEY, JSON.stringify(user)],
+    [REFRESH_TOKEN_KEY, refreshToken],
+  ];
 }
 
 export const test = base.extend<{ phone: Phone; api: ApiClient }>({
@@ -34,16 +60,22 @@ export const test = base.extend<{ phone: Phone; api: ApiClient }>({
   api: ({}, use) =>
     use(createApiClient({ baseURL: requireVariable("API_URL"), throwOnError: true })),
 
-  phone: async ({ page }, use) => {
+  phone: async ({ api, page }, use) => {
     const uncaughtErrors: Error[] = [];
     page.on("pageerror", (error) => uncaughtErrors.push(error));
 
     await use({
       async launchApp(options = {}) {
-        await page.addInitScript((entries) => {
-          if (window !== window.top || localStorage.length > 0) return;
-          for (const [key, value] of entries) localStorage.setItem(key, value);
-        }, buildStorageEntries(options));
+        const sessionEntries = options.signedInAs
+          ? await createSessionEntries(api, options.signedInAs)
+          : [];
+        await page.addInitScript(
+          (entries) => {
+            if (window !== window.top || localStorage.length > 0) return;
+            for (const [key, value] of entries) localStorage.setItem(key, value);
+          },
+          [...buildStorageEntries(options), ...sessionEntries],
+        );
         await page.goto(requireVariable("APP_URL") + (options.path ?? "/"));
       },
       updateState: (patch) =>

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 
+import { AccountMonitor } from "../src/components/account/AccountMonitor";
 import { LayoutProviders } from "../src/providers/LayoutProviders";
 
 export { ErrorBoundary } from "../src/components/shell/ErrorBoundary";
@@ -11,6 +12,7 @@ export default function RootLayout() {
   return (
     <LayoutProviders>
       <Stack screenOptions={{ headerShown: false }} />
+      <AccountMonitor />
     </LayoutProviders>
   );
 }

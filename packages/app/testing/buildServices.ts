@@ -1,5 +1,6 @@
 import { Fragment } from "react";
 
+import { unavailableBilling } from "../src/services/billing";
 import type {
   PermissionKind,
   PermissionService,
@@ -7,6 +8,7 @@ import type {
 } from "../src/services/permissionService";
 import type { Services } from "../src/services/services";
 import { createFakeServer, TEST_API_URL } from "./fakeServer";
+import { createMemoryStorage } from "./memoryStorage";
 import { openNodeDatabase } from "./nodeDatabase";
 
 const doNothing = () => undefined;
@@ -15,6 +17,7 @@ const doNothing = () => undefined;
 export function buildServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: TEST_API_URL,
+    billing: unavailableBilling,
     CameraFeed: () => null,
     clock: { now: () => new Date("2027-01-15T12:00:00Z") },
     connectivity: buildConnectivity(true),
@@ -23,8 +26,10 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
       shareText: () => Promise.resolve(),
       shareFile: () => Promise.resolve(),
     },
+    getFreeStorageBytes: () => 40e9,
     haptics: { playEffect: doNothing },
     httpAdapter: createFakeServer().adapter,
+    keyValueStorage: createMemoryStorage(),
     location: { watchPosition: () => doNothing },
     openDatabase: () => openNodeDatabase(":memory:"),
     orientation: {
@@ -35,6 +40,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     PageHost: () => null,
     permissions: buildPermissions(),
     SafeAreaProvider: Fragment,
+    secureStorage: createMemoryStorage(),
     ...overrides,
   };
 }

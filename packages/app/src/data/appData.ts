@@ -8,10 +8,13 @@ import { MAP_SCHEMA } from "../db/map/mapSchema";
 import { openMigratedDatabase } from "../db/schema";
 import { USER_SCHEMA } from "../db/user/userSchema";
 import type { Clock } from "../services/clock";
+import type { KeyValueStorage } from "../services/keyValueStorage";
+import { createAuthenticatedApi } from "./authenticatedApi";
 import { createCachedApi } from "./cachedApi";
 import { readCatalog } from "./catalog";
 import { createHttpClient } from "./httpClient";
 import { ResponseCache } from "./responseCache";
+import { Session } from "./session";
 
 const MAX_CACHE_SIZE_BYTES = 300e6;
 
@@ -22,6 +25,7 @@ export interface AppData {
   /** Reads through map.db. For public JSON data that has to work offline. */
   cachedApi: ApiClient;
   responseCache: ResponseCache;
+  session: Session;
   readTile: TileReader;
   readCatalog: (bbox: Bbox) => Promise<CatalogEntry[]>;
   mapDatabase: Database;
@@ -33,12 +37,20 @@ export interface AppDataOptions {
   apiUrl: string;
   clock: Clock;
   httpAdapter: AxiosAdapter;
+  keyValueStorage: KeyValueStorage;
   openDatabase: OpenDatabase;
+  secureStorage: KeyValueStorage;
 }
 
 export async function openAppData(options: AppDataOptions): Promise<AppData> {
   const { apiUrl, clock, httpAdapter, openDatabase } = options;
   const http = createHttpClient(apiUrl, httpAdapter);
+  const session = new Session({
+    ...options,
+    client: createApiClient({ axios: http, throwOnError: true }),
+  });
+  await session.restoreUser();
+
   const userDatabase = await openMigratedDatabase(openDatabase, USER_SCHEMA);
   const mapDatabase = await openMigratedDatabase(openDatabase, MAP_SCHEMA).catch(
     async (error: unknown) => {
@@ -56,9 +68,10 @@ export async function openAppData(options: AppDataOptions): Promise<AppData> {
   const cachedApi = createCachedApi(responseCache);
 
   return {
-    api: createApiClient({ axios: http, throwOnError: true }),
+    api: createAuthenticatedApi(http, session),
     cachedApi,
     responseCache,
+    session,
     readTile: async (kind, address) =>
       (await responseCache.read(`/tiles/${kind}/${formatTileKey(address)}`)).body,
     readCatalog: (bbox) => readCatalog(cachedApi, bbox),

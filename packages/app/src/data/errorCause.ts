@@ -1,12 +1,16 @@
 import { AxiosError, isAxiosError } from "axios";
 
 import { SchemaVersionError } from "../db/schema";
+import { getApiErrorCode } from "./apiErrorCode";
+import { SignInRequiredError } from "./session";
 
 export type ErrorCause =
   | "unreachable"
   | "timeout"
   | "notFound"
   | "rateLimited"
+  | "signedOut"
+  | "premiumRequired"
   | "server"
   | "storageFull"
   | "appOutdated"
@@ -14,6 +18,8 @@ export type ErrorCause =
 
 /** Classifies a failure of the data layer by what the user can do about it. */
 export function getErrorCause(error: unknown): ErrorCause {
+  if (error instanceof SignInRequiredError) return "signedOut";
+  if (getApiErrorCode(error) === "premium_required") return "premiumRequired";
   if (isAxiosError(error)) return getRequestErrorCause(error);
   if (error instanceof SchemaVersionError) return "appOutdated";
   // expo-sqlite exposes SQLITE_FULL only through SQLite's own message.

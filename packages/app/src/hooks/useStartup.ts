@@ -5,13 +5,14 @@ import { useEffect } from "react";
 import { openAppData, type AppData } from "../data/appData";
 import { useServices } from "../providers/ServicesContext";
 import type { Services } from "../services/services";
+import { useEntitlementStore } from "../stores/entitlementStore";
 import { useMapStore } from "../stores/mapStore";
 import { usePositionStore } from "../stores/positionStore";
 import { useSettingsStore } from "../stores/settingsStore";
 import { loadFonts } from "../theme/loadFonts";
 
 /** Stores whose persisted state the first screen needs. */
-const PERSISTED_STORES = [useMapStore, usePositionStore, useSettingsStore];
+const PERSISTED_STORES = [useEntitlementStore, useMapStore, usePositionStore, useSettingsStore];
 
 /** Loads fonts and settings and opens the databases, then hides the splash screen. */
 export function useStartup() {

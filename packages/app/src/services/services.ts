@@ -2,11 +2,13 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType, PropsWithChildren } from "react";
 
 import type { OpenDatabase } from "../db/database";
+import type { Billing } from "./billing";
 import type { CameraFeedProps } from "./cameraFeed";
 import type { Clock } from "./clock";
 import type { ConnectivityService } from "./connectivityService";
 import type { FileService } from "./fileService";
 import type { HapticsService } from "./hapticsService";
+import type { KeyValueStorage } from "./keyValueStorage";
 import type { LocationService } from "./locationService";
 import type { OrientationService } from "./orientationService";
 import type { PageHostProps } from "./pageHost";
@@ -16,13 +18,19 @@ import type { PermissionService } from "./permissionService";
 export interface Services {
   /** Base URL of the Toposcope server. */
   apiUrl: string;
+  billing: Billing;
   CameraFeed: ComponentType<CameraFeedProps>;
   clock: Clock;
   connectivity: ConnectivityService;
   files: FileService;
+  /** A screen that Settings links to. Only the development entry point has one. */
+  DeveloperScreen?: ComponentType;
+  getFreeStorageBytes: () => number;
   haptics: HapticsService;
   /** Transport of every API request. */
   httpAdapter: AxiosAdapter;
+  /** AsyncStorage, for the data layer, which imports nothing from React Native. */
+  keyValueStorage: KeyValueStorage;
   location: LocationService;
   openDatabase: OpenDatabase;
   orientation: OrientationService;
@@ -30,4 +38,6 @@ export interface Services {
   permissions: PermissionService;
   /** Supplies the values of `useSafeAreaInsets`. */
   SafeAreaProvider: ComponentType<PropsWithChildren>;
+  /** The keychain. Reads reject while it is locked. */
+  secureStorage: KeyValueStorage;
 }

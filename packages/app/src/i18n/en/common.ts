@@ -44,6 +44,14 @@ export const common = {
       title: "Too many attempts",
       message: "Wait a moment, then try again.",
     },
+    signedOut: {
+      title: "You are signed out",
+      message: "Sign in, then try again.",
+    },
+    premiumRequired: {
+      title: "This needs Premium",
+      message: "Your account has no active subscription. Check your plan in Settings.",
+    },
     server: {
       title: "The server has a problem",
       message: "Something failed on our side. Try again in a moment.",

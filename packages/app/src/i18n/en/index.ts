@@ -1,4 +1,5 @@
 import { chart } from "./chart";
+import { account } from "./account";
 import { common } from "./common";
 import { finder } from "./finder";
 import { gpx } from "./gpx";
@@ -9,6 +10,7 @@ import { peak } from "./peak";
 /** One file per feature. A key starts with its file's name: `t("common.retry")`. */
 export const en = {
   chart,
+  account,
   common,
   finder,
   gpx,

@@ -19,6 +19,10 @@ const NATIVE_PERMISSIONS: Record<PermissionKind, NativePermission> = {
     get: Location.getForegroundPermissionsAsync,
     request: Location.requestForegroundPermissionsAsync,
   },
+  backgroundLocation: {
+    get: Location.getBackgroundPermissionsAsync,
+    request: Location.requestBackgroundPermissionsAsync,
+  },
 };
 
 export const nativePermissions: PermissionService = {

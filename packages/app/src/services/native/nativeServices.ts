@@ -1,6 +1,9 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import axios from "axios";
+import { Paths } from "expo-file-system";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { unavailableBilling } from "../billing";
 import { systemClock } from "../clock";
 import type { Services } from "../services";
 import { openExpoDatabase } from "./expoDatabase";
@@ -11,22 +14,27 @@ import { nativeHaptics } from "./nativeHaptics";
 import { nativeLocation } from "./nativeLocation";
 import { nativeOrientation } from "./nativeOrientation";
 import { nativePermissions } from "./nativePermissions";
+import { nativeSecureStorage } from "./nativeSecureStorage";
 import { WebViewPageHost } from "./WebViewPageHost";
 
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
+    billing: unavailableBilling,
     CameraFeed: NativeCameraFeed,
     clock: systemClock,
     connectivity: createNativeConnectivity(),
     files: nativeFiles,
+    getFreeStorageBytes: () => Paths.availableDiskSpace,
     haptics: nativeHaptics,
     httpAdapter: axios.getAdapter("xhr"),
+    keyValueStorage: AsyncStorage,
     location: nativeLocation,
     openDatabase: openExpoDatabase,
     orientation: nativeOrientation,
     PageHost: WebViewPageHost,
     permissions: nativePermissions,
     SafeAreaProvider,
+    secureStorage: nativeSecureStorage,
   };
 }
