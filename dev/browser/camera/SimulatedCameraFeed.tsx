@@ -17,6 +17,7 @@ import { drawCameraFrame, type DecodedImage } from "./drawCameraFrame";
 /** Differs from the app's default, so that labels align only when the measurement is applied. */
 const FOCAL_LENGTH_35MM = 24;
 const AZIMUTH_STEP_DEG = 15;
+const IMAGE_RANGE_DEG = 45;
 
 const decodedImages = new WeakMap<PanoramaImage, DecodedImage>();
 
@@ -37,7 +38,7 @@ function useSurroundings(onError: (error: Error) => void): DecodedImage[] {
     (state) => Math.round(getTruePose(state).azimuthDeg / AZIMUTH_STEP_DEG) * AZIMUTH_STEP_DEG,
   );
   const { panorama } = usePanorama(useViewpoint(position));
-  const images = usePanoramaImages(panorama, azimuthDeg, onError);
+  const images = usePanoramaImages(panorama, azimuthDeg, IMAGE_RANGE_DEG, onError);
   const [decoded, setDecoded] = useState<DecodedImage[]>([]);
 
   useEffect(() => {
@@ -75,7 +76,7 @@ export function SimulatedCameraFeed({ onFocalLength, onError }: CameraFeedProps)
         width={width}
         height={height}
         style={size}
-        data-image-count={images.length}
+        data-sector-count={new Set(images.map(({ bounds }) => bounds.startAzimuthDeg)).size}
       />
     </View>
   );

@@ -12,43 +12,55 @@ export function getAzimuthDistanceDeg(bounds: AngularBounds, azimuthDeg: number)
   return Math.abs(normalizeSignedAngle(centerDeg - azimuthDeg));
 }
 
-function listCachedImages(imageBounds: AngularBounds[]): PanoramaImage[] {
-  return imageBounds.flatMap((bounds) => imageCache.get(bounds) ?? []);
+/**
+ * Returns the cached images. A sector that is not complete yet keeps `previousImages`, so that the
+ * terrain does not disappear each time a walking user's panorama is computed again.
+ */
+function mergeImages(imageBounds: AngularBounds[], previousImages: PanoramaImage[]) {
+  const pendingSectors = new Set(
+    imageBounds.filter((bounds) => !imageCache.has(bounds)).map((bounds) => bounds.startAzimuthDeg),
+  );
+  const isPending = ({ bounds }: PanoramaImage) => pendingSectors.has(bounds.startAzimuthDeg);
+  const cachedImages = imageBounds.flatMap((bounds) => imageCache.get(bounds) ?? []);
+  return [
+    ...previousImages.filter(isPending),
+    ...cachedImages.filter((image) => !isPending(image)),
+  ];
 }
 
-/** Renders the shaded images one at a time, nearest `azimuthDeg` first, and returns those ready. */
+/** Renders the images within `rangeDeg` of `azimuthDeg`, nearest first, and returns those ready. */
 export function usePanoramaImages(
   panorama: Panorama | undefined,
   azimuthDeg: number,
+  rangeDeg: number,
   onError: (error: Error) => void,
 ): PanoramaImage[] {
   const terrainService = useTerrainService();
   const [images, setImages] = useState<PanoramaImage[]>([]);
 
   useEffect(() => {
-    if (!panorama) return;
-    const { viewpoint, imageBounds } = panorama;
     let isCancelled = false;
+    const getDistanceDeg = (bounds: AngularBounds) => getAzimuthDistanceDeg(bounds, azimuthDeg);
+    const publishImages = () =>
+      setImages((previous) => mergeImages(panorama?.imageBounds ?? [], previous));
 
-    async function renderMissingImages() {
+    async function renderMissingImages({ viewpoint, imageBounds }: Panorama) {
       const missingBounds = imageBounds
-        .filter((bounds) => !imageCache.has(bounds))
-        .sort(
-          (a, b) => getAzimuthDistanceDeg(a, azimuthDeg) - getAzimuthDistanceDeg(b, azimuthDeg),
-        );
+        .filter((bounds) => !imageCache.has(bounds) && getDistanceDeg(bounds) < rangeDeg)
+        .sort((a, b) => getDistanceDeg(a) - getDistanceDeg(b));
       for (const bounds of missingBounds) {
         imageCache.set(bounds, await terrainService.renderPanoramaImage({ viewpoint, bounds }));
         if (isCancelled) return;
-        setImages(listCachedImages(imageBounds));
+        publishImages();
       }
     }
 
-    setImages(listCachedImages(imageBounds));
-    renderMissingImages().catch(onError);
+    publishImages();
+    if (panorama) renderMissingImages(panorama).catch(onError);
     return () => {
       isCancelled = true;
     };
-  }, [azimuthDeg, onError, panorama, terrainService]);
+  }, [azimuthDeg, onError, panorama, rangeDeg, terrainService]);
 
   return images;
 }

@@ -10,6 +10,9 @@ import { MOUNT_MARGIN_DEG } from "../../../hooks/finder/useCoarseAzimuth";
 import { getAzimuthDistanceDeg, usePanoramaImages } from "../../../hooks/finder/usePanoramaImages";
 import type { SceneCamera } from "./sceneCamera";
 
+/** Images are rendered this far beyond those mounted, so that a fling finds them ready. */
+const PREFETCH_DEG = 45;
+
 interface TerrainImagesProps extends SceneCamera {
   panorama: Panorama;
   /** The centre of the range of images to mount. */
@@ -18,8 +21,8 @@ interface TerrainImagesProps extends SceneCamera {
 }
 
 export function TerrainImages({ panorama, azimuthDeg, pose, lens, onError }: TerrainImagesProps) {
-  const images = usePanoramaImages(panorama, azimuthDeg, onError);
   const mountRangeDeg = lens.width / 2 / getPxPerDeg(lens) + MOUNT_MARGIN_DEG;
+  const images = usePanoramaImages(panorama, azimuthDeg, mountRangeDeg + PREFETCH_DEG, onError);
 
   return images
     .filter(({ bounds }) => getAzimuthDistanceDeg(bounds, azimuthDeg) < mountRangeDeg)
