@@ -244,6 +244,40 @@ paths:
                 items: { $ref: "#/components/schemas/CatalogEntry" }
         default: { $ref: "#/components/responses/Failure" }
 
+  /search:
+    get:
+      operationId: searchCatalog
+      tags: [catalog]
+      summary: Finds summits, huts, cable cars and places by name.
+      description: >-
+        q matches from the start of any word of a name in any language, whatever its letter case,
+        diacritics, spaces and punctuation. With fewer than five matches, names that differ by one
+        typing error follow.
+      parameters:
+        - name: q
+          in: query
+          required: true
+          schema: { type: string, minLength: 1, maxLength: 100 }
+        - name: lat
+          in: query
+          description: With lon, the position whose surroundings rank higher.
+          schema: { type: number, format: double, minimum: -90, maximum: 90 }
+        - name: lon
+          in: query
+          schema: { type: number, format: double, minimum: -180, maximum: 180 }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 50, default: 20 }
+      responses:
+        "200":
+          description: The entries, ranked by match, importance and distance.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: "#/components/schemas/CatalogEntry" }
+        default: { $ref: "#/components/responses/Failure" }
+
   /huts:
     get:
       operationId: listHuts
@@ -340,6 +374,25 @@ paths:
           content:
             application/json:
               schema: { $ref: "#/components/schemas/SnowDepth" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /photos/{id}:
+    get:
+      operationId: getPhoto
+      tags: [peaks]
+      summary: Returns a photo of a summit.
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: At most 1,600 pixels a side. The content of an id never changes.
+          headers:
+            Cache-Control:
+              required: true
+              schema: { type: string }
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
         default: { $ref: "#/components/responses/Failure" }
 
   /peaks:
@@ -880,6 +933,32 @@ components:
           type: array
           items: { type: integer, nullable: true }
 
+    Photo:
+      type: object
+      required: [url, author, license, sourceUrl]
+      properties:
+        url:
+          description: A path relative to the API's address.
+          type: string
+          example: /photos/9f86d081884c7d659a2feaa0c55ad015
+        author: { type: string }
+        license: { type: string, example: CC BY-SA 4.0 }
+        sourceUrl:
+          description: The http or https address of the page that publishes the photo.
+          type: string
+          nullable: true
+
+    ArticleSource:
+      type: object
+      required: [name, url, license]
+      properties:
+        name: { type: string, example: Wikipedia }
+        url:
+          description: The http or https address of the whole article.
+          type: string
+          nullable: true
+        license: { type: string, example: CC BY-SA 4.0 }
+
     Peak:
       type: object
       required:
@@ -889,10 +968,14 @@ components:
         - lon
         - elevationM
         - prominenceM
+        - isProminenceApproximate
         - range
         - protectedArea
         - countryCode
+        - timeZone
+        - photos
         - photoUrls
+        - articleSource
         - articleExtract
       properties:
         id: { type: string }
@@ -905,10 +988,22 @@ components:
           format: double
           nullable: true
         prominenceM: { type: number, format: double, nullable: true }
+        isProminenceApproximate:
+          description: True when prominenceM is computed from the terrain model.
+          type: boolean
         range: { type: string, nullable: true }
         protectedArea: { type: string, nullable: true }
         countryCode: { type: string, nullable: true, example: AT }
+        timeZone: { type: string, example: Europe/Vienna }
+        articleSource:
+          description: Null when articleExtract is null.
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/ArticleSource" }]
+        photos:
+          type: array
+          items: { $ref: "#/components/schemas/Photo" }
         photoUrls:
+          description: The url of each of photos.
           type: array
           items: { type: string }
         articleExtract: { type: string, nullable: true }

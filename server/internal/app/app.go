@@ -97,7 +97,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		entitlementHandler: entitlementOperations,
 		healthHandler:      &health.Handler{},
 		hutsHandler:        &huts.Handler{DB: dependencies.DB},
-		peaksHandler:       &peaks.Handler{Store: peakStore},
+		peaksHandler:       &peaks.Handler{Store: peakStore, Objects: dependencies.Objects},
 		terrainHandler:     &terrain.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
 		vectorTileHandler:  &vectortile.Handler{DB: dependencies.DB, Cache: cache},
 		weatherHandler:     weatherOperations,

@@ -11,6 +11,7 @@ import (
 	"github.com/paulmach/orb/quadtree"
 
 	"toposcope/server/internal/database"
+	"toposcope/server/internal/search"
 )
 
 // maxIsolationM bounds the search for a higher summit, and so the reach of an import.
@@ -31,8 +32,8 @@ const updateImportanceSQL = `
 	WHERE peaks.id = ranked.id
 		AND (peaks.isolation_m, peaks.importance) IS DISTINCT FROM (ranked.isolation_m, ranked.importance)`
 
-// RefreshRanking recomputes isolation, importance and clusters after the elevation or prominence of
-// summits within bounds has changed.
+// RefreshRanking recomputes isolation, importance, clusters and search keys after the name,
+// elevation or prominence of features within bounds has changed.
 func RefreshRanking(ctx context.Context, tx *database.Tx, bounds orb.Bound) error {
 	// A summit outside bounds can have its nearest higher neighbour inside.
 	affectedBounds := orbgeo.BoundPad(bounds, maxIsolationM)
@@ -42,7 +43,7 @@ func RefreshRanking(ctx context.Context, tx *database.Tx, bounds orb.Bound) erro
 	if err := refreshClusters(tx, affectedBounds); err != nil {
 		return fmt.Errorf("refresh peak clusters: %w", err)
 	}
-	return nil
+	return search.RefreshKeys(ctx, tx, affectedBounds)
 }
 
 func refreshImportance(ctx context.Context, tx *database.Tx, bounds orb.Bound) error {

@@ -7,6 +7,7 @@ import (
 
 	"toposcope/server/internal/apierror"
 	"toposcope/server/internal/geo"
+	"toposcope/server/internal/objectstore"
 	"toposcope/server/internal/openapi"
 )
 
@@ -14,7 +15,8 @@ const defaultLimit = 200
 
 // Handler implements the peak operations.
 type Handler struct {
-	Store *Store
+	Store   *Store
+	Objects *objectstore.Store
 }
 
 // ListPeaks lists the most important summits in a bounding box.
@@ -27,11 +29,8 @@ func (h *Handler) ListPeaks(ctx context.Context, request openapi.ListPeaksReques
 	if err != nil {
 		return nil, err
 	}
-	response := make(openapi.ListPeaks200JSONResponse, len(peaks))
-	for index, peak := range peaks {
-		response[index] = convertPeak(peak)
-	}
-	return response, nil
+	profiles, err := h.Store.BuildProfiles(ctx, peaks)
+	return openapi.ListPeaks200JSONResponse(profiles), err
 }
 
 // GetPeak returns one summit.
@@ -43,20 +42,24 @@ func (h *Handler) GetPeak(ctx context.Context, request openapi.GetPeakRequestObj
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetPeak200JSONResponse(convertPeak(peak)), nil
+	profiles, err := h.Store.BuildProfiles(ctx, []Peak{peak})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetPeak200JSONResponse(profiles[0]), nil
 }
 
-func convertPeak(peak Peak) openapi.Peak {
-	return openapi.Peak{
-		ID:            peak.ID,
-		Name:          peak.Name,
-		Lat:           peak.Lat,
-		Lon:           peak.Lon,
-		ElevationM:    peak.ElevationM,
-		ProminenceM:   cmp.Or(peak.ProminenceM, peak.ComputedProminenceM),
-		Range:         peak.RangeName,
-		ProtectedArea: peak.ProtectedArea,
-		CountryCode:   peak.CountryCode,
-		PhotoUrls:     []string{},
+// GetPhoto returns the image of a photo.
+func (h *Handler) GetPhoto(ctx context.Context, request openapi.GetPhotoRequestObject) (openapi.GetPhotoResponseObject, error) {
+	object, err := h.Objects.OpenObject(ctx, BuildPhotoKey(request.ID))
+	if errors.Is(err, objectstore.ErrNotFound) {
+		return nil, apierror.NewNotFound("no photo has the id %q", request.ID)
 	}
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetPhoto200ImageJpegResponse{
+		Body:    object.Body,
+		Headers: openapi.GetPhoto200ResponseHeaders{CacheControl: "public, max-age=31536000, immutable"},
+	}, nil
 }

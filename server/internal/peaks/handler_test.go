@@ -60,7 +60,8 @@ func TestGetPeak(t *testing.T) {
 	t.Run("returns the summit", func(t *testing.T) {
 		assert.Equal(t, openapi.Peak{
 			ID: "osm-node-1", Name: "Habicht", Lat: 47.04, Lon: 11.29,
-			ElevationM: new(3277.0), ProminenceM: new(556.0), PhotoUrls: []string{},
+			ElevationM: new(3277.0), ProminenceM: new(556.0), TimeZone: "Europe/Vienna",
+			Photos: []openapi.Photo{}, PhotoUrls: []string{},
 		}, apptest.DecodeJSON[openapi.Peak](t, server.Get("/peaks/osm-node-1"), http.StatusOK))
 	})
 	t.Run("returns 404 for an unknown id", func(t *testing.T) {

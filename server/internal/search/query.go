@@ -1,0 +1,103 @@
+package search
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/paulmach/orb"
+	"gorm.io/gorm"
+)
+
+const (
+	// With fewer matches than this, the query is also read as having a typing error.
+	minExactMatchCount = 5
+
+	// These limit the keys read per prefix from the index of all entries.
+	exactCandidateLimit = 2000
+	typoCandidateLimit  = 100
+)
+
+// rankEntriesSQL ranks the candidates of three indexes: the first matches in key order, which
+// include the complete ones; the important entries of the whole world; and the nine cells around
+// the origin. A prefix that matches a tenth of all names therefore reads only a few thousand rows.
+//
+// The score adds the match (the key's weight, reduced by the share that the prefix leaves out), the
+// importance, and a proximity that halves at 50 km. U+10FFFF sorts after every other character.
+const rankEntriesSQL = `
+	WITH prefixes AS MATERIALIZED (
+		SELECT prefix, prefix || chr(1114111) AS upper_bound
+		FROM string_to_table(@prefixes, ' ') AS prefix
+		WHERE starts_with((SELECT min(key) FROM search_keys WHERE key >= prefix), prefix)
+		LIMIT 100
+	), matches AS (
+		SELECT entry_id, importance, lat, lon, max(weight * (0.6 + 0.4 * length(prefix)::real / length(key))) AS match
+		FROM prefixes, LATERAL (
+			(SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
+				WHERE key >= prefix AND key < upper_bound ORDER BY key LIMIT @candidateLimit)
+			UNION ALL
+			SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
+				WHERE key >= prefix AND key < upper_bound AND importance >= 0.76
+			UNION ALL
+			SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
+				WHERE key >= prefix AND key < upper_bound AND cell_x IN @cellXs AND cell_y IN @cellYs
+		) AS candidates
+		GROUP BY entry_id, importance, lat, lon
+	)
+	SELECT entry_id
+	FROM matches, LATERAL (
+		SELECT sind(lat) * sind(@lat) + cosd(lat) * cosd(@lat) * cosd(lon - CAST(@lon AS double precision)) AS cosine
+	) AS angle, LATERAL (
+		SELECT 6371 * sqrt(2 * abs(1 - cosine)) AS distance_km
+	) AS chord
+	ORDER BY match + 0.6 * importance + coalesce(0.3 / (1 + distance_km / 50), 0) DESC, entry_id
+	LIMIT @limit`
+
+// Query is a search request.
+type Query struct {
+	Text string
+	// Origin is the position whose surroundings rank higher, or nil.
+	Origin *orb.Point
+	Limit  int
+}
+
+// FindEntryIDs returns the IDs of the catalogue entries that match query, best first.
+func FindEntryIDs(ctx context.Context, db *gorm.DB, query Query) ([]string, error) {
+	key := joinKey(foldWords(query.Text))
+	if key == "" {
+		return nil, nil
+	}
+	entryIDs, err := rankEntries(ctx, db, query, []string{key}, exactCandidateLimit)
+	if err != nil || len(entryIDs) >= min(minExactMatchCount, query.Limit) {
+		return entryIDs, err
+	}
+	correctedIDs, err := rankEntries(ctx, db, query, listTypoVariants(key), typoCandidateLimit)
+	if err != nil {
+		return nil, err
+	}
+	for _, entryID := range correctedIDs {
+		if len(entryIDs) < query.Limit && !slices.Contains(entryIDs, entryID) {
+			entryIDs = append(entryIDs, entryID)
+		}
+	}
+	return entryIDs, nil
+}
+
+func rankEntries(ctx context.Context, db *gorm.DB, query Query, prefixes []string, candidateLimit int) ([]string, error) {
+	arguments := map[string]any{
+		"prefixes": strings.Join(prefixes, " "), "candidateLimit": candidateLimit, "limit": query.Limit,
+		"lat": nil, "lon": nil, "cellXs": []int{}, "cellYs": []int{},
+	}
+	if origin := query.Origin; origin != nil {
+		cell := locateCell(*origin)
+		arguments["lat"], arguments["lon"] = origin.Lat(), origin.Lon()
+		arguments["cellXs"] = []int{cell.X - 1, cell.X, cell.X + 1}
+		arguments["cellYs"] = []int{cell.Y - 1, cell.Y, cell.Y + 1}
+	}
+	var entryIDs []string
+	if err := db.WithContext(ctx).Raw(rankEntriesSQL, arguments).Scan(&entryIDs).Error; err != nil {
+		return nil, fmt.Errorf("rank entries for %d prefixes: %w", len(prefixes), err)
+	}
+	return entryIDs, nil
+}
