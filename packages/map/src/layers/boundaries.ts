@@ -12,8 +12,8 @@ export function createBoundaryLayers(palette: Palette): LayerSpecification[] {
       layout: { "line-join": "round" },
       paint: {
         "line-color": palette.primary,
-        "line-opacity": 0.28,
-        "line-width": interpolateByZoom([8, 1.5], [14, 4]),
+        "line-opacity": 0.22,
+        "line-width": interpolateByZoom([8, 1.5], [14, 3]),
       },
     },
     {

@@ -29,7 +29,7 @@ export function createLandCoverLayers(palette: Palette): LayerSpecification[] {
           "match", ["get", "class"],
           "forest", 0.62,
           ["rock", "scree"], 0.75,
-          ["glacier", "residential"], 0.9,
+          ["glacier", "residential"], 0.95,
           0.55,
         ],
       },

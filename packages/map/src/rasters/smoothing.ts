@@ -3,6 +3,9 @@ import { getTileBbox, type TileAddress } from "@toposcope/shared/tiles";
 
 const SIZE = TERRAIN_TILE_SIZE;
 
+/** Larger deviations are ridges and gullies, which stay sharp. */
+const MAX_CHANGE_M = 2.5;
+
 /** Averages each value with two others `radius` along its row, and transposes the result. */
 function smoothRows(values: Float32Array, radius: number): Float32Array {
   const smoothed = new Float32Array(values.length);
@@ -11,8 +14,9 @@ function smoothRows(values: Float32Array, radius: number): Float32Array {
       // A kernel that stays symmetric at the border keeps slopes, and so leaves no seam.
       const offset = Math.min(radius, column, SIZE - 1 - column);
       const index = row * SIZE + column;
+      const changeM = (values[index - offset]! - 2 * values[index]! + values[index + offset]!) / 3;
       smoothed[column * SIZE + row] =
-        (values[index - offset]! + values[index]! + values[index + offset]!) / 3;
+        values[index]! + Math.max(-MAX_CHANGE_M, Math.min(MAX_CHANGE_M, changeM));
     }
   }
   return smoothed;

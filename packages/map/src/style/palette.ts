@@ -26,7 +26,7 @@ const SUMMER_SURFACES = {
   wetland: "#b5d8c8",
   rock: "#e9e5de",
   scree: "#ece7db",
-  glacier: "#e6f4fd",
+  glacier: "#e2f3ff",
   residential: "#e8e0d8",
   water: "#8cc3e8",
   shadow: "#27384f",
@@ -90,7 +90,7 @@ const DARK_INKS: typeof LIGHT_INKS = {
 };
 
 /** The dark theme shows the same surfaces under this light. */
-const DARK_SURFACE_FACTOR = "#5c6c82";
+const DARK_SURFACE_FACTOR = "#64748a";
 
 export type Palette = ReturnType<typeof getPalette>;
 

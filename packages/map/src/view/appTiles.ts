@@ -1,28 +1,36 @@
 import { createRemoteTileReader, type Endpoint } from "../bridge";
-import type { MapAppMethods, MapEvent } from "../mapProtocol";
+import type { MapAppMethods, MapCamera, MapEvent } from "../mapProtocol";
+import { TileFailures } from "./tileFailures";
 import { createTileProvider, type TileProvider } from "./tileProvider";
 
 export interface AppTiles extends TileProvider {
-  /** The kinds of data of which a read has failed. A retry clears the set. */
-  failures: Set<"tiles" | "snow">;
+  hasFailedTiles: (camera: MapCamera) => boolean;
+  /** Forgets every failed read, and returns whether there was one. */
+  resetFailures: () => boolean;
 }
 
 /** Creates a tile provider that reads from the app. */
 export function createAppTiles(app: Endpoint<MapAppMethods, MapEvent>): AppTiles {
-  const readTile = createRemoteTileReader(app);
-  const failures: AppTiles["failures"] = new Set();
+  const failures = new TileFailures();
+  let hasSnowFailure = false;
 
   const provider = createTileProvider(
-    (kind, address) =>
-      readTile(kind, address).catch((error: unknown) => {
-        failures.add("tiles");
-        throw error;
-      }),
+    failures.observeReader(createRemoteTileReader(app)),
     (address) =>
       app.request("readSnowTile", address).catch(() => {
-        failures.add("snow");
+        hasSnowFailure = true;
         return null;
       }),
   );
-  return { ...provider, failures };
+
+  return {
+    ...provider,
+    hasFailedTiles: (camera) => failures.affectsCenter(camera),
+    resetFailures() {
+      const hadFailures = hasSnowFailure || !failures.isEmpty;
+      hasSnowFailure = false;
+      failures.clear();
+      return hadFailures;
+    },
+  };
 }

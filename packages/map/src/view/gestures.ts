@@ -1,17 +1,24 @@
+import type { LatLon } from "@toposcope/shared/geo";
 import type { Map as MapLibreMap } from "maplibre-gl";
 
 import type { MapEvent, MapFeature, ScreenPoint } from "../mapProtocol";
 import { findMarkerId } from "./markers";
-import { readView, toLatLon } from "./viewport";
+import { readView } from "./viewport";
 
 const LONG_PRESS_DURATION_MS = 500;
 const LONG_PRESS_TOLERANCE = 8;
 const CAMERA_EVENT_INTERVAL_MS = 80;
 
+interface PressTargets {
+  /** Returns null in the sky. */
+  findGroundPoint: (point: ScreenPoint) => LatLon | null;
+  findFeature: (point: ScreenPoint) => MapFeature | null;
+}
+
 /** Emits taps and long presses. MapLibre itself handles panning, zooming, rotating and tilting. */
 export function listenForPresses(
   map: MapLibreMap,
-  findFeature: (point: ScreenPoint) => MapFeature | null,
+  { findGroundPoint, findFeature }: PressTargets,
   emitEvent: (event: MapEvent) => void,
 ): void {
   const container = map.getCanvasContainer();
@@ -28,10 +35,8 @@ export function listenForPresses(
     pressStart = { x: event.clientX, y: event.clientY };
     timerId = window.setTimeout(() => {
       wasLongPress = true;
-      emitEvent({
-        type: "longPress",
-        point: toLatLon(map.unproject([pressStart.x, pressStart.y])),
-      });
+      const point = findGroundPoint(pressStart);
+      if (point) emitEvent({ type: "longPress", point });
     }, LONG_PRESS_DURATION_MS);
   });
   container.addEventListener("pointermove", ({ clientX, clientY }) => {
@@ -41,11 +46,15 @@ export function listenForPresses(
   container.addEventListener("pointerup", cancelLongPress);
   container.addEventListener("pointercancel", cancelLongPress);
 
-  map.on("click", ({ originalEvent, lngLat, point }) => {
+  map.on("click", ({ originalEvent, point: screenPoint }) => {
     if (wasLongPress) return;
     const markerId = findMarkerId(originalEvent);
-    if (markerId) emitEvent({ type: "markerTap", markerId });
-    else emitEvent({ type: "tap", point: toLatLon(lngLat), feature: findFeature(point) });
+    if (markerId) return emitEvent({ type: "markerTap", markerId });
+
+    const feature = findFeature(screenPoint);
+    const point =
+      findGroundPoint(screenPoint) ?? (feature && { lat: feature.lat, lon: feature.lon });
+    if (point) emitEvent({ type: "tap", point, feature });
   });
 }
 

@@ -24,7 +24,7 @@ import { findLift } from "./findLift";
 import { listenForCameraChanges, listenForPresses } from "./gestures";
 import { MarkerOverlay } from "./markers";
 import { registerTileProtocol } from "./tileProtocol";
-import { readView, readViewport, toLatLon } from "./viewport";
+import { readView, readViewport } from "./viewport";
 
 function applyPageColors(state: MapState): void {
   document.body.dataset.colorScheme = state.colorScheme;
@@ -89,18 +89,19 @@ export class MapController {
   }
 
   retryFailedTiles(): void {
-    const { failures } = this.tiles;
-    if (failures.size === 0) return;
-    const sourceIds = failures.has("tiles")
-      ? Object.keys(createTileSources(this.state))
-      : ["snowDepth"];
-    failures.clear();
-    sourceIds.forEach((sourceId) => this.map.refreshTiles(sourceId));
+    if (!this.tiles.resetFailures()) return;
+    for (const sourceId of Object.keys(createTileSources(this.state))) {
+      this.map.refreshTiles(sourceId);
+    }
   }
 
   private forwardEvents(): void {
     const { map, app } = this;
-    listenForPresses(map, (point) => this.findFeature(point), app.emitEvent);
+    const pressTargets = {
+      findGroundPoint: (point: ScreenPoint) => this.findGroundPoint(point),
+      findFeature: (point: ScreenPoint) => this.findFeature(point),
+    };
+    listenForPresses(map, pressTargets, app.emitEvent);
     listenForCameraChanges(map, app.emitEvent);
     map.on("render", () => document.body.setAttribute("aria-busy", "true"));
     map.on("webglcontextlost", () => app.emitEvent({ type: "contextLost" }));
@@ -114,13 +115,13 @@ export class MapController {
   private async reportIdle(): Promise<void> {
     this.labels.updatePlacement();
     document.body.setAttribute("aria-busy", "false");
-    const center = toLatLon(this.map.getCenter());
-    const elevationM = await this.tiles.loadElevationM(center, this.map.getZoom());
+    const view = readView(this.map);
+    const elevationM = await this.tiles.loadElevationM(view.camera.center, view.camera.zoom);
     const status = {
-      hasFailedTiles: this.tiles.failures.has("tiles"),
+      hasFailedTiles: this.tiles.hasFailedTiles(view.camera),
       hasTerrainAtCenter: elevationM !== null,
     };
-    this.app.emitEvent({ type: "idle", status, view: readView(this.map) });
+    this.app.emitEvent({ type: "idle", view, status });
   }
 
   /** The terrain stays raised until a switch to 2D has levelled the camera. */
@@ -139,6 +140,12 @@ export class MapController {
     return createScene(readViewport(this.map), (point) =>
       hasTerrain ? this.tiles.heightField.getElevationM(point) : 0,
     );
+  }
+
+  /** For a point in the sky, `unproject` returns ground behind the camera. */
+  private findGroundPoint({ x, y }: ScreenPoint): LatLon | null {
+    const point = toLatLon(this.map.unproject([x, y]));
+    return this.projectPoint(point) && point;
   }
 
   private findFeature(point: ScreenPoint): MapFeature | null {

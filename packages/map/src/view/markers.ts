@@ -27,7 +27,13 @@ export class MarkerOverlay {
   constructor(
     private readonly map: MapLibreMap,
     private readonly emitEvent: (event: MapEvent) => void,
-  ) {}
+  ) {
+    // MapLibre repositions markers when the camera moves, but not when the ground beneath loads.
+    map.on("sourcedata", ({ sourceId, isSourceLoaded }) => {
+      if (sourceId === "mesh" && isSourceLoaded)
+        void map.once("render", () => this.repositionMarkers());
+    });
+  }
 
   applyState(state: MapState): void {
     const staleMarkers = this.markers;
@@ -40,6 +46,10 @@ export class MarkerOverlay {
       this.updateMarker(marker, description);
     }
     staleMarkers.forEach((marker) => marker.remove());
+  }
+
+  private repositionMarkers(): void {
+    this.markers.forEach((marker) => marker.setLngLat(marker.getLngLat()));
   }
 
   private createMarker(description: MarkerDescription): Marker {

@@ -4,6 +4,7 @@ import type { LatLon } from "@toposcope/shared/geo";
 import type { TerrainMapHandle } from "./MapContext";
 
 const DEFAULT_ZOOM = 12.3;
+const MAX_OVERVIEW_ZOOM = 11.5;
 
 export const WORLD_CAMERA: MapCamera = {
   center: { lat: 30, lon: 10 },
@@ -19,5 +20,7 @@ export function createCamera({ lat, lon }: LatLon, bearingDeg = 0): MapCamera {
 
 /** Centres on a point, and zooms in when the map is too far out to show its surroundings. */
 export function centerMap(map: TerrainMapHandle, { lat, lon }: LatLon): void {
-  map.easeTo({ center: { lat, lon }, zoom: Math.max(DEFAULT_ZOOM, map.getCamera().zoom) });
+  const { zoom, bearingDeg } = map.getCamera();
+  if (zoom < MAX_OVERVIEW_ZOOM) map.easeTo(createCamera({ lat, lon }, bearingDeg));
+  else map.easeTo({ center: { lat, lon } });
 }

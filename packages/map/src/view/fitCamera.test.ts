@@ -1,0 +1,28 @@
+import { buildViewport } from "../testing";
+import { findFittingZoom, getPointsCenter } from "./fitCamera";
+
+describe("getPointsCenter", () => {
+  it("takes the short way across the antimeridian", () => {
+    expect(
+      getPointsCenter([
+        { lat: 0, lon: 179 },
+        { lat: 0, lon: -177 },
+      ]).lon,
+    ).toBeCloseTo(-179);
+  });
+});
+
+describe("findFittingZoom", () => {
+  it("fills the width inside the margins", () => {
+    // 1/1024 of the world is 336 points wide at zoom 9.39.
+    const points = [-1, 1].map((side) => ({ x: 0.5 + side / 2048, y: 0.5, elevationM: 0 }));
+
+    expect(findFittingZoom(buildViewport({ zoom: 15 }), points)).toBeCloseTo(9.35);
+  });
+
+  it("zooms out for a summit that a pitched view would cut off", () => {
+    const summit = { x: 0.5, y: 0.5, elevationM: 2000 };
+
+    expect(findFittingZoom(buildViewport({ zoom: 15, pitchDeg: 60 }), [summit])).toBeCloseTo(13.75);
+  });
+});
