@@ -85,6 +85,8 @@ export interface MapState {
   position: LatLon | null;
   selection: MapSelection | null;
   lines: MapLine[];
+  /** Drawn like `lines`. For short lines that change often, so that long ones are not sent again. */
+  liveLines: MapLine[];
   markers: MapMarker[];
   areas: MapArea[];
 }

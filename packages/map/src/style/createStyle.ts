@@ -43,6 +43,7 @@ export function createStyle(state: MapState): StyleSpecification {
       ...createTileSources(state),
       areas: { type: "geojson", data: toAreaCollection(state.areas) },
       lines: { type: "geojson", data: toLineCollection(state.lines) },
+      liveLines: { type: "geojson", data: toLineCollection(state.liveLines) },
     },
     layers: [
       ...createReliefLayers(),

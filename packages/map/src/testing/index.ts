@@ -40,6 +40,7 @@ export function buildMapState(layers?: Partial<MapLayers>): MapState {
     position: null,
     selection: null,
     lines: [],
+    liveLines: [],
     markers: [],
     areas: [],
   };

@@ -5,7 +5,7 @@ import type { Endpoint } from "../bridge";
 import { LabelOverlay } from "../labels/labelOverlay";
 import { createScene, type Scene } from "../labels/scene";
 import { toAreaCollection } from "../layers/areas";
-import { toLineCollection } from "../layers/lines";
+import { LINE_SOURCE_IDS, toLineCollection } from "../layers/lines";
 import type {
   MapAppMethods,
   MapCamera,
@@ -24,7 +24,7 @@ import { findLift } from "./findLift";
 import { listenForCameraChanges, listenForPresses } from "./gestures";
 import { MarkerOverlay } from "./markers";
 import { registerTileProtocol } from "./tileProtocol";
-import { readView, readViewport } from "./viewport";
+import { readView, readViewport, toLatLon } from "./viewport";
 
 function applyPageColors(state: MapState): void {
   document.body.dataset.colorScheme = state.colorScheme;
@@ -70,7 +70,9 @@ export class MapController {
     const state = (this.state = { ...this.state, ...changes });
 
     if (hasChanged("colorScheme")) applyPageColors(state);
-    if (hasChanged("lines")) this.getSource("lines").setData(toLineCollection(state.lines));
+    for (const id of LINE_SOURCE_IDS) {
+      if (hasChanged(id)) this.getSource(id).setData(toLineCollection(state[id]));
+    }
     if (hasChanged("areas")) this.getSource("areas").setData(toAreaCollection(state.areas));
     if (hasChanged("markers", "position", "selection")) this.markers.applyState(state);
     if (hasChanged("colorScheme", "unitSystem", "is3d", "layers", "steepnessFilter", "selection")) {
@@ -131,7 +133,7 @@ export class MapController {
     if (!is3d) this.map.setMaxPitch(0);
   }
 
-  private getSource(sourceId: "lines" | "areas"): GeoJSONSource {
+  private getSource(sourceId: "lines" | "liveLines" | "areas"): GeoJSONSource {
     return this.map.getSource<GeoJSONSource>(sourceId)!;
   }
 

@@ -1,5 +1,5 @@
 import type { MapCamera } from "@toposcope/map/mapProtocol";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCoverage } from "../../hooks/useCoverage";
@@ -20,9 +20,11 @@ interface HomeMapProps {
 export function HomeMap(props: HomeMapProps) {
   const coverage = useCoverage();
   const { position } = usePosition();
-  const hasRememberedCamera = useMapStore((state) => state.camera !== null);
+  // A failed query is pending again while it refetches, which must not unmount the map.
+  const [isReady, setIsReady] = useState(() => useMapStore.getState().camera !== null);
 
-  if (!hasRememberedCamera && coverage.isPending) return <MapPlaceholder />;
+  if (!isReady && !coverage.isPending) setIsReady(true);
+  if (!isReady) return <MapPlaceholder />;
 
   const firstCamera = chooseFirstCamera({
     position,

@@ -23,7 +23,10 @@ import { OverlayRegistryContext, useOverlayRegistry } from "./MapOverlay";
 import { MapPageHost } from "./MapPageHost";
 
 type ContentProps = Partial<
-  Pick<MapState, "coveredRects" | "position" | "selection" | "lines" | "markers" | "areas">
+  Pick<
+    MapState,
+    "coveredRects" | "position" | "selection" | "lines" | "liveLines" | "markers" | "areas"
+  >
 >;
 
 interface TerrainMapProps extends ContentProps {
@@ -48,7 +51,6 @@ interface TerrainMapProps extends ContentProps {
 }
 
 function useMapState(props: TerrainMapProps, overlayRects: MapState["coveredRects"]): MapState {
-  const { position = null, selection = null, lines = [], markers = [], areas = [] } = props;
   const storedLayers = useMapLayers();
   const storedIs3d = useMapStore((state) => state.is3d);
 
@@ -60,11 +62,12 @@ function useMapState(props: TerrainMapProps, overlayRects: MapState["coveredRect
     layers: props.layers ?? storedLayers,
     padding: { top: 0, right: 0, bottom: 0, left: 0, ...props.padding },
     coveredRects: [...overlayRects, ...(props.coveredRects ?? [])],
-    position,
-    selection,
-    lines,
-    markers,
-    areas,
+    position: props.position ?? null,
+    selection: props.selection ?? null,
+    lines: props.lines ?? [],
+    liveLines: props.liveLines ?? [],
+    markers: props.markers ?? [],
+    areas: props.areas ?? [],
   };
 }
 
