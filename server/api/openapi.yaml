@@ -226,6 +226,23 @@ paths:
         "204": { description: The tile has no features. }
         default: { $ref: "#/components/responses/Failure" }
 
+  /tiles/routing/12/{x}/{y}:
+    get:
+      operationId: getRoutingTile
+      tags: [tiles]
+      summary: Returns the edges of the trail network that touch a zoom 12 tile.
+      parameters:
+        - $ref: "#/components/parameters/TileX"
+        - $ref: "#/components/parameters/TileY"
+      responses:
+        "200":
+          description: The tile, in the format that docs/routes.md describes.
+          content:
+            application/vnd.toposcope.routing-tile:
+              schema: { type: string, format: binary }
+        "204": { description: The tile has no way that is open to the public. }
+        default: { $ref: "#/components/responses/Failure" }
+
   /tiles/catalog/9/{x}/{y}:
     get:
       operationId: getCatalogTile

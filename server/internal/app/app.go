@@ -18,6 +18,7 @@ import (
 	"toposcope/server/internal/jobs"
 	"toposcope/server/internal/openapi"
 	"toposcope/server/internal/peaks"
+	"toposcope/server/internal/routingtile"
 	"toposcope/server/internal/terrain"
 	"toposcope/server/internal/vectortile"
 	"toposcope/server/internal/weather"
@@ -46,6 +47,7 @@ type (
 	healthHandler      = health.Handler
 	hutsHandler        = huts.Handler
 	peaksHandler       = peaks.Handler
+	routingHandler     = routingtile.Handler
 	terrainHandler     = terrain.Handler
 	vectorTileHandler  = vectortile.Handler
 	weatherHandler     = weather.Handler
@@ -63,6 +65,7 @@ type handlers struct {
 	*healthHandler
 	*hutsHandler
 	*peaksHandler
+	*routingHandler
 	*terrainHandler
 	*vectorTileHandler
 	*weatherHandler
@@ -98,6 +101,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		healthHandler:      &health.Handler{},
 		hutsHandler:        &huts.Handler{DB: dependencies.DB},
 		peaksHandler:       &peaks.Handler{Store: peakStore, Objects: dependencies.Objects},
+		routingHandler:     &routingtile.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
 		terrainHandler:     &terrain.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
 		vectorTileHandler:  &vectortile.Handler{DB: dependencies.DB, Cache: cache},
 		weatherHandler:     weatherOperations,

@@ -24,11 +24,12 @@ const (
 
 // isCompressible lists the content types that are buffered. Other types, such as video, stream.
 var isCompressible = map[string]bool{
-	"application/json":                   true,
-	"application/vnd.mapbox-vector-tile": true,
-	"image/webp":                         false,
-	"image/jpeg":                         false,
-	"image/png":                          false,
+	"application/json":                       true,
+	"application/vnd.mapbox-vector-tile":     true,
+	"application/vnd.toposcope.routing-tile": true,
+	"image/webp":                             false,
+	"image/jpeg":                             false,
+	"image/png":                              false,
 }
 
 type digest = [sha256.Size]byte
