@@ -1,1 +1,2 @@
 export * from "./syntheticTerrain";
+export * from "./syntheticTrack";

@@ -1,0 +1,86 @@
+import { getAzimuthDeg, getDistanceM, type LatLon } from "../geo";
+import { findSampleAt } from "../route";
+import type { RouteIndex } from "./routeIndex";
+import type { RouteProgress } from "./routeProgress";
+import type { TrackTotals } from "./statistics";
+
+const WAYPOINT_RADIUS_M = 20;
+/** The direction is that of the first vertex at least this far ahead. */
+const LOOK_AHEAD_M = 30;
+/** By Naismith's rule, 600 m of ascent takes as long as 5 km of distance. */
+const ASCENT_EFFORT_RATIO = 5000 / 600;
+/** The planned pace weighs as much as this duration of the user's own pace. */
+const PLANNED_PACE_WEIGHT_S = 1800;
+
+export interface OnRouteGuidance {
+  kind: "onRoute";
+  /** The direction to walk in, clockwise from true north. */
+  azimuthDeg: number;
+  waypoint: { number: number; name: string | null; isLast: boolean; distanceM: number };
+  remainingDistanceM: number;
+  remainingAscentM: number;
+  remainingDurationS: number;
+}
+
+export type Guidance =
+  | OnRouteGuidance
+  /** "approaching" precedes the first fix on the route. Both lead to its nearest point. */
+  | { kind: "approaching" | "offRoute"; azimuthDeg: number; distanceM: number }
+  | { kind: "arrived" };
+
+export function getGuidance(
+  route: RouteIndex,
+  { distanceM, routePoint, isOnRoute }: RouteProgress,
+  position: LatLon,
+  totals: Pick<TrackTotals, "distanceM" | "ascentM" | "durationS">,
+): Guidance {
+  if (!isOnRoute || distanceM === null) {
+    return {
+      kind: distanceM === null ? "approaching" : "offRoute",
+      azimuthDeg: getAzimuthDeg(position, routePoint),
+      distanceM: getDistanceM(position, routePoint),
+    };
+  }
+
+  const { vertices, waypoints } = route;
+  const next = waypoints.find(({ vertex }) => vertex.distanceM > distanceM + WAYPOINT_RADIUS_M);
+  if (!next) return { kind: "arrived" };
+
+  const end = vertices.at(-1)!;
+  const remaining = {
+    distanceM: end.distanceM - distanceM,
+    ascentM: end.ascentM - getAscentAtM(route, distanceM),
+  };
+  const paceRatio =
+    (totals.durationS + PLANNED_PACE_WEIGHT_S) /
+    (getPlannedDurationS(route, totals) + PLANNED_PACE_WEIGHT_S);
+  return {
+    kind: "onRoute",
+    azimuthDeg: getAzimuthDeg(routePoint, findSampleAt(vertices, distanceM + LOOK_AHEAD_M)!),
+    waypoint: {
+      number: next.number,
+      name: next.name,
+      isLast: next === waypoints.at(-1),
+      distanceM: next.vertex.distanceM - distanceM,
+    },
+    remainingDistanceM: remaining.distanceM,
+    remainingAscentM: remaining.ascentM,
+    remainingDurationS: getPlannedDurationS(route, remaining) * paceRatio,
+  };
+}
+
+type Stretch = Pick<TrackTotals, "distanceM" | "ascentM">;
+
+/** Returns the stretch's share of the route's estimated time. */
+function getPlannedDurationS({ vertices, estMinutes }: RouteIndex, stretch: Stretch): number {
+  const getEffort = ({ distanceM, ascentM }: Stretch) => distanceM + ascentM * ASCENT_EFFORT_RATIO;
+  return (estMinutes * 60 * getEffort(stretch)) / getEffort(vertices.at(-1)!);
+}
+
+function getAscentAtM({ vertices }: RouteIndex, distanceM: number): number {
+  const end = findSampleAt(vertices, distanceM)!;
+  const start = vertices[end.index - 1];
+  if (!start) return 0;
+  const fraction = (distanceM - start.distanceM) / (end.distanceM - start.distanceM);
+  return start.ascentM + fraction * (end.ascentM - start.ascentM);
+}

@@ -1,0 +1,15 @@
+export {
+  ACTIVITY_TYPES,
+  interpolateFix,
+  splitIntoSegments,
+  type ActivityType,
+  type Fix,
+  type TrackFix,
+} from "./fix";
+export { MAX_ACCURACY_M } from "./fixFilter";
+export * from "./guidance";
+export * from "./recordingState";
+export * from "./routeIndex";
+export { computeTotals, getLiveTotals, type TrackTotals } from "./statistics";
+export * from "./summits";
+export * from "./trackSamples";
