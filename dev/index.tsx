@@ -7,7 +7,12 @@ import { Platform } from "react-native";
 
 import { createBrowserServices } from "./browser/browserServices";
 import { isDesktopWindow, PhoneFrame } from "./browser/PhoneFrame";
-import { createPhoneServices } from "./phone/phoneServices";
+import type * as PhoneServices from "./phone/phoneServices";
+
+function createPhoneServices() {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The background location package throws when a browser loads it.
+  return (require("./phone/phoneServices") as typeof PhoneServices).createPhoneServices();
+}
 
 const isBrowser = Platform.OS === "web";
 

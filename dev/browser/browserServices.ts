@@ -1,5 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { openExpoDatabase } from "@toposcope/app/src/services/native/expoDatabase";
 import type { Services } from "@toposcope/app/src/services/services";
 
 import { getApiUrl } from "../apiUrl";
@@ -10,20 +9,29 @@ import { attachArrowKeys } from "./arrowKeys";
 import { browserFiles } from "./browserFiles";
 import { SimulatedCameraFeed } from "./camera/SimulatedCameraFeed";
 import { IframePageHost } from "./IframePageHost";
+import {
+  attachBackgroundToWindow,
+  simulatedBackgroundLocation,
+  simulatedLockScreen,
+} from "./simulatedBackground";
+import { openSimulatedDatabase } from "./simulatedDatabase";
 import { loadFirstView, simulatedLocation } from "./simulatedLocation";
 import { simulatedConnectivity, simulatedHttpAdapter } from "./simulatedNetwork";
 import { simulatedOrientation } from "./simulatedOrientation";
 import { simulatedPermissions } from "./simulatedPermissions";
 import { SimulatedSafeAreaProvider } from "./SimulatedSafeAreaProvider";
+import { startSimulatedWalk } from "./simulatedWalk";
 
 export function createBrowserServices(): Services {
   attachSimulatorToWindow();
+  attachBackgroundToWindow();
   attachArrowKeys();
   const apiUrl = useSimulatorStore.getState().apiUrl ?? getApiUrl(window.location.hostname);
   void loadFirstView(apiUrl);
 
-  return {
+  const services: Services = {
     apiUrl,
+    backgroundLocation: simulatedBackgroundLocation,
     billing: new FakeBilling(simulatedClock),
     CameraFeed: SimulatedCameraFeed,
     clock: simulatedClock,
@@ -34,11 +42,14 @@ export function createBrowserServices(): Services {
     httpAdapter: simulatedHttpAdapter,
     keyValueStorage: AsyncStorage,
     location: simulatedLocation,
-    openDatabase: openExpoDatabase,
+    lockScreen: simulatedLockScreen,
+    openDatabase: openSimulatedDatabase,
     orientation: simulatedOrientation,
     PageHost: IframePageHost,
     permissions: simulatedPermissions,
     SafeAreaProvider: SimulatedSafeAreaProvider,
     secureStorage: AsyncStorage,
   };
+  startSimulatedWalk(services);
+  return services;
 }

@@ -2,8 +2,9 @@ import { Command } from "commander";
 
 import { panoramaCommand } from "./commands/panorama";
 import { terrainCommand } from "./commands/terrain";
+import { trackCommand } from "./commands/track";
 
-const COMMANDS = [panoramaCommand, terrainCommand];
+const COMMANDS = [panoramaCommand, terrainCommand, trackCommand];
 
 const program = new Command("inspect").description(
   "Runs the app's own code against the server at API_URL, and prints the result as JSON.",

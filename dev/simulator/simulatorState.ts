@@ -30,6 +30,9 @@ export interface SimulatorState {
   clockOffsetMs: number;
   /** The server's first view, loaded at launch. */
   firstView: FirstView | null;
+  /** While set, the clock stands at this time. */
+  fixedTimeMs: number | null;
+  /** At 0, every database write fails. */
   freeStorageBytes: number;
   /** "searching" delivers no fix; "disabled" reports that location services are off. */
   gps: "available" | "searching" | "disabled";
@@ -53,12 +56,23 @@ export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
   apiUrl: null,
   clockOffsetMs: 0,
   firstView: null,
+  fixedTimeMs: null,
   freeStorageBytes: 41e9,
   gps: "available",
   isOnline: true,
   needsRestore: false,
-  permissionAnswers: { camera: "granted", location: "granted", backgroundLocation: "granted" },
-  permissions: { camera: "granted", location: "granted", backgroundLocation: "granted" },
+  permissionAnswers: {
+    camera: "granted",
+    location: "granted",
+    backgroundLocation: "granted",
+    notifications: "granted",
+  },
+  permissions: {
+    camera: "granted",
+    location: "granted",
+    backgroundLocation: "granted",
+    notifications: "granted",
+  },
   pose: {
     azimuthDeg: null,
     pitchDeg: 0,

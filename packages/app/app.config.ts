@@ -46,6 +46,13 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsLocalNetworking: allowsLocalCleartext },
+        // The config plugin of react-native-background-geolocation sets nothing on iOS.
+        TSLocationManagerLicense: process.env.BACKGROUND_GEOLOCATION_IOS_LICENSE,
+        UIBackgroundModes: ["location", "fetch", "processing"],
+        BGTaskSchedulerPermittedIdentifiers: [
+          "com.transistorsoft.fetch",
+          "com.transistorsoft.customtask",
+        ],
       },
     },
     android: {
@@ -79,6 +86,7 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
           motionUsagePermission: PURPOSE_TEXTS.motion,
         },
       ],
+      ["expo-notifications", { icon: `${assetDirectory}/adaptive-icon.png`, color: "#15803d" }],
       ["expo-router", { sitemap: false }],
       ["expo-secure-store", { faceIDPermission: false }],
       ["expo-sensors", { motionPermission: PURPOSE_TEXTS.motion }],
@@ -90,6 +98,14 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
           backgroundColor: "#ffffff",
           dark: { image: `${assetDirectory}/splash-dark.png`, backgroundColor: "#0b1220" },
         },
+      ],
+      [
+        "expo-widgets",
+        { bundleIdentifier: `${applicationId}.widgets`, groupIdentifier: `group.${applicationId}` },
+      ],
+      [
+        "react-native-background-geolocation",
+        { license: process.env.BACKGROUND_GEOLOCATION_ANDROID_LICENSE },
       ],
     ],
   };

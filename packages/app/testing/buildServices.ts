@@ -10,6 +10,7 @@ import type { Services } from "../src/services/services";
 import { createFakeServer, TEST_API_URL } from "./fakeServer";
 import { createMemoryStorage } from "./memoryStorage";
 import { openNodeDatabase } from "./nodeDatabase";
+import { buildLockScreen, FakeBackgroundLocation } from "./trackingHarness";
 
 const doNothing = () => undefined;
 
@@ -17,6 +18,7 @@ const doNothing = () => undefined;
 export function buildServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: TEST_API_URL,
+    backgroundLocation: new FakeBackgroundLocation(),
     billing: unavailableBilling,
     CameraFeed: () => null,
     clock: { now: () => new Date("2027-01-15T12:00:00Z") },
@@ -31,6 +33,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     httpAdapter: createFakeServer().adapter,
     keyValueStorage: createMemoryStorage(),
     location: { watchPosition: () => doNothing },
+    lockScreen: buildLockScreen(),
     openDatabase: () => openNodeDatabase(":memory:"),
     orientation: {
       isAvailable: () => Promise.resolve(true),

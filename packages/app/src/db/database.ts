@@ -1,3 +1,5 @@
+import { createTaskQueue } from "../data/taskQueue";
+
 export type SqlValue = string | number | Uint8Array | null;
 
 /** Runs SQL with positional `?` parameters. */
@@ -30,13 +32,7 @@ export type OpenDatabase = (fileName: string) => Promise<Database>;
  * unrelated write. Reads do not wait, and can see the rows of an open transaction.
  */
 export function createDatabase(connection: SqlConnection): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   return {
     getAll: connection.getAll,

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 
-import { openAppData, type AppData } from "../data/appData";
+import type { AppData } from "../data/appData";
 import { useServices } from "../providers/ServicesContext";
 import type { Services } from "../services/services";
 import { useEntitlementStore } from "../stores/entitlementStore";
@@ -10,6 +10,7 @@ import { useMapStore } from "../stores/mapStore";
 import { usePositionStore } from "../stores/positionStore";
 import { useSettingsStore } from "../stores/settingsStore";
 import { loadFonts } from "../theme/loadFonts";
+import { getSharedAppData } from "../tracking/sharedInstances";
 
 /** Stores whose persisted state the first screen needs. */
 const PERSISTED_STORES = [useEntitlementStore, useMapStore, usePositionStore, useSettingsStore];
@@ -37,5 +38,5 @@ async function startApp(services: Services): Promise<AppData> {
     loadFonts(),
     ...PERSISTED_STORES.map(async (store) => store.persist.rehydrate()),
   ]);
-  return openAppData(services);
+  return getSharedAppData(services);
 }

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { I18nextProvider } from "react-i18next";
 
+import { TrackingMonitor } from "../components/tracking/TrackingMonitor";
 import { i18n } from "../i18n";
 import type { Services } from "../services/services";
 import { AppDataProvider } from "./AppDataProvider";
@@ -17,6 +18,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
         <ThemeProvider>
           <QueryProvider>
             <AppDataProvider>
+              <TrackingMonitor />
               <TerrainProvider>{children}</TerrainProvider>
             </AppDataProvider>
           </QueryProvider>

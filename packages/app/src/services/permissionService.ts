@@ -1,7 +1,7 @@
 import type { Unsubscribe } from "./unsubscribe";
 
 /** The system grants "backgroundLocation" only after "location". */
-export type PermissionKind = "camera" | "location" | "backgroundLocation";
+export type PermissionKind = "camera" | "location" | "backgroundLocation" | "notifications";
 
 /** A "denied" permission can be requested again; only the system settings grant a "blocked" one. */
 export type PermissionState = "undetermined" | "granted" | "denied" | "blocked";

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType, PropsWithChildren } from "react";
 
 import type { OpenDatabase } from "../db/database";
+import type { BackgroundLocationService } from "./backgroundLocationService";
 import type { Billing } from "./billing";
 import type { CameraFeedProps } from "./cameraFeed";
 import type { Clock } from "./clock";
@@ -10,6 +11,7 @@ import type { FileService } from "./fileService";
 import type { HapticsService } from "./hapticsService";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { LocationService } from "./locationService";
+import type { LockScreenService } from "./lockScreenService";
 import type { OrientationService } from "./orientationService";
 import type { PageHostProps } from "./pageHost";
 import type { PermissionService } from "./permissionService";
@@ -18,6 +20,7 @@ import type { PermissionService } from "./permissionService";
 export interface Services {
   /** Base URL of the Toposcope server. */
   apiUrl: string;
+  backgroundLocation: BackgroundLocationService;
   billing: Billing;
   CameraFeed: ComponentType<CameraFeedProps>;
   clock: Clock;
@@ -32,6 +35,7 @@ export interface Services {
   /** AsyncStorage, for the data layer, which imports nothing from React Native. */
   keyValueStorage: KeyValueStorage;
   location: LocationService;
+  lockScreen: LockScreenService;
   openDatabase: OpenDatabase;
   orientation: OrientationService;
   PageHost: ComponentType<PageHostProps>;

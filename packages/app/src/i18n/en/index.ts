@@ -6,6 +6,7 @@ import { gpx } from "./gpx";
 import { layers } from "./layers";
 import { map } from "./map";
 import { peak } from "./peak";
+import { tracking } from "./tracking";
 
 /** One file per feature. A key starts with its file's name: `t("common.retry")`. */
 export const en = {
@@ -17,4 +18,5 @@ export const en = {
   layers,
   map,
   peak,
+  tracking,
 };

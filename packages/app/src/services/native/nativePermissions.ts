@@ -1,9 +1,11 @@
 import { PermissionStatus, type PermissionResponse } from "expo";
 import { Camera } from "expo-camera";
 import * as Location from "expo-location";
+import * as Notifications from "expo-notifications";
 import { AppState, Linking } from "react-native";
 
 import type { PermissionKind, PermissionService, PermissionState } from "../permissionService";
+import { requestNotificationPermission } from "./nativeLockScreen";
 
 interface NativePermission {
   get: () => Promise<PermissionResponse>;
@@ -22,6 +24,10 @@ const NATIVE_PERMISSIONS: Record<PermissionKind, NativePermission> = {
   backgroundLocation: {
     get: Location.getBackgroundPermissionsAsync,
     request: Location.requestBackgroundPermissionsAsync,
+  },
+  notifications: {
+    get: Notifications.getPermissionsAsync,
+    request: requestNotificationPermission,
   },
 };
 

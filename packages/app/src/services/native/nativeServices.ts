@@ -7,11 +7,13 @@ import { unavailableBilling } from "../billing";
 import { systemClock } from "../clock";
 import type { Services } from "../services";
 import { openExpoDatabase } from "./expoDatabase";
+import { nativeBackgroundLocation } from "./nativeBackgroundLocation";
 import { NativeCameraFeed } from "./NativeCameraFeed";
 import { createNativeConnectivity } from "./nativeConnectivity";
 import { nativeFiles } from "./nativeFiles";
 import { nativeHaptics } from "./nativeHaptics";
 import { nativeLocation } from "./nativeLocation";
+import { nativeLockScreen } from "./nativeLockScreen";
 import { nativeOrientation } from "./nativeOrientation";
 import { nativePermissions } from "./nativePermissions";
 import { nativeSecureStorage } from "./nativeSecureStorage";
@@ -20,6 +22,7 @@ import { WebViewPageHost } from "./WebViewPageHost";
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
+    backgroundLocation: nativeBackgroundLocation,
     billing: unavailableBilling,
     CameraFeed: NativeCameraFeed,
     clock: systemClock,
@@ -30,6 +33,7 @@ export function createNativeServices(apiUrl: string): Services {
     httpAdapter: axios.getAdapter("xhr"),
     keyValueStorage: AsyncStorage,
     location: nativeLocation,
+    lockScreen: nativeLockScreen,
     openDatabase: openExpoDatabase,
     orientation: nativeOrientation,
     PageHost: WebViewPageHost,

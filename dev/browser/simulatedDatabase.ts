@@ -1,0 +1,19 @@
+import type { Database } from "@toposcope/app/src/db/database";
+import { openExpoDatabase } from "@toposcope/app/src/services/native/expoDatabase";
+
+import { useSimulatorStore } from "../simulator/simulatorStore";
+
+/** Writes fail with SQLite's own message while the simulated phone has no free storage. */
+export async function openSimulatedDatabase(fileName: string): Promise<Database> {
+  const database = await openExpoDatabase(fileName);
+  return {
+    ...database,
+    run: (sql, params) => runWrite(() => database.run(sql, params)),
+    runTransaction: (task) => runWrite(() => database.runTransaction(task)),
+  };
+}
+
+function runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+  const isFull = useSimulatorStore.getState().freeStorageBytes === 0;
+  return isFull ? Promise.reject(new Error("database or disk is full")) : write();
+}
