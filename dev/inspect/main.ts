@@ -1,10 +1,12 @@
 import { Command } from "commander";
 
+import { gpxCommand } from "./commands/gpx";
 import { panoramaCommand } from "./commands/panorama";
+import { routeCommand } from "./commands/route";
 import { terrainCommand } from "./commands/terrain";
 import { trackCommand } from "./commands/track";
 
-const COMMANDS = [panoramaCommand, terrainCommand, trackCommand];
+const COMMANDS = [gpxCommand, panoramaCommand, routeCommand, terrainCommand, trackCommand];
 
 const program = new Command("inspect").description(
   "Runs the app's own code against the server at API_URL, and prints the result as JSON.",

@@ -13,6 +13,7 @@ export function buildRoute(fields: Partial<Route> = {}): Route {
       [47, 11, 1000],
       [47.009, 11, 1100],
     ],
+    offTrailIndexes: [],
     profile: DEFAULT_ROUTING_PROFILE,
     distanceM: 1000,
     ascentM: 100,

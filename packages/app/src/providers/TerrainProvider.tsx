@@ -21,6 +21,9 @@ function createRemoteService(client: PageClient<TerrainService>): TerrainService
     computePanorama: client.bindMethod("computePanorama"),
     renderPanoramaImage: client.bindMethod("renderPanoramaImage"),
     sampleTerrain: client.bindMethod("sampleTerrain"),
+    planRoute: client.bindMethod("planRoute"),
+    snapWaypoint: client.bindMethod("snapWaypoint"),
+    analyzeImport: client.bindMethod("analyzeImport"),
   };
 }
 

@@ -85,6 +85,8 @@ export interface RoutePlan extends RouteStatistics {
   /** In travel order. Each is a point of `geometry`. */
   waypoints: Waypoint[];
   geometry: RoutePoint[];
+  /** The indexes in `geometry` of the points that an off-trail line or a gap leads to. */
+  offTrailIndexes: number[];
   /** Null for an imported route, which keeps the geometry of its file. */
   profile: RoutingProfile | null;
   samples: ElevationSample[];

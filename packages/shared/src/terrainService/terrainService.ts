@@ -10,8 +10,20 @@ import {
   type Scene,
 } from "../panorama";
 import {
+  analyzeImport,
+  type PathPoint,
+  type PlannedRoute,
+  type RoutePlan,
+  type RouteRequest,
+  type SnapRequest,
+  type TerrainSampler,
+  type Waypoint,
+} from "../route";
+import { Router } from "../routing";
+import {
   createElevationLoader,
   sampleTerrain,
+  type ElevationLoader,
   type ImageDecoder,
   type RgbaImage,
   type TerrainSample,
@@ -25,6 +37,11 @@ export type TerrainService = {
   renderPanoramaImage: (request: PanoramaImageRequest) => Promise<PanoramaImage>;
   /** A sample is null where the server has no terrain. Rejects when a tile cannot be loaded. */
   sampleTerrain: (points: LatLon[]) => Promise<(TerrainSample | null)[]>;
+  /** Rejects with a `RoutingError`. Legs that the previous request had are not recomputed. */
+  planRoute: (request: RouteRequest) => Promise<PlannedRoute>;
+  /** Moves a waypoint onto the trail network as `planRoute` would. */
+  snapWaypoint: (request: SnapRequest) => Promise<Waypoint>;
+  analyzeImport: (segments: PathPoint[][]) => Promise<RoutePlan>;
 };
 
 export interface TerrainServiceOptions {
@@ -40,6 +57,8 @@ export function createTerrainService({
   encodeImage,
 }: TerrainServiceOptions): TerrainService {
   const loader = createElevationLoader({ readTile, decodeImage });
+  const sampleAvailableTerrain = createTolerantSampler(loader);
+  const router = new Router(readTile, sampleAvailableTerrain);
   let latestScene: { viewpoint: LatLon; scene: Promise<Scene> } | null = null;
 
   function reloadScene({ lat, lon }: LatLon): Promise<Scene> {
@@ -69,5 +88,17 @@ export function createTerrainService({
       return { bounds, uri: await encodeImage(renderImage(await getScene(viewpoint), bounds)) };
     },
     sampleTerrain: (points) => sampleTerrain(loader, points),
+    planRoute: (request) => router.planRoute(request),
+    snapWaypoint: (request) => router.snapWaypoint(request),
+    analyzeImport: (segments) => analyzeImport(segments, sampleAvailableTerrain),
   };
+}
+
+/** Treats a tile that cannot be loaded as missing terrain, which a route reports by its length. */
+function createTolerantSampler(loader: ElevationLoader): TerrainSampler {
+  const tolerantLoader: ElevationLoader = {
+    ...loader,
+    loadPaddedTile: (address, padding) => loader.loadPaddedTile(address, padding).catch(() => null),
+  };
+  return (points) => sampleTerrain(tolerantLoader, points);
 }

@@ -1,2 +1,3 @@
+export * from "./syntheticNetwork";
 export * from "./syntheticTerrain";
 export * from "./syntheticTrack";

@@ -1,0 +1,29 @@
+import { getTimes } from "suncalc";
+
+import type { LatLon } from "../geo";
+
+const MINUTE_MS = 60_000;
+
+export type DaylightWarning =
+  /** Starting now ends after sunset. Starting at the time of day of `latestStart` does not. */
+  { kind: "afterSunset"; sunset: Date; latestStart: Date } | { kind: "longerThanDaylight" };
+
+/** Returns the sunset of the local solar day that contains `date`, or null in polar day or night. */
+export function getSunset(date: Date, { lat, lon }: LatLon): Date | null {
+  return getTimes(date, lat, lon).sunset;
+}
+
+/** Returns null when a route that starts at `start` reaches `destination` before sunset. */
+export function getDaylightWarning(
+  start: Date,
+  durationMinutes: number,
+  destination: LatLon,
+): DaylightWarning | null {
+  const { sunrise, sunset, alwaysDown } = getTimes(start, destination.lat, destination.lon);
+  if (!sunset) return alwaysDown ? { kind: "longerThanDaylight" } : null;
+
+  const latestStart = new Date(sunset.getTime() - durationMinutes * MINUTE_MS);
+  if (start <= latestStart) return null;
+  if (sunrise && latestStart < sunrise) return { kind: "longerThanDaylight" };
+  return { kind: "afterSunset", sunset, latestStart };
+}
