@@ -16,7 +16,6 @@ import (
 	"toposcope/server/internal/httpserver"
 	"toposcope/server/internal/huts"
 	"toposcope/server/internal/jobs"
-	"toposcope/server/internal/openapi"
 	"toposcope/server/internal/peaks"
 	"toposcope/server/internal/routingtile"
 	"toposcope/server/internal/terrain"
@@ -55,7 +54,6 @@ type (
 
 // handlers implements every operation by embedding the handler of each feature.
 type handlers struct {
-	unimplementedHandler
 	*accountHandler
 	*authHandler
 	*cableCarsHandler
@@ -69,10 +67,6 @@ type handlers struct {
 	*terrainHandler
 	*vectorTileHandler
 	*weatherHandler
-}
-
-type unimplementedHandler struct {
-	openapi.StrictServerInterface
 }
 
 // New builds the API and the background jobs.
