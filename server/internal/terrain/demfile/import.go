@@ -2,6 +2,7 @@
 package demfile
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"io"
@@ -33,7 +34,7 @@ func Import(ctx context.Context, db *gorm.DB, objects *objectstore.Store, paths 
 		return err
 	}
 	return dataset.RunImport(ctx, db, func(tx *database.Tx) error {
-		areas, err := terrain.Import(ctx, tx, objects, sources, attribution, output)
+		areas, err := terrain.Import(ctx, tx, objects, sources, cmp.Or(attribution, findAttribution(paths)), output)
 		if err != nil {
 			return err
 		}
