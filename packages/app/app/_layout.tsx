@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 
 import { AccountMonitor } from "../src/components/account/AccountMonitor";
+import { RecoveryDialog } from "../src/components/tracking/RecoveryDialog";
 import { LayoutProviders } from "../src/providers/LayoutProviders";
 
 export { ErrorBoundary } from "../src/components/shell/ErrorBoundary";
@@ -13,6 +14,7 @@ export default function RootLayout() {
     <LayoutProviders>
       <Stack screenOptions={{ headerShown: false }} />
       <AccountMonitor />
+      <RecoveryDialog />
     </LayoutProviders>
   );
 }

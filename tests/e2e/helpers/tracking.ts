@@ -1,7 +1,14 @@
+import { readFile } from "node:fs/promises";
+
 import { expect, type Page } from "@playwright/test";
 import type { BackgroundState, FixDelivery } from "@toposcope/dev/simulator/backgroundState";
 import { getDistanceM, type LatLon } from "@toposcope/shared/geo";
+import { GPX_MIME_TYPE, writeGpx } from "@toposcope/shared/gpx";
+import { TRACK_START } from "@toposcope/shared/testing";
 import type { Fix } from "@toposcope/shared/tracking";
+
+import type { Phone } from "../fixtures";
+import { FLAT_MAP_STORES } from "./map";
 
 const WALKING_SPEED_MPS = 1.25;
 
@@ -66,4 +73,44 @@ export async function recordTrack(page: Page, points: (LatLon & { ele: number })
   await finishRecording(page);
   await setFixedTime(page, null);
   await page.getByTestId("activity-back").click();
+}
+
+/** Launches at the Track screen with an empty map, and starts recording at TRACK_START's time. */
+export async function launchRecording(page: Page, phone: Phone): Promise<void> {
+  await omitMapTiles(page);
+  await phone.launchApp({ path: "/track", stores: FLAT_MAP_STORES });
+  await startRecording(page, TRACK_START.t);
+}
+
+/** Presses Export on an activity's screen, and returns the file that the share sheet receives. */
+export async function exportGpx(page: Page) {
+  const pendingDownload = page.waitForEvent("download");
+  await page.getByTestId("activity-export").click();
+  const download = await pendingDownload;
+  const text = await readFile(await download.path(), "utf8");
+  return { fileName: download.suggestedFilename(), text };
+}
+
+/** Chooses a file for import on the Activities screen. */
+export async function pickActivityFile(page: Page, text: string): Promise<void> {
+  const pendingChooser = page.waitForEvent("filechooser");
+  await page.getByTestId("activities-import").click();
+  const file = { name: "track.gpx", mimeType: GPX_MIME_TYPE, buffer: Buffer.from(text) };
+  await (await pendingChooser).setFiles(file);
+}
+
+export function buildGpx(name: string, fixes: Fix[]): string {
+  const points = fixes.map(({ lat, lon, ele, t }) => ({ lat, lon, elevationM: ele, timeMs: t }));
+  return writeGpx({ name, segments: [points] });
+}
+
+/** Drags an activity's sheet to its full height. */
+export async function expandActivitySheet(page: Page): Promise<void> {
+  await page.getByTestId("activity-name").hover();
+  const { y } = (await page.getByTestId("activity-name").boundingBox())!;
+  const x = page.viewportSize()!.width / 2;
+  await page.mouse.move(x, y - 10);
+  await page.mouse.down();
+  await page.mouse.move(x, 0, { steps: 5 });
+  await page.mouse.up();
 }

@@ -33,6 +33,7 @@ export const lightColors = {
 
   /** The user's position and planned routes. */
   route: "#2563eb",
+  recordedTrack: "#e11d48",
 };
 
 export type Colors = typeof lightColors;
@@ -68,4 +69,5 @@ export const darkColors: Colors = {
   primaryOnInverse: "#4ade80",
 
   route: "#60a5fa",
+  recordedTrack: "#fb7185",
 };

@@ -13,7 +13,7 @@ import { importActivity } from "./activityGpx";
 /** Fixes are 200 m apart, and the peak is midway between two of them. */
 const TRAVERSE = buildTrack([{ distanceM: 600, durationS: 600 }], { intervalS: 200 });
 const PEAK: CatalogEntry = {
-  ...offsetPoint(TRACK_START, 0, 300),
+  ...offsetPoint(TRACK_START, [0, 300]),
   id: "osm-node-1",
   kind: "peak",
   name: "Serles",

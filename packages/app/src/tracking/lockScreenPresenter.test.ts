@@ -21,7 +21,7 @@ const lockScreen = {
 beforeEach(async () => {
   updates = [];
   harness = await openTrackingHarness(TRACK_START.t, { lockScreen });
-  const waypoints = [TRACK_START, { ...offsetPoint(TRACK_START, 0, 1000), name: "Serles" }];
+  const waypoints = [TRACK_START, { ...offsetPoint(TRACK_START, [0, 1000]), name: "Serles" }];
   const route = buildRoute({ waypoints, geometry: waypoints.map(({ lat, lon }) => [lat, lon, 0]) });
   await saveRoute(harness.database, route);
   await harness.startRecording("hike", route.id);

@@ -204,7 +204,7 @@ it("keeps recording, unlinked, when the followed route is deleted", async () => 
   await harness.startRecording("hike", route.id);
 
   await deleteRoute(harness.database, route.id);
-  await harness.deliverFixes([{ ...TRACK_START, ...offsetPoint(TRACK_START, 0, 10) }]);
+  await harness.deliverFixes([{ ...TRACK_START, ...offsetPoint(TRACK_START, [0, 10]) }]);
 
   expect(await harness.finishRecording()).toMatchObject({ routeId: null, fixCount: 1 });
 });

@@ -127,8 +127,8 @@ export class Recorder {
     });
   }
 
-  /** A recovered activity ends at its last fix, since the app may have been closed for days. */
-  finish(): Promise<void> {
+  /** Resolves to the activity's ID. A recovered activity, possibly days old, ends at its last fix. */
+  finish(): Promise<string> {
     return this.runCommand(async () => {
       const { database, clock } = this.options;
       const { activityId, state } = await this.stopAndMergeFixes();
@@ -138,6 +138,7 @@ export class Recorder {
       const fixes = await listFixes(database, activityId);
       await finishActivity(database, activityId, { totals, fixes, endedAt });
       this.store.setState({ recording: null });
+      return activityId;
     });
   }
 
@@ -151,13 +152,14 @@ export class Recorder {
   }
 
   /** A command that fails leaves the recording as it was, with the service in the matching state. */
-  private runCommand(command: () => Promise<void>): Promise<void> {
+  private runCommand<Result>(command: () => Promise<Result>): Promise<Result> {
     return this.enqueueTask(async () => {
       const { backgroundLocation } = this.options;
       await this.loadRecording();
       try {
-        await command();
+        const result = await command();
         this.store.setState({ isRecovered: false });
+        return result;
       } catch (error) {
         await (this.isRunning() ? backgroundLocation.start() : backgroundLocation.stop());
         throw error;

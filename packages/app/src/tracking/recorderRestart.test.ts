@@ -25,7 +25,7 @@ const FIXES = buildTrack(
   { intervalS: 10 },
 ).map((fix, index) => ({
   ...fix,
-  ...offsetPoint(fix, index === JUMP_INDEX ? 9000 : 2 * Math.sin(index), 0),
+  ...offsetPoint(fix, [index === JUMP_INDEX ? 9000 : 2 * Math.sin(index), 0]),
   acc: index === INACCURATE_INDEX ? 80 : 5,
 }));
 

@@ -1,4 +1,4 @@
-import { getDestination, type LatLon } from "../geo";
+import { getDestination } from "../geo";
 import type { TrackFix } from "../tracking";
 
 export const TRACK_START: TrackFix = {
@@ -38,8 +38,4 @@ export function buildTrack(
     }
   }
   return fixes;
-}
-
-export function offsetPoint(origin: LatLon, eastM: number, northM: number): LatLon {
-  return getDestination(getDestination(origin, 0, northM), 90, eastM);
 }

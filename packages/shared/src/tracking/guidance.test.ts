@@ -1,4 +1,4 @@
-import { buildTrack, offsetPoint, TRACK_START, type TrackLeg } from "../testing/syntheticTrack";
+import { buildTrack, offsetPoint, TRACK_START, type TrackLeg } from "../testing";
 import type { Fix } from "./fix";
 import { getGuidance, type Guidance } from "./guidance";
 import { applyFixes, createRecordingState } from "./recordingState";
@@ -36,7 +36,7 @@ const LOOP = buildRoute(LOOP_LEGS);
 
 describe("on a loop", () => {
   it("starts at the beginning, not at the end", () => {
-    const start = { ...TRACK_START, ...offsetPoint(TRACK_START, 15, 0) };
+    const start = { ...TRACK_START, ...offsetPoint(TRACK_START, [15, 0]) };
 
     expect(followRoute(LOOP, [start])).toMatchObject({ remainingDistanceM: matchWithinFive(2000) });
   });
@@ -62,7 +62,7 @@ describe("on an out-and-back route", () => {
   it("stays on the outward leg despite 10 m of noise along the path", () => {
     const fixes = buildTrack([buildLeg(0, 900)]).map((fix, index) => ({
       ...fix,
-      ...offsetPoint(fix, 0, index % 2 ? -10 : 0),
+      ...offsetPoint(fix, [0, index % 2 ? -10 : 0]),
     }));
 
     expect(followRoute(OUT_AND_BACK, fixes)).toMatchObject({
@@ -96,13 +96,13 @@ it("leads back to the route from 80 m beside it", () => {
 });
 
 it("stays on the route when the fix's accuracy explains the offset", () => {
-  const fix = { ...TRACK_START, ...offsetPoint(TRACK_START, -80, 0), t: TRACK_START.t + 9000 };
+  const fix = { ...TRACK_START, ...offsetPoint(TRACK_START, [-80, 0]), t: TRACK_START.t + 9000 };
 
   expect(followRoute(LOOP, [TRACK_START, { ...fix, acc: 40 }]).kind).toBe("onRoute");
 });
 
 it("is approaching, not off route, before the route is joined", () => {
-  const start = { ...TRACK_START, ...offsetPoint(TRACK_START, -300, 0) };
+  const start = { ...TRACK_START, ...offsetPoint(TRACK_START, [-300, 0]) };
 
   expect(followRoute(LOOP, [start]).kind).toBe("approaching");
 });

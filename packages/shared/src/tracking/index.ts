@@ -1,6 +1,6 @@
 export {
   ACTIVITY_TYPES,
-  interpolateFix,
+  interpolatePosition,
   splitIntoSegments,
   type ActivityType,
   type Fix,

@@ -1,4 +1,4 @@
-import { buildTrack, offsetPoint, TRACK_START } from "../testing/syntheticTrack";
+import { buildTrack, offsetPoint, TRACK_START } from "../testing";
 import type { Fix } from "./fix";
 import { applyFixes, createRecordingState } from "./recordingState";
 import { getLiveTotals } from "./statistics";
@@ -16,7 +16,7 @@ function recordFixes(fixes: Fix[]) {
 
 function displaceFix(displacedIndex: number): Fix[] {
   return WALK.map((fix, index) =>
-    index === displacedIndex ? { ...fix, ...offsetPoint(fix, 5000, 0) } : fix,
+    index === displacedIndex ? { ...fix, ...offsetPoint(fix, [5000, 0]) } : fix,
   );
 }
 

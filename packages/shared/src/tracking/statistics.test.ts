@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { getDestination } from "../geo";
-import { buildTrack, TRACK_START } from "../testing/syntheticTrack";
+import { buildTrack, TRACK_START } from "../testing";
 import type { Fix } from "./fix";
 import { addFix, computeTotals, createStatistics, getLiveTotals } from "./statistics";
 

@@ -1,11 +1,11 @@
-import { buildTrack, offsetPoint, TRACK_START } from "../testing/syntheticTrack";
+import { buildTrack, offsetPoint, TRACK_START } from "../testing";
 import { findSummitTimeMs, type Summit } from "./summits";
 
 /** Two fixes at 1,000 m, each 200 m from the middle of their line. */
 const LEVEL_LINE = buildTrack([{ distanceM: 400, durationS: 400 }], { intervalS: 400 });
 
 function buildSummit(eastM: number, elevationM: number | null, fields: Partial<Summit> = {}) {
-  return { ...offsetPoint(TRACK_START, eastM, 200), elevationM, ...fields };
+  return { ...offsetPoint(TRACK_START, [eastM, 200]), elevationM, ...fields };
 }
 
 it("interpolates the time at a summit between two fixes", () => {

@@ -1,5 +1,5 @@
 import { getDistanceM } from "../geo";
-import { buildTrack, TRACK_START } from "../testing/syntheticTrack";
+import { buildTrack, TRACK_START } from "../testing";
 import { getTrackPosition, sampleTrack } from "./trackSamples";
 
 const LEG = { distanceM: 1000, durationS: 900 };

@@ -1,11 +1,11 @@
 import { getDistanceM, type LatLon } from "../geo";
-import { findSampleAt, type ElevationSample } from "../route";
-import { getSlopeDistanceM, interpolatePosition, splitIntoSegments, type TrackFix } from "./fix";
+import type { ElevationSample } from "../route";
+import { interpolatePath } from "../route/path";
+import { getSlopeDistanceM, splitIntoSegments, type TrackFix } from "./fix";
 
 const MIN_SAMPLE_SPACING_M = 5;
 
 export interface TrackSample extends ElevationSample {
-  index: number;
   segmentIndex: number;
   timeMs: number;
 }
@@ -35,22 +35,16 @@ export function sampleTrack(
     const { lat, lon, segmentIndex } = fix;
     const previous = keptFixes[index - 1];
     if (previous?.segmentIndex === segmentIndex) distanceM += getDistanceM(previous, fix);
-    return { lat, lon, index, segmentIndex, distanceM, elevationM: fix.ele, timeMs: fix.t };
+    return { lat, lon, segmentIndex, distanceM, elevationM: fix.ele, timeMs: fix.t };
   });
   const scale = distanceM > 0 ? totalDistanceM / distanceM : 0;
   return samples.map((sample) => ({ ...sample, distanceM: sample.distanceM * scale }));
 }
 
 /** Interpolates within a segment, and never across a pause. `samples` must not be empty. */
-export function getTrackPosition(
-  samples: (ElevationSample & { index: number })[],
-  distanceM: number,
-): LatLon {
-  const end = findSampleAt(samples, distanceM)!;
-  const start = samples[end.index - 1] ?? end;
-  const lengthM = end.distanceM - start.distanceM;
-  const fraction = lengthM > 0 ? Math.min(1, (distanceM - start.distanceM) / lengthM) : 1;
-  return interpolatePosition(start, end, fraction);
+export function getTrackPosition(samples: ElevationSample[], distanceM: number): LatLon {
+  const { lat, lon } = interpolatePath(samples, distanceM);
+  return { lat, lon };
 }
 
 /** Returns the coordinates of each segment. */

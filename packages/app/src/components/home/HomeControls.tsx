@@ -7,6 +7,7 @@ import { LayerLegends } from "../layers/LayerLegends";
 import { SteepnessFilterChip } from "../layers/SteepnessFilterChip";
 import type { LayerPanel } from "../layers/LayerSheet";
 import { CompassButton, LocateButton, MapOverlay, MapStatusBanner, ViewModeButton } from "../map";
+import { TrackButton } from "../tracking/TrackButton";
 import { MapButton } from "../ui";
 
 interface HomeControlsProps {
@@ -45,6 +46,11 @@ export function HomeControls({ bottomPadding, onOpenLayers }: HomeControlsProps)
           <LocateButton />
         </MapOverlay>
       )}
+      {hasButtons && (
+        <MapOverlay style={styles.actions}>
+          <TrackButton />
+        </MapOverlay>
+      )}
       <LayerLegends />
     </View>
   );
@@ -70,5 +76,6 @@ const styles = StyleSheet.create({
   },
   notices: { flex: 1, gap: spacing.xs },
   buttons: { gap: spacing.sm },
+  actions: { flexDirection: "row", alignSelf: "flex-end", gap: spacing.md },
   trailing: { alignSelf: "flex-end" },
 });

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { useGuidanceHaptics } from "../../hooks/tracking/useGuidanceHaptics";
 import { useSummitChecks } from "../../hooks/tracking/useSummitChecks";
 import { useTracking } from "../../hooks/tracking/useTracking";
 import { useServices } from "../../providers/ServicesContext";
@@ -8,6 +9,7 @@ import { useServices } from "../../providers/ServicesContext";
 export function TrackingMonitor() {
   const { backgroundLocation } = useServices();
   const { recorder, processFix } = useTracking();
+  useGuidanceHaptics();
   useSummitChecks();
 
   useEffect(() => {

@@ -1,17 +1,16 @@
-import type { LatLon } from "@toposcope/shared/geo";
 import { createOutline, type Outline } from "@toposcope/shared/route";
 import {
   sampleTrack,
-  toLines,
   type ActivityType,
   type TrackFix,
+  type TrackSample,
   type TrackTotals,
 } from "@toposcope/shared/tracking";
 
 import type { Database, SqlExecutor, SqlValue } from "../database";
 
 export const MAX_ACTIVITY_NAME_LENGTH = 60;
-const PREVIEW_POINT_COUNT = 250;
+const PREVIEW_POINT_COUNT = 200;
 
 /** An activity without its points, which `listFixes` reads. */
 export interface Activity extends TrackTotals {
@@ -50,7 +49,7 @@ export async function finishActivity(
 ): Promise<void> {
   const { distanceM, durationS, ascentM, descentM, maxElevationM, liftAscentM, runCount } = totals;
   const samples = sampleTrack(fixes, distanceM, PREVIEW_POINT_COUNT);
-  const shapes = [createOutline(samples), toLines(samples)].map((shape) => JSON.stringify(shape));
+  const shapes = [createOutline(samples), samples].map((shape) => JSON.stringify(shape));
   const values = [distanceM, durationS, ascentM, descentM, maxElevationM, liftAscentM, runCount];
   await database.run(
     `UPDATE activities SET state = 'finished', recording_state = NULL, distance_m = ?,
@@ -75,11 +74,14 @@ export function listUncheckedActivities(database: SqlExecutor): Promise<Activity
   return selectActivities(database, "checked_fix_count < fix_count");
 }
 
-/** Returns a finished activity's segments, reduced to a few hundred points. */
-export async function getActivityPreview(database: SqlExecutor, id: string): Promise<LatLon[][]> {
+/** Returns a finished activity's track, reduced to a few hundred samples. */
+export async function getActivityPreview(
+  database: SqlExecutor,
+  id: string,
+): Promise<TrackSample[]> {
   const sql = "SELECT preview FROM activities WHERE id = ?";
   const row = await database.getFirst<{ preview: string }>(sql, [id]);
-  return row ? (JSON.parse(row.preview) as LatLon[][]) : [];
+  return row ? (JSON.parse(row.preview) as TrackSample[]) : [];
 }
 
 export async function renameActivity(database: SqlExecutor, id: string, name: string) {

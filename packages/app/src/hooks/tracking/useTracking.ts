@@ -1,4 +1,5 @@
-import { useStore } from "zustand";
+import { focusManager } from "@tanstack/react-query";
+import { useCallback, useSyncExternalStore } from "react";
 
 import { useAppData } from "../../providers/AppDataContext";
 import { useServices } from "../../providers/ServicesContext";
@@ -10,7 +11,18 @@ export function useTracking(): Tracking {
   return getSharedTracking(useServices(), useAppData());
 }
 
-/** `recording` changes with every fix, so select as little of it as possible. */
-export function useRecorderSnapshot<Value>(selectValue: (snapshot: RecorderSnapshot) => Value) {
-  return useStore(useTracking().recorder.store, selectValue);
+/** Renders the caller on every fix, except while the app is in the background. */
+export function useRecorderSnapshot(): RecorderSnapshot {
+  const { store } = useTracking().recorder;
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const unsubscribeFunctions = [
+        store.subscribe(() => focusManager.isFocused() && listener()),
+        focusManager.subscribe(listener),
+      ];
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, store.getState);
 }

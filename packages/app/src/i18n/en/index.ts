@@ -1,5 +1,6 @@
 import { chart } from "./chart";
 import { account } from "./account";
+import { activities } from "./activities";
 import { common } from "./common";
 import { finder } from "./finder";
 import { gpx } from "./gpx";
@@ -12,6 +13,7 @@ import { tracking } from "./tracking";
 export const en = {
   chart,
   account,
+  activities,
   common,
   finder,
   gpx,

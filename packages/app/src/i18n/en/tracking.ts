@@ -13,7 +13,7 @@ export const tracking = {
   runCount_other: "{{count}} runs",
   accuracy: "GPS ±{{accuracy}}",
   weakSignal: "Weak GPS signal",
-  readyTitle: "Ready to go",
+  newActivity: "New activity",
   activityType: "Activity type",
   follow: "Keep the map on my position",
   openRecording: "Open the recording",
@@ -61,6 +61,7 @@ export const tracking = {
   },
   notices: {
     allow: "Allow",
+    location: "Toposcope may no longer use your location, so nothing is being recorded.",
     backgroundLocation:
       "Recording stops when the app is closed. Allow location all the time to keep it going.",
     notifications: "Notifications are off, so you get no lock-screen updates or off-route alerts.",

@@ -1,0 +1,5 @@
+import { ActivitiesScreen } from "../../src/components/activities/ActivitiesScreen";
+
+export default function ActivitiesRoute() {
+  return <ActivitiesScreen />;
+}

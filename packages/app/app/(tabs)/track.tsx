@@ -1,0 +1,5 @@
+import { TrackScreen } from "../../src/components/tracking/TrackScreen";
+
+export default function TrackRoute() {
+  return <TrackScreen />;
+}

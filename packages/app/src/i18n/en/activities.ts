@@ -1,0 +1,46 @@
+export const activities = {
+  title: "Activities",
+  sections: { recorded: "Recorded", routes: "Routes", summits: "Summits" },
+  empty: {
+    title: "Record your first activity",
+    message: "Your track, ascent and summits appear here, with a replay in 3D.",
+    action: "Start tracking",
+  },
+  thisMonth: "This month",
+  today: "Today",
+  yesterday: "Yesterday",
+  summitCount_one: "{{count}} summit",
+  summitCount_other: "{{count}} summits",
+  import: {
+    title: "What kind of activity is this?",
+    confirm: "Import activity",
+    noTimes: "It has no times, so it is a plan and not a recording. Import it under Routes.",
+  },
+  detail: {
+    imported: "Imported",
+    descent: "Descent",
+    averageSpeed: "Avg. speed",
+    highestPoint: "Highest point",
+    runs: "Runs",
+    liftAscent: "By lift",
+    totalTime: "With breaks",
+    summitsPending:
+      "Summits on this track are logged once peak data for the area is on this phone.",
+    followedRoute: "Followed route",
+    delete: "Delete activity",
+    deleteTitle: "Delete this activity?",
+    deleteMessage:
+      "Its track and unverified climbs are deleted from this phone. Verified summits stay in your log.",
+    renameTitle: "Rename activity",
+    missing: "This activity was deleted",
+    showAll: "Show all activities",
+  },
+  replay: { play: "Play the replay", pause: "Pause the replay", position: "Replay position" },
+  summits: {
+    verified: "Verified",
+    unverified: "Unverified",
+    highest: "Highest",
+    emptyTitle: "No summits yet",
+    emptyMessage: "Record a track over a summit and it is logged here as a verified climb.",
+  },
+} as const;

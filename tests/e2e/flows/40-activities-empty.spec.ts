@@ -1,0 +1,8 @@
+import { expect, test } from "../fixtures";
+
+test("a fresh install shows the empty prompt and no activity", async ({ page, phone }) => {
+  await phone.launchApp({ path: "/activities" });
+
+  await expect(page.getByText("Record your first activity")).toBeVisible();
+  await expect(page.getByTestId(/^activity-item-/)).toHaveCount(0);
+});

@@ -1,0 +1,28 @@
+import { buildTrack } from "@toposcope/shared/testing";
+
+import { expect, test } from "../fixtures";
+import { deliverFixes, getBackgroundState, launchRecording } from "../helpers/tracking";
+
+test("the notification updates its distance within 30 s while locked", async ({ page, phone }) => {
+  await launchRecording(page, phone);
+  await page.evaluate(() => {
+    Object.defineProperty(document, "visibilityState", { value: "hidden" });
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
+
+  const titles = new Set<string>();
+  for (const fix of buildTrack([{ distanceM: 120, durationS: 80 }], { intervalS: 10 })) {
+    await deliverFixes(page, [fix]);
+    const { title, shownAtMs } = (await getBackgroundState(page)).statusNotification!;
+    expect(fix.t - shownAtMs).toBeLessThanOrEqual(30_000);
+    titles.add(title);
+  }
+
+  expect([...titles]).toEqual([
+    "Recording · 0.00 km · 0 min",
+    "Recording · 0.03 km · 0 min",
+    "Recording · 0.06 km · 1 min",
+    "Recording · 0.09 km · 1 min",
+    "Recording · 0.12 km · 1 min",
+  ]);
+});
