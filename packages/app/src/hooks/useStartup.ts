@@ -7,13 +7,20 @@ import { useServices } from "../providers/ServicesContext";
 import type { Services } from "../services/services";
 import { useEntitlementStore } from "../stores/entitlementStore";
 import { useMapStore } from "../stores/mapStore";
+import { usePlannerStore } from "../stores/plannerStore";
 import { usePositionStore } from "../stores/positionStore";
 import { useSettingsStore } from "../stores/settingsStore";
 import { loadFonts } from "../theme/loadFonts";
 import { getSharedAppData } from "../tracking/sharedInstances";
 
 /** Stores whose persisted state the first screen needs. */
-const PERSISTED_STORES = [useEntitlementStore, useMapStore, usePositionStore, useSettingsStore];
+const PERSISTED_STORES = [
+  useEntitlementStore,
+  useMapStore,
+  usePlannerStore,
+  usePositionStore,
+  useSettingsStore,
+];
 
 /** Loads fonts and settings and opens the databases, then hides the splash screen. */
 export function useStartup() {

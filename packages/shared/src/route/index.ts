@@ -1,9 +1,12 @@
 export * from "./analyzePath";
 export * from "./ascent";
 export * from "./daylight";
+export * from "./draft";
 export * from "./estimatedTime";
 export * from "./outline";
 export type { PathPoint, PathWay } from "./path";
 export * from "./request";
 export * from "./route";
+export * from "./routeName";
+export * from "./routeParts";
 export * from "./samples";

@@ -7,6 +7,7 @@ import { LayerLegends } from "../layers/LayerLegends";
 import { SteepnessFilterChip } from "../layers/SteepnessFilterChip";
 import type { LayerPanel } from "../layers/LayerSheet";
 import { CompassButton, LocateButton, MapOverlay, MapStatusBanner, ViewModeButton } from "../map";
+import { PlanButton } from "../planner/PlanButton";
 import { TrackButton } from "../tracking/TrackButton";
 import { MapButton } from "../ui";
 
@@ -48,6 +49,7 @@ export function HomeControls({ bottomPadding, onOpenLayers }: HomeControlsProps)
       )}
       {hasButtons && (
         <MapOverlay style={styles.actions}>
+          <PlanButton />
           <TrackButton />
         </MapOverlay>
       )}

@@ -7,6 +7,8 @@ import { gpx } from "./gpx";
 import { layers } from "./layers";
 import { map } from "./map";
 import { peak } from "./peak";
+import { planner } from "./planner";
+import { routes } from "./routes";
 import { tracking } from "./tracking";
 
 /** One file per feature. A key starts with its file's name: `t("common.retry")`. */
@@ -20,5 +22,7 @@ export const en = {
   layers,
   map,
   peak,
+  planner,
+  routes,
   tracking,
 };

@@ -1,0 +1,89 @@
+import type { Route } from "@toposcope/shared/route";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { usePosition } from "../../hooks/usePosition";
+import {
+  createCamera,
+  MapPlaceholder,
+  MapStatusBanner,
+  TerrainMap,
+  type TerrainMapHandle,
+} from "../map";
+import { SheetPanel, Skeleton } from "../ui";
+import { ProfileChip } from "./ProfileChip";
+import { RouteActions } from "./RouteActions";
+import { RouteMapControls } from "./RouteMapControls";
+import { RouteMenu } from "./RouteMenu";
+import { OffTrailBanner } from "./RouteNotices";
+import { RouteOverview, RouteOverviewSkeleton, SheetHeading } from "./RouteOverview";
+import { SectionBar } from "./SectionBar";
+import { SectionSheet } from "./SectionSheet";
+import { useRouteSheetLayout } from "./useRouteSheetLayout";
+import { ROUTE_PITCH_DEG, useRouteFraming, useRouteView } from "./useRouteView";
+import { buildWaypointMarker } from "./waypointMarkers";
+
+export function RouteDetail({ route }: { route: Route }) {
+  const mapRef = useRef<TerrainMapHandle>(null);
+  const { position } = usePosition();
+  const { collapsedHeight, mapPadding, setSheetHeight } = useRouteSheetLayout();
+  const view = useRouteView(route, mapRef);
+  const releaseCamera = useRouteFraming(route, mapRef, mapPadding.bottom);
+
+  const notices = view.section ? (
+    <SectionBar sections={route.sections} section={view.section} onChange={view.showSection} />
+  ) : (
+    <>
+      <OffTrailBanner plan={route} />
+      <MapStatusBanner />
+    </>
+  );
+
+  return (
+    <View style={styles.screen} testID="route-screen">
+      <TerrainMap
+        ref={mapRef}
+        initialCamera={{ ...createCamera(route.waypoints[0]!), pitchDeg: ROUTE_PITCH_DEG }}
+        padding={mapPadding}
+        position={position}
+        lines={view.lines}
+        markers={[...route.waypoints.map(buildWaypointMarker), ...view.cursorMarkers]}
+        onCameraChange={(_view, { isGesture }) => isGesture && releaseCamera()}
+      >
+        <RouteMapControls
+          exit="back"
+          bottomPadding={mapPadding.bottom}
+          notices={notices}
+          trailing={<RouteMenu route={route} />}
+        />
+      </TerrainMap>
+      <SheetPanel
+        collapsedHeight={collapsedHeight}
+        onHeightChange={setSheetHeight}
+        footer={<RouteActions route={route} />}
+      >
+        <SheetHeading title={route.name}>
+          <ProfileChip profile={route.profile} />
+        </SheetHeading>
+        <RouteOverview plan={route} view={view} />
+      </SheetPanel>
+      <SectionSheet plan={route} view={view} />
+    </View>
+  );
+}
+
+export function RouteDetailSkeleton() {
+  return (
+    <View style={styles.screen}>
+      <MapPlaceholder />
+      <SheetPanel>
+        <Skeleton width="60%" height={22} />
+        <RouteOverviewSkeleton />
+      </SheetPanel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

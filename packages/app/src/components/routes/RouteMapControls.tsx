@@ -1,0 +1,84 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { spacing } from "../../theme";
+import { LayerSheet, type LayerPanel } from "../layers/LayerSheet";
+import { MapOverlay, ViewModeButton } from "../map";
+import { MapButton } from "../ui";
+
+interface RouteMapControlsProps {
+  exit: "back" | "close";
+  /** The height of the map that the sheet covers. */
+  bottomPadding: number;
+  /** Bars and banners beside the exit button. */
+  notices: ReactNode;
+  /** A button in the top right corner. */
+  trailing?: ReactNode;
+  /** Buttons in the bottom right corner. */
+  tools?: ReactNode;
+}
+
+/** The controls above the map of the planner and of a saved route. A child of `TerrainMap`. */
+export function RouteMapControls({
+  exit,
+  bottomPadding,
+  notices,
+  trailing,
+  tools,
+}: RouteMapControlsProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [layerPanel, setLayerPanel] = useState<LayerPanel | null>(null);
+
+  return (
+    <View style={[styles.controls, { top: insets.top, bottom: bottomPadding }]}>
+      <View style={styles.row}>
+        <MapButton
+          icon={exit === "back" ? "chevron-back" : "close"}
+          accessibilityLabel={t(`common.${exit}`)}
+          onPress={router.back}
+          testID={`route-${exit}`}
+        />
+        <MapOverlay style={styles.notices}>{notices}</MapOverlay>
+        {trailing}
+      </View>
+      <View style={styles.row}>
+        <MapOverlay style={styles.buttons}>
+          <MapButton
+            icon="layers-outline"
+            accessibilityLabel={t("layers.title")}
+            onPress={() => setLayerPanel("layers")}
+            testID="route-layers"
+          />
+          <ViewModeButton />
+        </MapOverlay>
+        <MapOverlay style={styles.buttons}>{tools}</MapOverlay>
+      </View>
+      <LayerSheet panel={layerPanel} onPanelChange={setLayerPanel} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    justifyContent: "space-between",
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+    pointerEvents: "box-none",
+  },
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  notices: { flex: 1, gap: spacing.sm },
+  buttons: { flexDirection: "row", gap: spacing.sm },
+});

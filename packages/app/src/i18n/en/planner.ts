@@ -1,0 +1,56 @@
+export const planner = {
+  plan: "Plan",
+  routeHere: "Route here",
+  newRoute: "New route",
+  nameFromTo: "{{start}} to {{end}}",
+  nameTo: "Route to {{end}}",
+  nameFrom: "Route from {{start}}",
+  nameLoop: "{{start}} round trip",
+  waypoint: "Waypoint {{number}}",
+  reverse: "Reverse route",
+  returnToStart: "Return to start",
+  clear: "Clear route",
+  remove: "Remove waypoint",
+  save: "Save route",
+  waypointLimit: "A route can have up to {{maxCount}} waypoints.",
+  instructions: {
+    start: { title: "Tap where you start", hint: "Pick a trail, a hut or a village" },
+    destination: { title: "Tap where you want to go", hint: "The route follows the trails" },
+    chooseStart: { title: "Where do you start?", hint: "Tap your starting point on the map" },
+    extend: { title: "Tap to add a waypoint", hint: "Hold to insert · Drag to move" },
+    selected: "Tap the map to add one after it",
+  },
+  errors: {
+    LegTooLongError: {
+      title: "Too far apart",
+      message: "Keep waypoints within {{maxDistance}} of each other.",
+    },
+    TileUnavailableError: {
+      title: "Trails did not load",
+      message: "This area is not on your phone, and the server cannot be reached.",
+    },
+  },
+  harderTrail: {
+    grade: "Only a T{{grade}} trail leads from waypoint {{from}} to {{to}}.",
+    viaFerrata: "Only a via ferrata leads from waypoint {{from}} to {{to}}.",
+    both: "Only a T{{grade}} trail with a via ferrata leads from waypoint {{from}} to {{to}}.",
+    allow: "Use it",
+  },
+  notOptimal: "Some trails nearby did not load, so there may be a faster way.",
+  profile: {
+    title: "How are you travelling?",
+    done: "Done",
+    modes: { hike: "Hike", skiTour: "Ski tour", bike: "Bike" },
+    hikeSummary: "Hike · up to T{{grade}}",
+    viaFerrataSummary: "T{{grade}} + ferrata",
+    hardestTrail: "Hardest trail",
+    grade: "T{{grade}}",
+    viaFerrata: "Via ferratas",
+    viaFerrataHint: "You need a harness, a helmet and a via ferrata set.",
+    descriptions: {
+      skiTour:
+        "Prefers mapped touring routes and avoids slopes of 30° and more where it can. Never uses via ferratas. Always read the avalanche bulletin.",
+      bike: "Uses roads, tracks and easy paths that are open to bikes, and respects one-way streets. The time shown is for walking the route.",
+    },
+  },
+} as const;
