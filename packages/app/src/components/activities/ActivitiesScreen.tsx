@@ -1,18 +1,21 @@
-import { useState } from "react";
+import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../theme";
+import { RouteList } from "../routes/RouteList";
 import { Screen, SegmentedControl } from "../ui";
 import { ActivityList } from "./ActivityList";
 import { ImportActivityButton } from "./ImportActivityButton";
 import { SummitLog } from "./SummitLog";
 
-const SECTIONS = ["recorded", "summits"] as const;
+const SECTIONS = ["recorded", "routes", "summits"] as const;
 
+/** The `segment` parameter selects the list: /activities?segment=routes. */
 export function ActivitiesScreen() {
   const { t } = useTranslation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>("recorded");
+  const { segment } = useLocalSearchParams();
+  const section = SECTIONS.find((name) => name === segment) ?? "recorded";
 
   return (
     <Screen
@@ -24,12 +27,13 @@ export function ActivitiesScreen() {
       <SegmentedControl
         options={SECTIONS.map((value) => ({ value, label: t(`activities.sections.${value}`) }))}
         value={section}
-        onChange={setSection}
+        onChange={(name) => router.setParams({ segment: name })}
         accessibilityLabel={t("activities.title")}
         style={styles.sections}
         testID="activities-section"
       />
       {section === "recorded" && <ActivityList />}
+      {section === "routes" && <RouteList />}
       {section === "summits" && <SummitLog />}
     </Screen>
   );

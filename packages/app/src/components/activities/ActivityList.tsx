@@ -51,6 +51,7 @@ export function ActivityList() {
           <LatestActivityCard activity={latestGroup.activities[0]!} />
         </>
       }
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       testID="activity-list"
     />

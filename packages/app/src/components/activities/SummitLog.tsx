@@ -36,6 +36,7 @@ export function SummitLog() {
         <ClimbRow climb={item} timeText={formatDay(item.date, clock.now())} />
       )}
       ListHeaderComponent={<SummitTotals climbs={query.data} />}
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       testID="summit-log"
     />

@@ -33,7 +33,7 @@ export const tracking = {
   },
   route: {
     choose: "Follow a route",
-    chooseHint: "Directions and an alert if you stray",
+    chooseHint: "Directions and off-route alerts",
     remove: "Record without this route",
     none: "No saved routes yet",
     noneHint: "Plan a route on the map or import one, and it appears here.",

@@ -1,0 +1,28 @@
+import { searchCatalog } from "@toposcope/shared/api";
+import { offsetPoint } from "@toposcope/shared/testing";
+
+import { expect, test } from "../fixtures";
+import { FLAT_MAP_STORES } from "../helpers/map";
+import { omitMapTiles, recordTrack } from "../helpers/tracking";
+
+test("a summit crossed offline is verified on reconnection", async ({ api, page, phone }) => {
+  const { data: results } = await searchCatalog({ client: api, query: { q: "Großer Valdurn" } });
+  const points = [-200, 200].map((eastM) => ({
+    ...offsetPoint(results[0]!, [eastM, 20]),
+    ele: 3490,
+  }));
+  await omitMapTiles(page);
+  await phone.launchApp({
+    path: "/track",
+    stores: FLAT_MAP_STORES,
+    simulator: { isOnline: false },
+  });
+
+  await recordTrack(page, points);
+  await page.getByTestId("tab-activities").click();
+  await page.getByTestId("activities-section-summits").click();
+  await expect(page.getByTestId("summits-empty")).toBeVisible();
+  await phone.updateState({ isOnline: true });
+
+  await expect(page.getByTestId(`climb-status-${results[0]!.id}`)).toContainText("Verified");
+});
