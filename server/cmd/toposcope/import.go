@@ -21,6 +21,12 @@ func newImportCommand() *cobra.Command {
 	command.AddCommand(
 		newImportOSMCommand(),
 		newImportTerrainCommand(),
+		newImportGeoNamesCommand(),
+		newImportWikidataCommand(),
+		newImportArticlesCommand(),
+		newImportPhotosCommand(),
+		newImportRangesCommand(),
+		newImportCountriesCommand(),
 		newImportGTFSCommand(),
 		newImportHutsCommand(),
 		newImportTimetablesCommand(),

@@ -12,14 +12,16 @@ import (
 // elevationColumn is a column that holds the terrain's elevation at pointSQL.
 type elevationColumn struct {
 	table, name, pointSQL string
+	// fallbackSQL is the value where no terrain is imported.
+	fallbackSQL string
 }
 
 var elevationColumns = []elevationColumn{
-	{"peaks", "terrain_elevation_m", "geom"},
-	{"huts", "terrain_elevation_m", "geom"},
-	{"places", "terrain_elevation_m", "geom"},
-	{"lifts", "start_elevation_m", "ST_StartPoint(geom)"},
-	{"lifts", "end_elevation_m", "ST_EndPoint(geom)"},
+	{"peaks", "terrain_elevation_m", "geom", "source_terrain_elevation_m"},
+	{"huts", "terrain_elevation_m", "geom", "NULL"},
+	{"places", "terrain_elevation_m", "geom", "NULL"},
+	{"lifts", "start_elevation_m", "ST_StartPoint(geom)", "NULL"},
+	{"lifts", "end_elevation_m", "ST_EndPoint(geom)", "NULL"},
 }
 
 // RefreshElevations samples the terrain at the summits, huts, places and lift ends within bounds.
@@ -43,7 +45,8 @@ func refreshElevationColumn(ctx context.Context, tx *database.Tx, terrain Elevat
 	if err != nil {
 		return err
 	}
-	return updateFromValues(ctx, tx, locations, elevationsM, fmt.Sprintf(
-		"UPDATE %[1]s SET %[2]s = value_m FROM computed WHERE computed.id = %[1]s.id AND %[2]s IS DISTINCT FROM value_m",
-		column.table, column.name))
+	return updateFromValues(ctx, tx, locations, elevationsM, fmt.Sprintf(`
+		UPDATE %[1]s SET %[2]s = coalesce(value_m, %[3]s) FROM computed
+		WHERE computed.id = %[1]s.id AND %[2]s IS DISTINCT FROM coalesce(value_m, %[3]s)`,
+		column.table, column.name, column.fallbackSQL))
 }

@@ -1,5 +1,5 @@
 // Package catalog maintains the derived values of summits, huts, places and lifts, and lists these
-// features by tile.
+// features by tile and by name.
 package catalog
 
 import (
@@ -34,6 +34,14 @@ type ElevationSampler interface {
 func Refresh(ctx context.Context, tx *database.Tx, terrain Terrain, bounds orb.Bound) error {
 	if err := tx.Exec("ANALYZE peaks").Error; err != nil {
 		return fmt.Errorf("analyze peaks: %w", err)
+	}
+	// A summit outside bounds can be the duplicate of one inside.
+	bounds = orbgeo.BoundPad(bounds, maxEqualNameDistanceM)
+	if err := mergeDuplicates(ctx, tx, bounds); err != nil {
+		return fmt.Errorf("merge duplicate summits: %w", err)
+	}
+	if err := ApplyWikidata(tx, bounds); err != nil {
+		return err
 	}
 	if err := RefreshElevations(ctx, tx, terrain, bounds); err != nil {
 		return err

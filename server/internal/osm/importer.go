@@ -138,5 +138,5 @@ func vacuumTables(ctx context.Context, db *gorm.DB, rowCounts map[*table]int) er
 			return fmt.Errorf("vacuum %s: %w", table.name, err)
 		}
 	}
-	return nil
+	return catalog.VacuumTables(ctx, db)
 }

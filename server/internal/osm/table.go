@@ -27,7 +27,8 @@ var (
 		columns:            strings.Fields(pointColumns + "prominence_m wikidata wikipedia"),
 		duplicateDistanceM: 30,
 		updateExpressions: map[string]string{
-			"prominence_m": "coalesce(excluded.prominence_m, peaks.prominence_m)",
+			"source_elevation_m": "coalesce(excluded.source_elevation_m, peaks.source_elevation_m)",
+			"prominence_m":       "coalesce(excluded.prominence_m, peaks.prominence_m)",
 			"alternate_names": `array_remove(
 				ARRAY(SELECT DISTINCT unnest(peaks.alternate_names || excluded.alternate_names) ORDER BY 1),
 				excluded.name)`,

@@ -1,0 +1,82 @@
+package catalog
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/paulmach/orb"
+	"gorm.io/gorm"
+
+	"toposcope/server/internal/database"
+	"toposcope/server/internal/dataset"
+)
+
+const stagingBatchRowCount = 5000
+
+// RunImport runs an import in one transaction and records source under each of names.
+func RunImport(ctx context.Context, db *gorm.DB, source dataset.Source, names []string, run func(tx *database.Tx) error) error {
+	err := dataset.RunImport(ctx, db, func(tx *database.Tx) error {
+		for _, name := range names {
+			source.Name = name
+			if err := dataset.RecordSource(ctx, tx, source); err != nil {
+				return err
+			}
+		}
+		return run(tx)
+	})
+	if err != nil {
+		return err
+	}
+	return VacuumTables(ctx, db)
+}
+
+// VacuumTables follows a committed import. Until it has run, a search cannot read from its indexes alone.
+func VacuumTables(ctx context.Context, db *gorm.DB) error {
+	if err := db.WithContext(ctx).Exec("VACUUM ANALYZE peaks, search_keys").Error; err != nil {
+		return fmt.Errorf("vacuum catalogue: %w", err)
+	}
+	return nil
+}
+
+// QueryBounds returns the bounds of the column geom of query, or nil when it has no rows.
+func QueryBounds(tx *database.Tx, query string, arguments ...any) (*orb.Bound, error) {
+	var extent struct{ West, South, East, North float64 }
+	result := tx.Raw(`
+		SELECT ST_XMin(box) AS west, ST_YMin(box) AS south, ST_XMax(box) AS east, ST_YMax(box) AS north
+		FROM (SELECT ST_Extent(geom) AS box FROM (`+query+`) AS features) AS extent
+		WHERE box IS NOT NULL`, arguments...).Scan(&extent)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return nil, result.Error
+	}
+	return &orb.Bound{Min: orb.Point{extent.West, extent.South}, Max: orb.Point{extent.East, extent.North}}, nil
+}
+
+// StageRows creates the temporary table "staged" with the given columns of table, and copies into
+// it the rows that produceRows adds, a batch at a time. It returns the row count.
+func StageRows(
+	ctx context.Context, tx *database.Tx, table string, columns []string, produceRows func(addRow func(values ...any) error) error,
+) (rowCount int, err error) {
+	createSQL := "CREATE TEMPORARY TABLE staged ON COMMIT DROP AS SELECT %s FROM %s WITH NO DATA"
+	if err := tx.Exec(fmt.Sprintf(createSQL, strings.Join(columns, ", "), table)).Error; err != nil {
+		return 0, fmt.Errorf("create staging table for %s: %w", table, err)
+	}
+	var batch [][]any
+	copyBatch := func() error {
+		_, err := tx.CopyFrom(ctx, "staged", columns, pgx.CopyFromRows(batch))
+		batch = nil
+		return err
+	}
+	err = produceRows(func(values ...any) error {
+		rowCount++
+		if batch = append(batch, values); len(batch) < stagingBatchRowCount {
+			return nil
+		}
+		return copyBatch()
+	})
+	if err != nil {
+		return 0, err
+	}
+	return rowCount, copyBatch()
+}

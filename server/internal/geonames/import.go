@@ -1,0 +1,86 @@
+// Package geonames imports the summits of GeoNames dumps.
+package geonames
+
+import (
+	"context"
+	"fmt"
+	"io"
+	"strings"
+
+	"gorm.io/gorm"
+
+	"toposcope/server/internal/catalog"
+	"toposcope/server/internal/database"
+	"toposcope/server/internal/dataset"
+	"toposcope/server/internal/progress"
+	"toposcope/server/internal/sourcefile"
+)
+
+// The source has no bounds, so the first view stays where terrain and trails are imported.
+var source = dataset.Source{Kind: "geonames", Attribution: "GeoNames (CC BY 4.0)"}
+
+// A summit that an earlier import merged is stored again, and catalog.Refresh decides anew.
+const upsertPeaksSQL = `
+	DELETE FROM peak_aliases USING staged WHERE alias_id = staged.id;
+
+	INSERT INTO peaks (id, name, alternate_names, lat, lon, source_elevation_m, source_terrain_elevation_m, source_country_code)
+	SELECT DISTINCT ON (id)
+		id, name, alternate_names, lat, lon, source_elevation_m, source_terrain_elevation_m, nullif(source_country_code, '')
+	FROM staged
+	ON CONFLICT (id) DO UPDATE SET
+		name = excluded.name, alternate_names = excluded.alternate_names, lat = excluded.lat, lon = excluded.lon,
+		source_elevation_m = excluded.source_elevation_m, source_terrain_elevation_m = excluded.source_terrain_elevation_m,
+		source_country_code = excluded.source_country_code`
+
+const countMergedSQL = "SELECT count(*) FROM staged JOIN peak_aliases ON alias_id = id"
+
+// Result counts the summits that an import read, and those of them that OSM also has.
+type Result struct {
+	SummitCount, MergedCount int
+}
+
+// ImportFiles imports the dumps at paths in one transaction.
+func ImportFiles(ctx context.Context, db *gorm.DB, terrain catalog.Terrain, paths []string, output io.Writer) (Result, error) {
+	var result Result
+	err := catalog.RunImport(ctx, db, source, paths, func(tx *database.Tx) (err error) {
+		if result.SummitCount, err = stageSummits(ctx, tx, paths, output); err != nil {
+			return err
+		}
+		if result.SummitCount == 0 {
+			return fmt.Errorf("%s: no summits found", strings.Join(paths, ", "))
+		}
+		task := progress.Start(output, "Merging and ranking summits", progress.UnknownTotal)
+		if err := storeSummits(ctx, tx, terrain); err != nil {
+			return fmt.Errorf("store summits: %w", err)
+		}
+		task.Finish()
+		return tx.Raw(countMergedSQL).Scan(&result.MergedCount).Error
+	})
+	return result, err
+}
+
+func stageSummits(ctx context.Context, tx *database.Tx, paths []string, output io.Writer) (int, error) {
+	return catalog.StageRows(ctx, tx, "peaks", peakColumns, func(addRow func(...any) error) error {
+		readDump := func(_ string, content io.Reader) error {
+			return sourcefile.ScanLines(ctx, content, func(line []byte) error {
+				values, err := parseSummit(string(line))
+				if err != nil || values == nil {
+					return err
+				}
+				return addRow(values...)
+			})
+		}
+		return sourcefile.Scanner{MemberExtensions: []string{".txt"}, Output: output, Read: readDump}.ScanFiles(paths...)
+	})
+}
+
+func storeSummits(ctx context.Context, tx *database.Tx, terrain catalog.Terrain) error {
+	if err := tx.Exec(upsertPeaksSQL).Error; err != nil {
+		return err
+	}
+	bounds, err := catalog.QueryBounds(tx, "SELECT ST_Point(lon, lat) AS geom FROM staged")
+	if err != nil {
+		return err
+	}
+	return catalog.Refresh(ctx, tx, terrain, *bounds)
+}
