@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"toposcope/server/dev/sample"
+	"toposcope/server/dev/sampleprofiles"
 	"toposcope/server/dev/sampleschedules"
 	"toposcope/server/internal/app"
 	"toposcope/server/internal/database"
@@ -20,16 +21,31 @@ import (
 
 const sampleAttribution = "Fictional sample data"
 
-// isSampleRequired reports whether the database is empty, or holds only the terrain that an
-// interrupted loadSample committed.
+// pendingSampleSource is recorded while loadSample runs, so that the next start detects an interruption.
+var pendingSampleSource = dataset.Source{Kind: "pending", Name: sample.SourceName}
+
+// isSampleRequired reports whether the database is empty or loadSample was interrupted.
 func isSampleRequired(sources []dataset.Source) bool {
-	return !slices.ContainsFunc(sources, func(source dataset.Source) bool {
-		return source.Kind != terrain.SourceKind || source.Attribution != sampleAttribution
+	return len(sources) == 0 || slices.ContainsFunc(sources, func(source dataset.Source) bool {
+		return source.Kind == pendingSampleSource.Kind
 	})
 }
 
-// loadSample generates the sample island and stores it.
+// loadSample generates the sample island and stores it. Each of its steps is repeatable.
 func loadSample(ctx context.Context, storage app.Storage, output io.Writer) error {
+	err := database.RunInTransaction(ctx, storage.DB, func(tx *database.Tx) error {
+		return dataset.RecordSource(ctx, tx, pendingSampleSource)
+	})
+	if err != nil {
+		return err
+	}
+	if err := storeSample(ctx, storage, output); err != nil {
+		return err
+	}
+	return storage.DB.WithContext(ctx).Delete(pendingSampleSource).Error
+}
+
+func storeSample(ctx context.Context, storage app.Storage, output io.Writer) error {
 	task := progress.Start(output, "Generating the sample island", sample.StepCount)
 	island := sample.GenerateIsland(func() { task.Add(1) })
 	task.Finish()
@@ -42,6 +58,9 @@ func loadSample(ctx context.Context, storage app.Storage, output io.Writer) erro
 	}
 	if err := storeSampleFeatures(ctx, storage, getFeatures(), output); err != nil {
 		return fmt.Errorf("store sample features: %w", err)
+	}
+	if err := sampleprofiles.Load(ctx, storage.DB, storage.Objects, island); err != nil {
+		return fmt.Errorf("store sample profiles: %w", err)
 	}
 	return sampleschedules.Load(ctx, storage.DB, time.Now())
 }

@@ -15,7 +15,7 @@ func TestIsSampleRequiredForEmptyDatabase(t *testing.T) {
 }
 
 func TestIsSampleRequiredAfterInterruptedLoad(t *testing.T) {
-	assert.True(t, isSampleRequired([]dataset.Source{sampleTerrainSource}))
+	assert.True(t, isSampleRequired([]dataset.Source{{Kind: "osm"}, sampleTerrainSource, pendingSampleSource}))
 }
 
 func TestIsSampleRequiredIsFalseAfterCompleteLoad(t *testing.T) {
