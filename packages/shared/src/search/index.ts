@@ -1,1 +1,3 @@
+export * from "./alternateName";
 export * from "./foldText";
+export * from "./tokens";
