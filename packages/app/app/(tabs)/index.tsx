@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { CatalogPreloader } from "../../src/components/home/CatalogPreloader";
 import { HomeControls } from "../../src/components/home/HomeControls";
 import { HomeMap } from "../../src/components/home/HomeMap";
 import { SelectionSheet } from "../../src/components/home/SelectionSheet";
@@ -23,6 +24,7 @@ export default function MapScreen() {
     <View {...screenProps} style={styles.screen} testID="map-screen">
       <HomeMap bottomPadding={overlap}>
         <HomeControls bottomPadding={overlap} onOpenLayers={openLayers} />
+        <CatalogPreloader />
       </HomeMap>
       <SelectionSheet onHeightChange={setSheetHeight} />
       <LayerSheet

@@ -34,6 +34,10 @@ export const lightColors = {
   /** The user's position and planned routes. */
   route: "#2563eb",
   recordedTrack: "#e11d48",
+
+  /** Weather symbols. */
+  sun: "#d97706",
+  precipitation: "#3b82f6",
 };
 
 export type Colors = typeof lightColors;
@@ -70,4 +74,7 @@ export const darkColors: Colors = {
 
   route: "#60a5fa",
   recordedTrack: "#fb7185",
+
+  sun: "#fbbf24",
+  precipitation: "#60a5fa",
 };

@@ -1,2 +1,3 @@
+export * from "./daylight";
 export * from "./forecast";
 export * from "./grid";

@@ -10,6 +10,8 @@ import { CompassButton, LocateButton, MapOverlay, MapStatusBanner, ViewModeButto
 import { PlanButton } from "../planner/PlanButton";
 import { TrackButton } from "../tracking/TrackButton";
 import { MapButton } from "../ui";
+import { MapWeather } from "./MapWeather";
+import { SearchBar } from "./SearchBar";
 
 interface HomeControlsProps {
   /** The height of the map that a sheet covers. Buttons hide while it is positive. */
@@ -24,8 +26,10 @@ export function HomeControls({ bottomPadding, onOpenLayers }: HomeControlsProps)
 
   return (
     <View style={[styles.controls, { top: insets.top, bottom: bottomPadding }]}>
+      {hasButtons && <SearchBar />}
       <View style={styles.topRow}>
         <MapOverlay style={styles.notices}>
+          {hasButtons && <MapWeather />}
           <MapStatusBanner />
           <SteepnessFilterChip onPress={() => onOpenLayers("filter")} />
         </MapOverlay>

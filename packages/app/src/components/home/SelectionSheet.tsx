@@ -1,9 +1,23 @@
 import { useSelectionStore } from "../../stores/selectionStore";
+import { CableCarSheet } from "../cableCar/CableCarSheet";
+import { HutSheet } from "../hut/HutSheet";
 import { PeakSheet } from "../peak/PeakSheet";
+import { PointSheet } from "../point/PointSheet";
 
 export function SelectionSheet({ onHeightChange }: { onHeightChange: (height: number) => void }) {
   const { selection, clearSelection } = useSelectionStore();
+  if (!selection) return null;
 
-  if (selection?.kind !== "peak") return null;
-  return <PeakSheet peak={selection} onClose={clearSelection} onHeightChange={onHeightChange} />;
+  const callbacks = { onClose: clearSelection, onHeightChange };
+  switch (selection.kind) {
+    case "peak":
+      return <PeakSheet peak={selection} isAboveMap {...callbacks} />;
+    case "hut":
+      return <HutSheet feature={selection} {...callbacks} />;
+    case "lift":
+      return <CableCarSheet feature={selection} {...callbacks} />;
+    case "place":
+    case "point":
+      return <PointSheet point={selection} {...callbacks} />;
+  }
 }

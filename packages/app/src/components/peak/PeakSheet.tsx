@@ -1,84 +1,88 @@
 import type { Peak } from "@toposcope/shared/api";
-import { getDistanceM, type LatLon } from "@toposcope/shared/geo";
 import countryNames from "countries-list/minimal/countries.en.min.json";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { useFormat } from "../../hooks/useFormat";
+import { usePeakClimbs } from "../../hooks/useClimbs";
+import { useDistanceM } from "../../hooks/useDistanceM";
 import { usePeak } from "../../hooks/usePeak";
-import { usePosition } from "../../hooks/usePosition";
-import { spacing } from "../../theme";
-import { Chip, ErrorBanner, IconButton, Sheet, Skeleton, Stat, StatRow, Text } from "../ui";
+import { useMapStore } from "../../stores/mapStore";
+import { showOnMap } from "../../stores/selectionStore";
+import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";
+import { DetailStatus } from "../details/DetailStatus";
+import { joinFacts } from "../details/detailText";
+import { ForecastSection } from "../forecast/ForecastSection";
+import { ListRow } from "../ui";
+import { ArticleSection } from "./ArticleSection";
+import { ClimbList } from "./ClimbList";
+import { MarkClimbedButton } from "./MarkClimbedButton";
+import { PeakFacts } from "./PeakFacts";
+import type { PeakSummary } from "./peakSummary";
+import { PhotoGallery } from "./PhotoGallery";
 
-interface PeakSheetProps {
-  /** What the caller knows already. It shows at once, also when the details cannot load. */
-  peak: LatLon & { id: string; name: string; elevationM?: number | null };
-  onClose: () => void;
-  onHeightChange?: (height: number) => void;
+interface PeakSheetProps extends SheetCallbacks {
+  /** Shows at once, also when the details cannot load. */
+  peak: PeakSummary;
+  /** Set when the map behind the sheet frames the summit. */
+  isAboveMap?: boolean;
 }
 
 const COUNTRY_NAMES: Record<string, string> = countryNames;
 
 function formatRegion({ range, countryCode }: Peak): string {
-  return [range, countryCode && COUNTRY_NAMES[countryCode]].filter(Boolean).join(" · ");
+  return joinFacts([range, countryCode && COUNTRY_NAMES[countryCode]]);
 }
 
-export function PeakSheet({ peak, onClose, onHeightChange }: PeakSheetProps) {
+export function PeakSheet({ peak, isAboveMap = false, ...callbacks }: PeakSheetProps) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { position } = usePosition();
-  const { data: details, error, isPending, refetch } = usePeak(peak.id);
+  const distanceM = useDistanceM(peak);
+  const query = usePeak(peak.id);
+  const { data: climbs = [] } = usePeakClimbs(peak.id);
+  const is3d = useMapStore((state) => state.is3d);
+
+  const details = query.data;
+  const { id, name, lat, lon } = peak;
   const elevationM = details?.elevationM ?? peak.elevationM ?? null;
-  const prominenceM = details?.prominenceM ?? null;
+  // A tapped label's coordinates are quantized to its map tile.
+  const summit = { id, name, elevationM, lat: details?.lat ?? lat, lon: details?.lon ?? lon };
   const region = details ? formatRegion(details) : "";
 
+  function showIn3d() {
+    if (!isAboveMap) callbacks.onClose();
+    useMapStore.getState().setIs3d(true);
+    showOnMap({ kind: "peak", ...summit });
+  }
+
   return (
-    <Sheet isOpen onClose={onClose} onHeightChange={onHeightChange} testID="peak-sheet">
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text variant="title" role="heading" testID="peak-name">
-            {peak.name}
-          </Text>
-          {isPending && <Skeleton width={160} height={20} />}
-          {region !== "" && (
-            <Text variant="subtitle" color="caption">
-              {region}
-            </Text>
-          )}
-        </View>
-        <IconButton
-          icon="close"
-          accessibilityLabel={t("common.close")}
-          onPress={onClose}
-          style={styles.closeButton}
-          testID="peak-close"
+    <DetailSheet
+      kind="peak"
+      title={name}
+      subtitle={query.isPending ? null : region || t("peak.kind")}
+      location={summit}
+      button={<MarkClimbedButton peak={summit} climbs={climbs} />}
+      {...callbacks}
+    >
+      <PeakFacts
+        details={details}
+        elevationM={elevationM}
+        distanceM={distanceM}
+        latestClimb={climbs[0]}
+      />
+      <DetailStatus query={query} />
+      {details && <PhotoGallery peakName={name} photos={details.photos} />}
+      {!(isAboveMap && is3d) && (
+        <ListRow
+          icon="cube-outline"
+          title={t("peak.viewIn3d")}
+          subtitle={t("peak.viewIn3dHint")}
+          onPress={showIn3d}
+          testID="peak-view-3d"
         />
-      </View>
-      {details?.protectedArea ? (
-        <Chip tone="success" icon="leaf" label={details.protectedArea} />
+      )}
+      <ForecastSection point={peak} elevationM={elevationM} timeZone={details?.timeZone} />
+      {details?.articleExtract ? (
+        <ArticleSection extract={details.articleExtract} source={details.articleSource} />
       ) : null}
-      <StatRow>
-        {elevationM !== null && (
-          <Stat
-            {...format.elevation(elevationM)}
-            label={t("peak.elevation")}
-            testID="peak-elevation"
-          />
-        )}
-        {prominenceM !== null && (
-          <Stat {...format.elevation(prominenceM)} label={t("peak.prominence")} />
-        )}
-        {position && (
-          <Stat {...format.distance(getDistanceM(position, peak))} label={t("peak.distance")} />
-        )}
-      </StatRow>
-      {error && !details && <ErrorBanner error={error} onRetry={refetch} />}
-    </Sheet>
+      <ClimbList climbs={climbs} />
+    </DetailSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "flex-start" },
-  titles: { flex: 1, gap: 2 },
-  closeButton: { marginTop: -spacing.xs, marginRight: -spacing.md },
-});

@@ -8,6 +8,8 @@ import { Touchable } from "./Touchable";
 
 interface ListRowProps {
   title: string;
+  /** Set to false for a title that must show in full, however many lines it takes. */
+  truncatesTitle?: boolean;
   subtitle?: string;
   /** Shown on a tinted tile. */
   icon?: IconName;
@@ -27,6 +29,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  truncatesTitle = true,
   subtitle,
   icon,
   leading,
@@ -49,7 +52,11 @@ export function ListRow({
         </View>
       )}
       <View style={styles.text}>
-        <Text variant="row" color={isDestructive ? "danger" : "text"} numberOfLines={2}>
+        <Text
+          variant="row"
+          color={isDestructive ? "danger" : "text"}
+          numberOfLines={truncatesTitle ? 2 : undefined}
+        >
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

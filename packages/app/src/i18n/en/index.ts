@@ -1,28 +1,40 @@
-import { chart } from "./chart";
 import { account } from "./account";
 import { activities } from "./activities";
+import { cableCar } from "./cableCar";
+import { chart } from "./chart";
 import { common } from "./common";
+import { details } from "./details";
 import { finder } from "./finder";
+import { forecast } from "./forecast";
 import { gpx } from "./gpx";
+import { hut } from "./hut";
 import { layers } from "./layers";
 import { map } from "./map";
 import { peak } from "./peak";
 import { planner } from "./planner";
+import { point } from "./point";
 import { routes } from "./routes";
+import { search } from "./search";
 import { tracking } from "./tracking";
 
 /** One file per feature. A key starts with its file's name: `t("common.retry")`. */
 export const en = {
-  chart,
   account,
   activities,
+  cableCar,
+  chart,
   common,
+  details,
   finder,
+  forecast,
   gpx,
+  hut,
   layers,
   map,
   peak,
   planner,
+  point,
   routes,
+  search,
   tracking,
 };

@@ -1,0 +1,79 @@
+import type { LatLon } from "@toposcope/shared/geo";
+import { useTranslation } from "react-i18next";
+
+import { useDistanceM } from "../../hooks/useDistanceM";
+import { useFormat } from "../../hooks/useFormat";
+import { useTerrainSample } from "../../hooks/useTerrainSample";
+import { radii } from "../../theme";
+import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";
+import { ForecastSection } from "../forecast/ForecastSection";
+import { Banner, Skeleton, Stat, StatRow } from "../ui";
+import { SlopeBandScale } from "./SlopeBandScale";
+
+interface PointSheetProps extends SheetCallbacks {
+  /** A named place, or the point of a long press. */
+  point: LatLon & { name?: string; elevationM?: number | null };
+}
+
+export function PointSheet({ point, ...callbacks }: PointSheetProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const distanceM = useDistanceM(point);
+  const { data: sample, error, isPending, refetch } = useTerrainSample(point);
+  const elevationM = point.elevationM ?? sample?.elevationM ?? null;
+  const slopeDeg = sample?.slopeDeg ?? null;
+  const aspectDeg = sample?.aspectDeg ?? null;
+
+  return (
+    <DetailSheet
+      kind="point"
+      title={point.name ?? t("point.title")}
+      subtitle={
+        distanceM === null
+          ? ""
+          : t("details.distanceAway", { distance: format.distance(distanceM).text })
+      }
+      location={point}
+      {...callbacks}
+    >
+      {elevationM === null && isPending && <Skeleton height={49} radius={radii.control} />}
+      {elevationM !== null && (
+        <StatRow>
+          <Stat
+            {...format.elevation(elevationM)}
+            label={t("details.elevation")}
+            testID="point-elevation"
+          />
+          {slopeDeg !== null && (
+            <Stat
+              value={`${format.number(slopeDeg)}°`}
+              label={t("point.slope")}
+              testID="point-slope"
+            />
+          )}
+          {aspectDeg !== null && (
+            <Stat
+              value={format.compassPoint(aspectDeg, 8)}
+              label={t("point.aspect")}
+              testID="point-aspect"
+            />
+          )}
+        </StatRow>
+      )}
+      {isPending && <Skeleton height={33} radius={radii.control} />}
+      {slopeDeg !== null && <SlopeBandScale slopeDeg={slopeDeg} />}
+      {sample === null && (
+        <Banner tone="info" message={t("point.noTerrain")} testID="point-no-terrain" />
+      )}
+      {error && sample === undefined && (
+        <Banner
+          tone="warning"
+          message={t("point.terrainFailed")}
+          action={{ label: t("common.retry"), onPress: () => void refetch() }}
+          testID="point-error"
+        />
+      )}
+      <ForecastSection point={point} elevationM={elevationM} />
+    </DetailSheet>
+  );
+}
