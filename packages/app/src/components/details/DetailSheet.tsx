@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../hooks/useFormat";
 import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { spacing } from "../../theme";
+import { RouteHereButton } from "../planner/RouteHereButton";
 import { ButtonRow, IconButton, ListRow, Sheet, Skeleton, Text } from "../ui";
 
 /** Leaves the upper part of the map in view, where the camera frames the selection. */
@@ -24,7 +25,7 @@ interface DetailSheetProps extends SheetCallbacks {
   /** Null while it loads. */
   subtitle: string | null;
   /** The point that the rows and buttons common to every sheet refer to. */
-  location: LatLon;
+  location: LatLon & { name?: string | null };
   /** The sheet's own footer button. */
   button?: ReactNode;
   /** The sheet's own rows at the end of the content. */
@@ -37,13 +38,19 @@ export function DetailSheet(props: DetailSheetProps) {
   const { kind, location, button, rows, children, onClose, onHeightChange } = props;
   const { t } = useTranslation();
   const format = useFormat();
+  const { lat, lon, name } = location;
   const coordinates = format.coordinates(location);
 
   return (
     <Sheet
       isOpen
       collapsedHeight={COLLAPSED_HEIGHT}
-      footer={button && <ButtonRow>{button}</ButtonRow>}
+      footer={
+        <ButtonRow>
+          {button}
+          <RouteHereButton destination={{ lat, lon, name: name || undefined }} />
+        </ButtonRow>
+      }
       onClose={onClose}
       onHeightChange={onHeightChange}
       testID={`${kind}-sheet`}
