@@ -11,12 +11,21 @@ export function PhoneFrame() {
   return (
     <div style={styles.backdrop}>
       <iframe title="Toposcope" src={window.location.href} style={styles.phone} />
+      <p style={styles.hint}>In the Finder, the arrow keys turn the phone.</p>
     </div>
   );
 }
 
 const styles = {
   backdrop: { flex: 1, display: "grid", placeItems: "center", background: "#cbd5e1" },
+  hint: {
+    position: "absolute",
+    left: 20,
+    bottom: 8,
+    width: 150,
+    font: "14px system-ui",
+    color: "#334155",
+  },
   phone: {
     width: 390,
     height: "min(844px, 100vh - 48px)",

@@ -14,6 +14,7 @@ interface FinderCardProps extends Omit<FinderSummaryProps, "mode"> {
 export function FinderCard({ modeControl, ...summaryProps }: FinderCardProps) {
   const { t } = useTranslation();
   const { mode, hasCompass, isCameraAllowed, showCamera } = modeControl;
+  const hasTerrain = Boolean(summaryProps.panoramaState.panorama?.imageBounds.length);
 
   return (
     <Card variant="floating" style={styles.card}>
@@ -24,7 +25,9 @@ export function FinderCard({ modeControl, ...summaryProps }: FinderCardProps) {
       ) : (
         <View style={styles.hintRow}>
           <Text variant="caption" style={styles.hint}>
-            {hasCompass ? t("finder.cameraOff") : t("finder.noCompass")}
+            {!hasCompass && `${t("finder.noCompass")} `}
+            {hasTerrain && t("finder.dragHint")}
+            {hasCompass && !hasTerrain && t("finder.cameraOff")}
           </Text>
           {hasCompass && (
             <Chip

@@ -13,12 +13,14 @@ import { usePanoramaPose } from "../../hooks/finder/usePanoramaPose";
 import { useIsScreenActive } from "../../hooks/useIsScreenActive";
 import { spacing } from "../../theme";
 import { PeakSheet } from "../peak/PeakSheet";
+import { RidgeIllustration } from "../ui";
 import { CameraBackground } from "./CameraBackground";
 import { FinderBanner } from "./FinderBanner";
 import { FinderButtons } from "./FinderButtons";
 import { FinderCard } from "./FinderCard";
 import { FinderHeader } from "./FinderHeader";
 import { GapNotice } from "./GapNotice";
+import { HeaderScrim } from "./HeaderScrim";
 import { overlayColors } from "./scene/sceneColors";
 import { SceneOverlay } from "./scene/SceneOverlay";
 import { ShadedPanorama } from "./scene/ShadedPanorama";
@@ -41,6 +43,7 @@ export function FinderView({ viewpoint, modeControl }: FinderViewProps) {
   const [openedPeak, setOpenedPeak] = useState<VisiblePeak | null>(null);
 
   const camera = { pose: mode === "camera" ? devicePose : panoramaPose.pose, lens };
+  const lacksTerrain = panorama?.eyeElevationM === null;
   const usesCompass = hasCompass && (mode === "camera" || panoramaPose.isFollowing);
 
   return (
@@ -53,7 +56,9 @@ export function FinderView({ viewpoint, modeControl }: FinderViewProps) {
           {mode === "panorama" && (
             <ShadedPanorama {...camera} panorama={panorama} onError={panoramaState.setImageError} />
           )}
-          {panorama && (
+          {mode === "panorama" && lacksTerrain && <RidgeIllustration style={styles.scene} />}
+          <HeaderScrim />
+          {panorama && !lacksTerrain && (
             <SceneOverlay
               {...camera}
               panorama={panorama}

@@ -21,9 +21,9 @@ const SEGMENT_AZIMUTHS_DEG = Array.from(
 const TICK_HEIGHTS = [5, 5, 5, 5, 12, 5, 5, 5, 5, 9];
 const TICK_ROW_HEIGHT = 12;
 const TICK_ROW_TOP = HEADING_PILL_SIZE.height + 4;
-/** A number fades out over this distance as it approaches the heading pill. */
+/** A number fades out over this distance as it approaches the heading pill or the screen's edge. */
 const FADE_DISTANCE = 10;
-const FADE_END_OFFSET = HEADING_PILL_SIZE.width / 2 + 12;
+const NUMBER_HALF_WIDTH = 12;
 
 export const CompassTape = memo(function CompassTape({ pose, lens }: SceneCamera) {
   const centerDeg = useCoarseAzimuth(pose);
@@ -59,9 +59,11 @@ const TapeSegment = memo(function TapeSegment({
     () => normalizeSignedAngle(azimuthDeg - pose.get().azimuthDeg) * pxPerDeg,
   );
   const segmentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const numberStyle = useAnimatedStyle(() => ({
-    opacity: clamp((Math.abs(offset.get()) - FADE_END_OFFSET) / FADE_DISTANCE, 0, 1),
-  }));
+  const numberStyle = useAnimatedStyle(() => {
+    const distance = Math.abs(offset.get());
+    const clearance = Math.min(distance - HEADING_PILL_SIZE.width / 2, lens.width / 2 - distance);
+    return { opacity: clamp((clearance - NUMBER_HALF_WIDTH) / FADE_DISTANCE, 0, 1) };
+  });
 
   return (
     <Animated.View aria-hidden style={[styles.segment, segmentStyle]}>

@@ -7,7 +7,7 @@ import { createStyles, radii, shadows } from "../../../theme";
 import { Text, Touchable } from "../../ui";
 import { overlayColors } from "./sceneColors";
 import { LEADER_BASE_LENGTH, useLabelStyles } from "./useLabelStyles";
-import { LABEL_METRICS, type PeakLabelContent } from "./usePeakLabels";
+import { MAX_LABEL_FONT_SCALE, type PeakLabelContent } from "./usePeakLabels";
 
 const MARKER_SIZE = 9;
 const LEADER_WIDTH = 1.5;
@@ -29,10 +29,16 @@ export const PeakLabel = memo(function PeakLabel({
   isFocused,
   onPress,
 }: PeakLabelProps) {
-  const { peak, name, elevation, lengthPx } = content;
+  const { peak, name, elevation, metrics, lengthPx } = content;
   const styles = useStyles();
   const { markerStyle, leaderStyle, pillStyle } = useLabelStyles(peak.id, layout, thicknessPx);
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: LABEL_METRICS.maxFontScale };
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
+  const pillSize = {
+    height: thicknessPx,
+    maxWidth: lengthPx,
+    gap: metrics.gap,
+    paddingHorizontal: metrics.padding,
+  };
 
   return (
     <>
@@ -46,18 +52,14 @@ export const PeakLabel = memo(function PeakLabel({
           aria-label={`${peak.name}, ${elevation}`}
           hitSlop={HIT_SLOP}
           onPress={() => onPress(peak)}
-          style={[
-            styles.pill,
-            { height: thicknessPx, maxWidth: lengthPx },
-            isFocused && styles.focused,
-          ]}
+          style={[styles.pill, pillSize, isFocused && styles.focused]}
           testID={`finder-label-${peak.id}`}
         >
           <Text
             {...textProps}
             variant="label"
             color={isFocused ? "onPrimary" : "text"}
-            style={styles.name}
+            style={[styles.name, { fontSize: metrics.nameSize }]}
           >
             {name}
           </Text>
@@ -65,7 +67,7 @@ export const PeakLabel = memo(function PeakLabel({
             {...textProps}
             variant="caption"
             color={isFocused ? "onPrimary" : "caption"}
-            style={styles.elevation}
+            style={[styles.elevation, { fontSize: metrics.elevationSize }]}
           >
             {elevation}
           </Text>
@@ -107,13 +109,11 @@ const useStyles = createStyles(({ colors }) => ({
   pill: {
     flexDirection: "row",
     alignItems: "center",
-    gap: LABEL_METRICS.gap,
-    paddingHorizontal: LABEL_METRICS.padding,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.low,
   },
   focused: { backgroundColor: colors.primary },
-  name: { flexShrink: 1, fontSize: LABEL_METRICS.nameSize },
-  elevation: { flexShrink: 0, fontSize: LABEL_METRICS.elevationSize },
+  name: { flexShrink: 1 },
+  elevation: { flexShrink: 0 },
 }));

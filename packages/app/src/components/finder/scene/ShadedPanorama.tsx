@@ -11,7 +11,9 @@ import { skyColors } from "./sceneColors";
 import { TerrainImages } from "./TerrainImages";
 import { VerticalGradient } from "./VerticalGradient";
 
-const SKY_GRADIENT_HEIGHT_DEG = 34;
+const SKY_GRADIENT_HEIGHT_DEG = 38;
+/** Seen from a high summit, the horizon lies below the horizontal. */
+const SKY_GRADIENT_END_DEG = -4;
 
 interface ShadedPanoramaProps extends SceneCamera {
   /** Without it only the sky is drawn. */
@@ -31,8 +33,9 @@ export const ShadedPanorama = memo(function ShadedPanorama({
   const gradientHeight = Math.round(lens.focalPx * toRadians(SKY_GRADIENT_HEIGHT_DEG));
 
   const skyStyle = useAnimatedStyle(() => {
-    const horizonY = lens.height / 2 + lens.focalPx * toRadians(pose.get().pitchDeg);
-    return { transform: [{ translateY: Math.round(horizonY) - gradientHeight }] };
+    const endY =
+      lens.height / 2 + lens.focalPx * toRadians(pose.get().pitchDeg - SKY_GRADIENT_END_DEG);
+    return { transform: [{ translateY: Math.round(endY) - gradientHeight }] };
   });
 
   return (
@@ -46,8 +49,8 @@ export const ShadedPanorama = memo(function ShadedPanorama({
           height={gradientHeight}
           stops={[
             { offset: 0, color: colors.zenith },
-            { offset: 0.55, color: colors.middle },
-            { offset: 0.96, color: colors.horizon },
+            { offset: 0.5, color: colors.middle },
+            { offset: 0.9, color: colors.horizon },
             { offset: 1, color: colors.ground },
           ]}
         />

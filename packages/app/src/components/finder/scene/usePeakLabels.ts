@@ -12,19 +12,17 @@ import { useWindowDimensions } from "react-native";
 
 import { useFormat } from "../../../hooks/useFormat";
 
-export const LABEL_METRICS = {
-  thickness: 24,
-  padding: 10,
-  gap: 5,
-  nameSize: 13,
-  elevationSize: 12,
-  maxFontScale: 1.3,
-} as const;
+export const MAX_LABEL_FONT_SCALE = 1.3;
+
+const MIN_REGULAR_SCREEN_WIDTH = 360;
+const REGULAR_METRICS = { thickness: 24, padding: 10, gap: 5, nameSize: 13, elevationSize: 12 };
+const COMPACT_METRICS = { thickness: 21, padding: 7, gap: 3, nameSize: 11.5, elevationSize: 10 };
 
 export interface PeakLabelContent {
   peak: VisiblePeak;
   name: string;
   elevation: string;
+  metrics: typeof REGULAR_METRICS;
   /** An upper bound: the label is as long as its text, and a longer name is truncated. */
   lengthPx: number;
 }
@@ -32,22 +30,23 @@ export interface PeakLabelContent {
 /** Returns the text and size of the labels around the whole horizon, most important first. */
 export function usePeakLabels(peaks: VisiblePeak[], lens: Lens, insets: ControlInsets) {
   const format = useFormat();
-  const fontScale = Math.min(useWindowDimensions().fontScale, LABEL_METRICS.maxFontScale);
-  const thicknessPx = Math.round(LABEL_METRICS.thickness * Math.max(1, fontScale));
+  const metrics = lens.width < MIN_REGULAR_SCREEN_WIDTH ? COMPACT_METRICS : REGULAR_METRICS;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
+  const thicknessPx = Math.round(metrics.thickness * Math.max(1, fontScale));
   const maxLengthPx = getMaxLabelLengthPx(lens.height - insets.top - insets.bottom, thicknessPx);
 
   const contents = useMemo(
     () =>
       selectLabelledPeaks(peaks, lens.focalPx, thicknessPx).map((peak): PeakLabelContent => {
-        const { padding, gap, nameSize, elevationSize } = LABEL_METRICS;
+        const { padding, gap, nameSize, elevationSize } = metrics;
         const name = shortenPeakName(peak.name);
         const elevation = format.elevation(peak.elevationM).text;
         const textWidthPx =
           estimateTextWidthPx(name, nameSize) + estimateTextWidthPx(elevation, elevationSize);
         const lengthPx = Math.min(maxLengthPx, textWidthPx * fontScale + gap + 2 * padding);
-        return { peak, name, elevation, lengthPx };
+        return { peak, name, elevation, metrics, lengthPx };
       }),
-    [fontScale, format, lens.focalPx, maxLengthPx, peaks, thicknessPx],
+    [fontScale, format, lens.focalPx, maxLengthPx, metrics, peaks, thicknessPx],
   );
 
   return { contents, thicknessPx };
