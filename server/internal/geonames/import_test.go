@@ -58,6 +58,7 @@ func TestImportMergesWithOSMInEitherOrder(t *testing.T) {
 			osmtest.NewPeak(1, "Zuckerhütl", 47, 11, 3507),
 			osmtest.NewPeak(2, "Serles", 47.2, 11, 2717),
 			osmtest.NewPeak(3, "Habicht", 47.4, 11, 3277),
+			osmtest.NewPeak(4, "Olperer", 47.6, 11, 3476),
 		)
 	}
 	importGeoNames := func(t *testing.T, db *gorm.DB) {
@@ -67,6 +68,7 @@ func TestImportMergesWithOSMInEitherOrder(t *testing.T) {
 			buildRecord(3, "Hoger", "", "PK", 47.4005),                    // Other name at 55 m.
 			buildRecord(4, "Glättespitze", "", "PK", 47.402),              // Other name at 220 m.
 			buildRecord(5, "Habicht", "", "PK", 47.42),                    // Equal name at 2.2 km.
+			buildRecord(6, "Olperer", "", "MT", 47.6),                     // Equal name and position.
 		))
 	}
 	for title, steps := range map[string][]func(*testing.T, *gorm.DB){
@@ -82,7 +84,7 @@ func TestImportMergesWithOSMInEitherOrder(t *testing.T) {
 			}
 
 			t.Run("leaves no duplicate", func(t *testing.T) {
-				assert.Equal(t, []string{"geonames-4", "geonames-5", "osm-node-1", "osm-node-2", "osm-node-3"}, listPeakIDs(t, db))
+				assert.Equal(t, []string{"geonames-4", "geonames-5", "osm-node-1", "osm-node-2", "osm-node-3", "osm-node-4"}, listPeakIDs(t, db))
 			})
 			t.Run("resolves the merged ID to the OSM summit with the GeoNames country", func(t *testing.T) {
 				peak, err := peaks.NewStore(db).GetPeak(t.Context(), "geonames-1")

@@ -89,7 +89,8 @@ func (t *table) buildMergeSQL() []string {
 	}
 	return []string{
 		"ANALYZE " + t.getStagingName(),
-		t.buildDeleteDuplicatesSQL(t.name, "true"),
+		// catalog.Refresh merges a stored GeoNames summit into the staged one.
+		t.buildDeleteDuplicatesSQL(t.name, "original.id LIKE 'osm-%'"),
 		t.buildDeleteDuplicatesSQL(t.getStagingName(), "original.id < staged.id"),
 		t.buildUpsertSQL(),
 	}
