@@ -40,12 +40,17 @@ func newWorkerCommand() *cobra.Command {
 
 func runWithApp(ctx context.Context, run func(*app.App) error) error {
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
-	settings, err := config.Parse[config.Config](os.Environ())
+	settings, err := config.Parse[config.Production](os.Environ())
+	if err != nil {
+		return err
+	}
+	dependencies, err := newExternalServices(settings)
 	if err != nil {
 		return err
 	}
 	return runWithStorage(ctx, settings.Storage, func(storage app.Storage) error {
-		application, err := app.New(settings, app.Dependencies{Storage: storage})
+		dependencies.Storage = storage
+		application, err := app.New(settings.Config, dependencies)
 		if err != nil {
 			return err
 		}
