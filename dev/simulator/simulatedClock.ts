@@ -3,5 +3,8 @@ import type { Clock } from "@toposcope/app/src/services/clock";
 import { useSimulatorStore } from "./simulatorStore";
 
 export const simulatedClock: Clock = {
-  now: () => new Date(Date.now() + useSimulatorStore.getState().clockOffsetMs),
+  now() {
+    const { fixedTimeMs, clockOffsetMs } = useSimulatorStore.getState();
+    return new Date(fixedTimeMs ?? Date.now() + clockOffsetMs);
+  },
 };
