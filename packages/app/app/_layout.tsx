@@ -1,8 +1,10 @@
 import { Stack } from "expo-router";
 
 import { AccountMonitor } from "../src/components/account/AccountMonitor";
+import { OnboardingScreen } from "../src/components/onboarding/OnboardingScreen";
 import { RecoveryDialog } from "../src/components/tracking/RecoveryDialog";
 import { LayoutProviders } from "../src/providers/LayoutProviders";
+import { useOnboardingStore } from "../src/stores/onboardingStore";
 
 export { ErrorBoundary } from "../src/components/shell/ErrorBoundary";
 
@@ -10,9 +12,11 @@ export { ErrorBoundary } from "../src/components/shell/ErrorBoundary";
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function RootLayout() {
+  const isOnboarded = useOnboardingStore((state) => state.isComplete);
+
   return (
     <LayoutProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      {isOnboarded ? <Stack screenOptions={{ headerShown: false }} /> : <OnboardingScreen />}
       <AccountMonitor />
       <RecoveryDialog />
     </LayoutProviders>

@@ -3,6 +3,7 @@ import { getEntitlement, syncEntitlement, type Entitlement } from "@toposcope/sh
 import type { StoreEntitlement } from "../services/billing";
 import type { Clock } from "../services/clock";
 import { useEntitlementStore } from "../stores/entitlementStore";
+import { getApiErrorCode } from "./apiErrorCode";
 import type { AppData } from "./appData";
 import { SignInRequiredError } from "./session";
 
@@ -38,4 +39,8 @@ export async function syncAccountEntitlement(
   const accountReport = { entitlement, checkedAt: clock.now().toISOString(), userId };
   useEntitlementStore.setState({ accountReport });
   return { entitlement, receiptErrors };
+}
+
+export function isPurchaseOwnedElsewhere({ receiptErrors }: AccountSyncResult): boolean {
+  return receiptErrors.some((error) => getApiErrorCode(error) === "purchase_owned");
 }

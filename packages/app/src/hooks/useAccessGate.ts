@@ -1,9 +1,8 @@
 import { isActionAllowed, type LimitedAction } from "@toposcope/shared/entitlement";
 import { useCallback } from "react";
 
-import { getApiErrorCode } from "../data/apiErrorCode";
 import type { AppData } from "../data/appData";
-import { syncAccountEntitlement } from "../data/entitlementSync";
+import { isPurchaseOwnedElsewhere, syncAccountEntitlement } from "../data/entitlementSync";
 import { i18n } from "../i18n";
 import { useAppData } from "../providers/AppDataContext";
 import { useServices } from "../providers/ServicesContext";
@@ -61,7 +60,7 @@ async function requirePlanOnAccount(action: LimitedAction, appData: AppData, clo
   const result = await syncAccountEntitlement(appData, clock).catch(() => null);
   if (!result || isActionAllowed(result.entitlement, action)) return true;
 
-  const isOwned = result.receiptErrors.map(getApiErrorCode).includes("purchase_owned");
+  const isOwned = isPurchaseOwnedElsewhere(result);
   showSnackbar({
     message: i18n.t(isOwned ? "account.purchaseOwned" : "account.purchaseUnconfirmed"),
   });

@@ -7,6 +7,7 @@ import { useServices } from "../providers/ServicesContext";
 import type { Services } from "../services/services";
 import { useEntitlementStore } from "../stores/entitlementStore";
 import { useMapStore } from "../stores/mapStore";
+import { useOnboardingStore } from "../stores/onboardingStore";
 import { usePlannerStore } from "../stores/plannerStore";
 import { usePositionStore } from "../stores/positionStore";
 import { useSettingsStore } from "../stores/settingsStore";
@@ -17,6 +18,7 @@ import { getSharedAppData } from "../tracking/sharedInstances";
 const PERSISTED_STORES = [
   useEntitlementStore,
   useMapStore,
+  useOnboardingStore,
   usePlannerStore,
   usePositionStore,
   useSettingsStore,

@@ -1,6 +1,12 @@
 export const account = {
   openSettings: "Account and settings",
   signIn: "Sign in",
+  displayName: {
+    label: "Display name",
+    hint: "{{minLength}} to {{maxLength}} characters",
+    tooShort: "Use at least {{minLength}} characters.",
+    invalid: "This name has characters that cannot be shown.",
+  },
   expired: {
     title: "Sign in again",
     message: "Your session has ended. Everything on this phone is safe.",

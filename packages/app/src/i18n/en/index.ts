@@ -9,12 +9,17 @@ import { forecast } from "./forecast";
 import { gpx } from "./gpx";
 import { hut } from "./hut";
 import { layers } from "./layers";
+import { legal } from "./legal";
 import { map } from "./map";
+import { onboarding } from "./onboarding";
+import { paywall } from "./paywall";
 import { peak } from "./peak";
 import { planner } from "./planner";
 import { point } from "./point";
 import { routes } from "./routes";
 import { search } from "./search";
+import { settings } from "./settings";
+import { signIn } from "./signIn";
 import { tracking } from "./tracking";
 
 /** One file per feature. A key starts with its file's name: `t("common.retry")`. */
@@ -30,11 +35,16 @@ export const en = {
   gpx,
   hut,
   layers,
+  legal,
   map,
+  onboarding,
+  paywall,
   peak,
   planner,
   point,
   routes,
   search,
+  settings,
+  signIn,
   tracking,
 };

@@ -1,0 +1,1 @@
+export { AttributionsScreen as default } from "../src/components/legal/AttributionsScreen";

@@ -1,0 +1,22 @@
+import { usePermission } from "../../hooks/usePermission";
+import { useServices } from "../../providers/ServicesContext";
+import type { PermissionKind } from "../../services/permissionService";
+
+/** Like `usePermission`, but background location first obtains the location permission that it needs. */
+export function usePermissionPrompt(kind: PermissionKind) {
+  const { permissions } = useServices();
+  const permission = usePermission(kind);
+  const location = usePermission("location");
+  const lacksLocation = kind === "backgroundLocation" && !location.isGranted;
+
+  async function request(): Promise<void> {
+    if (lacksLocation && (await location.request()) !== "granted") return;
+    await permission.request();
+  }
+
+  return {
+    state: lacksLocation ? location.state : permission.state,
+    request,
+    openSettings: () => void permissions.openSettings(),
+  };
+}

@@ -1,0 +1,39 @@
+import { isFeatureUnlimited, type LimitedFeature } from "@toposcope/shared/entitlement";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Plan } from "../../services/billing";
+import { spacing } from "../../theme";
+import { Button, Text } from "../ui";
+
+interface PurchaseButtonProps {
+  plan: Plan;
+  feature: LimitedFeature | null;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+/** The button, above what the plan costs and when. */
+export function PurchaseButton({ plan, feature, ...buttonProps }: PurchaseButtonProps) {
+  const { t } = useTranslation();
+  const { id, priceText, trialDays } = plan;
+  const offer = id === "yearly" && trialDays !== null ? "trial" : (`plans.${id}` as const);
+  const keepsLimit = id === "lifetime" && feature !== null && !isFeatureUnlimited(id, feature);
+
+  return (
+    <View style={styles.offer}>
+      <Button
+        label={t(`paywall.${offer}.action`, { priceText, trialDays: trialDays ?? 0 })}
+        testID="paywall-purchase"
+        {...buttonProps}
+      />
+      <Text variant="caption" color={keepsLimit ? "warning" : "caption"} align="center">
+        {keepsLimit ? t("paywall.lifetimeKeepsLimit") : t(`paywall.${offer}.terms`, { priceText })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: spacing.sm },
+});

@@ -1,0 +1,90 @@
+import { getGracePeriodEnd } from "@toposcope/shared/entitlement";
+import dayjs from "dayjs";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Linking, Platform, StyleSheet, View } from "react-native";
+
+import { isPurchaseOwnedElsewhere } from "../../data/entitlementSync";
+import { useEntitlement } from "../../hooks/useEntitlement";
+import { useAccountEntitlementCheck } from "../../hooks/useEntitlementChecks";
+import { spacing } from "../../theme";
+import { SummitIllustration } from "../illustrations/SummitIllustration";
+import { useLimitTexts } from "../paywall/useLimitTexts";
+import { Banner, Button, Card, Text } from "../ui";
+
+const DATE_FORMAT = "D MMM YYYY";
+const SUBSCRIPTIONS_URL =
+  Platform.OS === "android"
+    ? "https://play.google.com/store/account/subscriptions"
+    : "https://apps.apple.com/account/subscriptions";
+
+export function PlanCard() {
+  const { t } = useTranslation();
+  const { tier, trial } = useEntitlement();
+  const description = usePlanDescription();
+  const { data: syncResult } = useAccountEntitlementCheck();
+
+  return (
+    <Card variant="outlined" style={styles.card}>
+      <View aria-hidden style={styles.illustration}>
+        <SummitIllustration minSkyHeight={40} />
+      </View>
+      <View style={styles.content}>
+        <View accessible style={styles.text}>
+          <Text variant="heading" testID="settings-plan">
+            {t(`settings.plan.names.${trial ? "trial" : tier}`)}
+          </Text>
+          <Text variant="caption">{description}</Text>
+        </View>
+        {tier === "premium" ? (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t("settings.plan.manage")}
+            onPress={() => void Linking.openURL(SUBSCRIPTIONS_URL)}
+          />
+        ) : (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t("settings.plan.showPlans")}
+            onPress={() => router.navigate("/paywall")}
+            testID="settings-show-plans"
+          />
+        )}
+      </View>
+      {syncResult && isPurchaseOwnedElsewhere(syncResult) && (
+        <Banner tone="warning" message={t("account.purchaseOwned")} style={styles.banner} />
+      )}
+    </Card>
+  );
+}
+
+function usePlanDescription(): string {
+  const { t } = useTranslation();
+  const limitTexts = useLimitTexts();
+  const { expiresAt, trial, ownsLifetime, isRenewalUnconfirmed } = useEntitlement();
+
+  if (expiresAt === null)
+    return t(ownsLifetime ? "settings.plan.lifetime" : "settings.plan.free", limitTexts);
+  if (isRenewalUnconfirmed) {
+    const date = dayjs(getGracePeriodEnd(expiresAt)).format(DATE_FORMAT);
+    return t("settings.plan.unconfirmed", { date });
+  }
+  const date = dayjs(expiresAt).format(DATE_FORMAT);
+  return t(trial ? "settings.plan.trial" : "settings.plan.premium", { date });
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  illustration: { height: 84, overflow: "hidden" },
+  content: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+});

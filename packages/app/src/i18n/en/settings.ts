@@ -1,0 +1,67 @@
+export const settings = {
+  title: "Settings",
+  about: "About",
+  account: "Account",
+  developer: "Developer",
+  display: "Display",
+  rename: "Change your name",
+  version: "Toposcope {{version}}",
+  signedOut: {
+    title: "Not signed in",
+    message: "Sign in to join challenges, download regions and export videos.",
+  },
+  plan: {
+    names: { free: "Free plan", lifetime: "Lifetime", premium: "Premium", trial: "Premium trial" },
+    free: "{{routeCount}} saved routes. 3D and peak finder within {{radius}}.",
+    lifetime: "3D and peak finder at any distance. {{routeCount}} saved routes.",
+    premium: "No limits. Paid until {{date}}.",
+    trial: "No limits. Free until {{date}}.",
+    unconfirmed: "The renewal could not be checked. Connect by {{date}} to keep Premium.",
+    manage: "Manage",
+    showPlans: "See plans",
+  },
+  units: { title: "Units", metric: "Metric", imperial: "Imperial" },
+  theme: { title: "Theme", system: "System", light: "Light", dark: "Dark" },
+  storage: {
+    title: "Storage",
+    used: "{{size}} used",
+    free: "{{size}} free",
+    offlineRegions: "Offline regions",
+    userData: "Routes and activities",
+    mapCache: "Map cache",
+    clear: {
+      action: "Clear map cache",
+      title: "Clear the map cache?",
+      message:
+        "Places you have viewed will need a connection again. Offline regions, routes and activities stay.",
+      confirm: "Clear",
+    },
+  },
+  permissions: {
+    title: "Permissions",
+    camera: "Camera",
+    location: "Location",
+    backgroundLocation: "Background location",
+    states: {
+      granted: "Allowed",
+      undetermined: "Off. Tap to allow.",
+      denied: "Off. Tap to allow.",
+      blocked: "Off. Tap to open your phone's settings.",
+    },
+  },
+  signOut: {
+    action: "Sign out",
+    title: "Sign out?",
+    message: "Your routes, activities and offline regions stay on this phone.",
+    confirm: "Sign out",
+    done: "You are signed out",
+  },
+  deleteAccount: {
+    action: "Delete account",
+    title: "Delete your account?",
+    message:
+      "This removes your account, challenge results and videos from the server for good. Routes and activities stay on this phone.\n\nA subscription keeps billing until you cancel it in your app store.",
+    confirm: "Delete",
+    done: "Your account is deleted",
+  },
+} as const;

@@ -1,0 +1,5 @@
+/** Metro bundles an image as an asset. */
+declare module "*.webp" {
+  const assetId: number;
+  export default assetId;
+}
