@@ -11,7 +11,13 @@ import { FREE_ENTITLEMENT, resolveEntitlement } from "@toposcope/shared/entitlem
 
 import type { SimulatorState } from "../simulator/simulatorState";
 import { updateSimulator, useSimulatorStore } from "../simulator/simulatorStore";
-import { buildPurchase, toReceipt, TRIAL_DAYS, type FakePurchase } from "./fakePurchases";
+import {
+  buildPurchase,
+  isPurchaseActive,
+  toReceipt,
+  TRIAL_DAYS,
+  type FakePurchase,
+} from "./fakePurchases";
 
 /** A store whose purchases and answers are simulator state. Its subscriptions never renew. */
 export class FakeBilling implements Billing {
@@ -31,13 +37,14 @@ export class FakeBilling implements Billing {
     if (storeAnswer === "failed") throw new Error(`The payment for plan "${planId}" was declined`);
     if (storeAnswer === "pending" || storeAnswer === "cancelled") return storeAnswer;
 
+    const now = this.clock.now();
     updateSimulator({ needsRestore: false });
-    if (purchases.some((purchase) => purchase.planId === planId && this.isActive(purchase)))
+    if (purchases.some((purchase) => purchase.planId === planId && isPurchaseActive(purchase, now)))
       return "alreadyOwned";
 
     const isTrial = planId === "yearly" && offersTrial(purchases);
     updateSimulator({
-      purchases: [...purchases, buildPurchase(planId, this.clock.now(), isTrial)],
+      purchases: [...purchases, buildPurchase(planId, now, isTrial)],
     });
     return "purchased";
   }
@@ -52,17 +59,13 @@ export class FakeBilling implements Billing {
     const { purchases, needsRestore } = await connectToStore();
     const now = this.clock.now();
     const activePurchases = purchases.filter(
-      (purchase) => !needsRestore && this.isActive(purchase),
+      (purchase) => !needsRestore && isPurchaseActive(purchase, now),
     );
     const reports = activePurchases.map((purchase) => ({
       entitlement: toEntitlement(purchase),
       checkedAt: now.toISOString(),
     }));
     return { ...resolveEntitlement(reports, now), receipts: activePurchases.map(toReceipt) };
-  }
-
-  private isActive({ expiresAt }: FakePurchase): boolean {
-    return expiresAt === null || new Date(expiresAt) > this.clock.now();
   }
 }
 

@@ -13,8 +13,7 @@ export interface FakePurchase {
   isTrial: boolean;
 }
 
-export const TEST_PLANS = ["free", "lifetime", "monthly", "yearly", "trial", "expired"] as const;
-export type TestPlan = (typeof TEST_PLANS)[number];
+export type TestPlan = PlanId | "free" | "trial" | "expired";
 
 export function buildPurchase(planId: PlanId, purchasedAt: Date, isTrial = false): FakePurchase {
   const fakePurchaseId = Math.random().toString(36).slice(2);
@@ -32,6 +31,18 @@ export function buildPurchases(plan: TestPlan, now: Date): FakePurchase[] {
   if (plan === "expired")
     return buildPurchases("trial", new Date(now.getTime() - (TRIAL_DAYS + 1) * DAY_MS));
   return [buildPurchase(plan, now)];
+}
+
+/** Returns the plan of the latest purchase. */
+export function getTestPlan(purchases: FakePurchase[], now: Date): TestPlan {
+  const purchase = purchases.at(-1);
+  if (!purchase) return "free";
+  if (!isPurchaseActive(purchase, now)) return "expired";
+  return purchase.isTrial ? "trial" : purchase.planId;
+}
+
+export function isPurchaseActive({ expiresAt }: FakePurchase, now: Date): boolean {
+  return expiresAt === null || new Date(expiresAt) > now;
 }
 
 /** Only the development server accepts this receipt. */

@@ -3,6 +3,7 @@ import type { Services } from "@toposcope/app/src/services/services";
 
 import { getApiUrl } from "../apiUrl";
 import { FakeBilling } from "../billing/FakeBilling";
+import { DeveloperScreen } from "../developer/DeveloperScreen";
 import { simulatedClock } from "../simulator/simulatedClock";
 import { attachSimulatorToWindow, useSimulatorStore } from "../simulator/simulatorStore";
 import { attachArrowKeys } from "./arrowKeys";
@@ -36,6 +37,7 @@ export function createBrowserServices(): Services {
     CameraFeed: SimulatedCameraFeed,
     clock: simulatedClock,
     connectivity: simulatedConnectivity,
+    DeveloperScreen,
     files: browserFiles,
     getFreeStorageBytes: () => useSimulatorStore.getState().freeStorageBytes,
     haptics: { playEffect: () => undefined },

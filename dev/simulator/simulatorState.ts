@@ -23,7 +23,7 @@ export interface SimulatedPose {
   hasCompass: boolean;
 }
 
-/** The phone that the browser preview simulates. */
+/** The simulated phone and app store. */
 export interface SimulatorState {
   /** Read at launch. Null uses the page's host. */
   apiUrl: string | null;
@@ -48,6 +48,8 @@ export interface SimulatorState {
   position: (LatLon & { altitudeM?: number | null; accuracyM?: number }) | null;
   /** What the store account has bought. */
   purchases: FakePurchase[];
+  /** Read at launch by a phone, which otherwise uses its own sensors, permissions and network. */
+  simulatesDevice: boolean;
   /** The result of the next purchase. "unavailable" fails every billing call. */
   storeAnswer: "purchased" | "pending" | "cancelled" | "failed" | "unavailable";
 }
@@ -83,6 +85,7 @@ export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
   },
   position: null,
   purchases: buildPurchases("lifetime", new Date()),
+  simulatesDevice: false,
   storeAnswer: "purchased",
 };
 

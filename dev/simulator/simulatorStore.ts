@@ -14,13 +14,16 @@ export function updateSimulator(patch: SimulatorPatch): void {
   useSimulatorStore.setState((state) => applySimulatorPatch(state, patch));
 }
 
-/** Restores the state from localStorage, saves each change, and sets `window.toposcopeSimulator`. */
-export function attachSimulatorToWindow(): void {
-  updateSimulator(
-    JSON.parse(localStorage.getItem(SIMULATOR_STORAGE_KEY) ?? "{}") as SimulatorPatch,
-  );
+/** Restores the state from `storage`, and saves each change there. */
+export function persistSimulator(storage: Pick<Storage, "getItem" | "setItem">): void {
   useSimulatorStore.subscribe((state) =>
-    localStorage.setItem(SIMULATOR_STORAGE_KEY, JSON.stringify(state)),
+    storage.setItem(SIMULATOR_STORAGE_KEY, JSON.stringify(state)),
   );
+  updateSimulator(JSON.parse(storage.getItem(SIMULATOR_STORAGE_KEY) ?? "{}") as SimulatorPatch);
+}
+
+/** Persists the state in localStorage, and sets `window.toposcopeSimulator`. */
+export function attachSimulatorToWindow(): void {
+  persistSimulator(localStorage);
   window.toposcopeSimulator = { getState: useSimulatorStore.getState, update: updateSimulator };
 }
