@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 
-type GatePath = "/paywall" | "/sign-in";
+import type { GatePath } from "../data/accessGate";
 
 const closeListeners = new Map<GatePath, () => void>();
 

@@ -1,3 +1,5 @@
+import { useQuery } from "@tanstack/react-query";
+import { getAccount } from "@toposcope/shared/api";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -6,14 +8,16 @@ import {
   useAccountEntitlementCheck,
   useStoreEntitlementCheck,
 } from "../../hooks/useEntitlementChecks";
+import { useUser } from "../../hooks/useUser";
 import { useAppData } from "../../providers/AppDataContext";
 import { ConfirmDialog } from "../ui";
 
-/** Keeps the entitlement current, and asks for sign-in when the server has ended the session. */
+/** Keeps user and entitlement current, and asks for sign-in when the server has ended the session. */
 export function AccountMonitor() {
   const { t } = useTranslation();
   const { store } = useAppData().session;
   const expiredEmail = useStore(store, (state) => state.expiredEmail);
+  useUserRefresh();
   useStoreEntitlementCheck();
   useAccountEntitlementCheck();
 
@@ -37,4 +41,21 @@ export function AccountMonitor() {
       testID="session-expired"
     />
   );
+}
+
+/** Picks up a display name that was changed on another phone. */
+function useUserRefresh(): void {
+  const { api: client, session } = useAppData();
+  const user = useUser();
+
+  useQuery({
+    queryKey: ["account", user?.id],
+    async queryFn() {
+      const { data } = await getAccount({ client });
+      await session.updateUser(data);
+      return data;
+    },
+    enabled: user !== null,
+    staleTime: Infinity,
+  });
 }

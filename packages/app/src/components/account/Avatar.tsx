@@ -8,10 +8,12 @@ const LARGE_AVATAR_SIZE = 48;
 interface AvatarProps {
   /** Omitted for a user who is signed out. */
   displayName?: string;
+  /** For another user. */
+  isMuted?: boolean;
   size: number;
 }
 
-export function Avatar({ displayName = "", size }: AvatarProps) {
+export function Avatar({ displayName = "", isMuted = false, size }: AvatarProps) {
   const styles = useStyles();
   const [initial] = displayName;
 
@@ -21,6 +23,7 @@ export function Avatar({ displayName = "", size }: AvatarProps) {
       style={[
         styles.avatar,
         initial !== undefined && styles.signedIn,
+        isMuted && styles.muted,
         { width: size, height: size },
       ]}
     >
@@ -29,7 +32,7 @@ export function Avatar({ displayName = "", size }: AvatarProps) {
       ) : (
         <Text
           variant={size < LARGE_AVATAR_SIZE ? "control" : "smallTitle"}
-          color="onPrimary"
+          color={isMuted ? "textSecondary" : "onPrimary"}
           allowFontScaling={false}
         >
           {initial.toUpperCase()}
@@ -47,4 +50,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.successTint,
   },
   signedIn: { backgroundColor: colors.primary },
+  muted: { backgroundColor: colors.card },
 }));

@@ -99,5 +99,9 @@ export const paywall = {
     map: "Unlock 3D beyond {{radius}}",
     peaks_one: "Unlock 1 peak beyond {{radius}}",
     peaks_other: "Unlock {{count}} peaks beyond {{radius}}",
+    allPeaks: {
+      title: "No peaks within {{radius}}",
+      message: "The summits in sight are farther than the free plan reaches.",
+    },
   },
 } as const;

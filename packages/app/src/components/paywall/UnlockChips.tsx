@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useAccessGate } from "../../hooks/useAccessGate";
+import { Chip } from "../ui";
+import { useLimitTexts } from "./useLimitTexts";
+
+export function Unlock3dChip() {
+  const { t } = useTranslation();
+  const { radius } = useLimitTexts();
+  const requestAccess = useAccessGate();
+
+  return (
+    <Chip
+      tone="floating"
+      icon="lock-closed"
+      label={t("paywall.locks.map", { radius })}
+      onPress={() => void requestAccess({ feature: "distantMap" })}
+      style={styles.leading}
+      testID="map-unlock-3d"
+    />
+  );
+}
+
+export function UnlockPeaksChip({ lockedPeakCount }: { lockedPeakCount: number }) {
+  const { t } = useTranslation();
+  const { radius } = useLimitTexts();
+  const requestAccess = useAccessGate();
+
+  return (
+    <Chip
+      tone="floating"
+      icon="lock-closed"
+      label={t("paywall.locks.peaks", { count: lockedPeakCount, radius })}
+      onPress={() => void requestAccess({ feature: "distantPeaks" })}
+      style={styles.centered}
+      testID="finder-unlock-peaks"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { alignSelf: "flex-start" },
+  centered: { alignSelf: "center" },
+});

@@ -1,0 +1,10 @@
+import { extractCode } from "./signInCode";
+
+it.each([
+  ["12", "12"],
+  ["012 345", "012345"],
+  ["99012345", "012345"],
+  ["Your code is 012345. It expires in 10 minutes.", "012345"],
+])("extracts the code from %j", (text, expected) => {
+  expect(extractCode(text)).toBe(expected);
+});
