@@ -25,7 +25,7 @@ function listLabelledNames(peaks: VisiblePeak[], size: Size): string[] {
     thicknessPx: 24,
   };
   const labels = selectLabelledPeaks(peaks, viewport.lens.focalPx, viewport.thicknessPx).map(
-    (peak) => ({ ...peak, lengthPx: 140 }),
+    (peak) => ({ ...peak, lengthPx: 160 }),
   );
   const { placements } = layOutLabels(labels, SOUTH_POSE, viewport, EMPTY_LABEL_LAYOUT);
   return labels.filter(({ id }) => placements[id]?.isVisible).map(({ name }) => name);
@@ -39,7 +39,7 @@ test("labels Serles and Habicht facing south from Hafelekarspitze", async ({ bro
     HAFELEKARSPITZE,
   );
 
-  const names = listLabelledNames(panorama.peaks, { width: 390, height: 760 });
+  const names = listLabelledNames(panorama.peaks, { width: 390, height: 844 });
 
   expect(names).toEqual(expect.arrayContaining(["Serles", "Habicht"]));
 });

@@ -76,7 +76,7 @@ const HYSTERESIS_PX = 6;
 const MAX_BEARING_DEG = 75;
 const ROUNDING_TOLERANCE_PX = 0.01;
 
-/** Returns the distance from a screen point to the unobstructed area's edge; negative outside. */
+/** Returns the distance from a screen point to the nearest control; negative under one. */
 function getClearancePx({ x, y }: Point, { lens, insets }: LabelViewport): number {
   "worklet";
   const { top, bottom, corner } = insets;
@@ -85,7 +85,7 @@ function getClearancePx({ x, y }: Point, { lens, insets }: LabelViewport): numbe
   const toCornerPx = corner
     ? Math.max(toRightPx - corner.width, toBottomPx - corner.height)
     : Infinity;
-  return Math.min(x, y - top, toRightPx, toBottomPx, toCornerPx);
+  return Math.min(y - top, toBottomPx, toCornerPx);
 }
 
 /** Returns the extent of the unobstructed area along the world's vertical through the centre. */
@@ -121,7 +121,8 @@ function projectLabels(
     if (!summit) continue;
 
     const screenSummit = convertLevelToScreen(summit, pose.rollDeg, viewport.lens);
-    const clearancePx = getClearancePx(screenSummit, viewport);
+    const toSideEdgePx = Math.min(screenSummit.x, viewport.lens.width - screenSummit.x);
+    const clearancePx = Math.min(toSideEdgePx, getClearancePx(screenSummit, viewport));
     entries.push({
       label,
       summit,
@@ -200,6 +201,7 @@ export function layOutLabels(
     const root = convertLevelToScreen({ x: rootX, y: rowY }, pose.rollDeg, lens);
     const tip = getLabelTip(root, label.lengthPx - thicknessPx, layout);
     const leaderPx = side === "above" ? summit.y - rowY : rowY - summit.y;
+    // A label may cross a side edge, so that it stays for as long as its summit is in view.
     const clearancePx = Math.min(
       getClearancePx(root, viewport) - thicknessPx / 2,
       getClearancePx(tip, viewport) - thicknessPx / 2,
