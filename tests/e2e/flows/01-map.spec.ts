@@ -20,9 +20,15 @@ test("a tap on a peak's label opens its sheet", async ({ page, phone }) => {
   await expect(page.getByTestId("peak-elevation")).toHaveText(/^3,500\s*m$/);
 });
 
-test("in 3D the summit's symbol is where MapLibre draws the position", async ({ page, phone }) => {
+test("after a switch to 3D the summit's symbol is at the position marker", async ({
+  page,
+  phone,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await phone.launchApp({ stores: { "toposcope.map": { is3d: true } } });
+  await phone.launchApp({ stores: { "toposcope.map": { is3d: false } } });
+  await waitForMapIdle(page);
+
+  await page.getByTestId("map-view-mode").click();
   await waitForMapIdle(page);
 
   const symbol = (await getMapLabel(page, SUMMIT_NAME).locator(".symbol").boundingBox())!;

@@ -5,10 +5,11 @@ import { createStyle } from "../style/createStyle";
 import { MAX_PITCH_DEG } from "./cameraController";
 
 export function createMap(state: MapState, camera: MapCamera): MapLibreMap {
+  const style = createStyle(state);
   try {
     return new MapLibreMap({
       container: document.body,
-      style: createStyle(state),
+      style,
       center: camera.center,
       zoom: camera.zoom,
       bearing: camera.bearingDeg,

@@ -129,7 +129,10 @@ export class MapController {
   /** The terrain stays raised until a switch to 2D has levelled the camera. */
   private applyStyle(): void {
     const is3d = this.state.is3d || this.map.getPitch() > 0;
-    this.map.setStyle(createStyle({ ...this.state, is3d }), { validate: false });
+    const style = createStyle({ ...this.state, is3d });
+    // The style diff of MapLibre 5.24 throws when the terrain is among the differences.
+    if (is3d !== Boolean(this.map.getTerrain())) this.map.setTerrain(style.terrain ?? null);
+    this.map.setStyle(style, { validate: false });
     if (!is3d) this.map.setMaxPitch(0);
   }
 
