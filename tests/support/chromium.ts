@@ -7,7 +7,13 @@ export function getChromiumOptions(): LaunchOptions {
 
   return {
     executablePath,
-    // SwiftShader provides WebGL on machines that have no GPU.
-    args: ["--use-angle=swiftshader", "--enable-unsafe-swiftshader", "--disable-quic"],
+    // SwiftShader provides WebGL without a GPU. Chromium's own software path draws the rest faster.
+    args: [
+      "--use-angle=swiftshader",
+      "--enable-unsafe-swiftshader",
+      "--disable-gpu-compositing",
+      "--disable-gpu-rasterization",
+      "--disable-quic",
+    ],
   };
 }
