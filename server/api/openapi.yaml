@@ -163,6 +163,101 @@ paths:
               schema: { $ref: "#/components/schemas/Entitlement" }
         default: { $ref: "#/components/responses/Failure" }
 
+  /challenges:
+    get:
+      operationId: listChallenges
+      tags: [challenges]
+      summary: Lists the 24 latest challenges that have started, latest first.
+      responses:
+        "200":
+          description: The challenges.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: "#/components/schemas/Challenge" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /challenges/current:
+    get:
+      operationId: getCurrentChallenge
+      tags: [challenges]
+      summary: Returns the challenge of the current month in UTC, or 404 when there is none.
+      responses:
+        "200":
+          description: The challenge.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Challenge" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /challenges/results:
+    get:
+      operationId: listChallengeResults
+      tags: [challenges]
+      summary: Lists the user's entries in the 24 latest challenges that they took part in.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "200":
+          description: The entries, latest first.
+          content:
+            application/json:
+              schema:
+                type: array
+                items: { $ref: "#/components/schemas/LeaderboardEntry" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /challenges/{id}/leaderboard:
+    get:
+      operationId: getLeaderboard
+      tags: [challenges]
+      summary: Returns the first 50 entries, and the user's own entry and progress.
+      description: >-
+        The WebSocket /challenges/{id}/live sends the same body on connection and after each change.
+        It takes the access token as the Authorization header, or as the subprotocols "bearer" and
+        the token.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The leaderboard.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Leaderboard" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /challenges/{id}/progress:
+    post:
+      operationId: submitChallengeProgress
+      tags: [challenges]
+      summary: Counts a verified climb. Repeating its activityId and peakId, or its peak, changes nothing.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/ProgressSubmission" }
+      responses:
+        "200":
+          description: The user's progress, including this climb.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ChallengeProgress" }
+        "422":
+          description: The climb does not count, and repeating the request does not change that.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [code, message]
+                properties:
+                  code: { $ref: "#/components/schemas/ProgressRefusal" }
+                  message: { type: string }
+        default: { $ref: "#/components/responses/Failure" }
+
   /coverage:
     get:
       operationId: getCoverage
@@ -606,6 +701,100 @@ components:
             True when expiresAt has passed and the store has not been reached since. Premium then
             holds for 14 days.
           type: boolean
+
+    Challenge:
+      type: object
+      required: [id, month, title, peakIds, peaks, startsAt, endsAt]
+      properties:
+        id: { type: string }
+        month: { type: string, example: 2027-01 }
+        title: { type: string }
+        peakIds:
+          description: The id of each of peaks.
+          type: array
+          items: { type: string }
+        peaks:
+          type: array
+          items: { $ref: "#/components/schemas/ChallengePeak" }
+        startsAt: { type: string, format: date-time }
+        endsAt:
+          description: The first instant of the next month in UTC, which is outside the challenge.
+          type: string
+          format: date-time
+
+    ChallengePeak:
+      type: object
+      required: [id, name, lat, lon, elevationM]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        lat: { type: number, format: double }
+        lon: { type: number, format: double }
+        elevationM: { type: number, format: double, nullable: true }
+
+    ProgressSubmission:
+      type: object
+      required: [peakId, activityId, verified]
+      properties:
+        peakId: { type: string, minLength: 1, maxLength: 64 }
+        activityId: { type: string, minLength: 1, maxLength: 64 }
+        verified: { type: boolean }
+        climbedAt:
+          description: Defaults to the time of the request.
+          type: string
+          format: date-time
+
+    ProgressRefusal:
+      type: string
+      enum:
+        - climb_unverified
+        - climb_in_future
+        - climb_outside_month
+        - peak_not_in_challenge
+        - challenge_closed
+
+    ChallengeProgress:
+      type: object
+      required: [count, climbs]
+      properties:
+        count: { type: integer }
+        climbs:
+          type: array
+          items: { $ref: "#/components/schemas/CountedClimb" }
+
+    CountedClimb:
+      type: object
+      required: [peakId, climbedAt]
+      properties:
+        peakId: { type: string }
+        climbedAt: { type: string, format: date-time }
+
+    Leaderboard:
+      type: object
+      required: [entries, participantCount, ownEntry, ownProgress]
+      properties:
+        entries:
+          description: Ordered by rank, then by who reached the count first.
+          type: array
+          items: { $ref: "#/components/schemas/LeaderboardEntry" }
+        participantCount: { type: integer }
+        ownEntry:
+          description: Null until one of the user's climbs has counted.
+          nullable: true
+          allOf: [{ $ref: "#/components/schemas/LeaderboardEntry" }]
+        ownProgress: { $ref: "#/components/schemas/ChallengeProgress" }
+
+    LeaderboardEntry:
+      type: object
+      required: [challengeId, displayName, count, rank, isOwn]
+      properties:
+        challengeId: { type: string }
+        displayName: { type: string }
+        count: { type: integer }
+        rank:
+          description: Equal counts share a rank, as in 1, 2, 2, 4.
+          type: integer
+        isOwn: { type: boolean }
 
     Coverage:
       type: object

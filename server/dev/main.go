@@ -9,6 +9,7 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/gin-contrib/cors"
@@ -17,6 +18,7 @@ import (
 
 	"toposcope/server/dev/fakebilling"
 	"toposcope/server/dev/fakeweather"
+	"toposcope/server/dev/samplechallenges"
 	"toposcope/server/internal/app"
 	"toposcope/server/internal/auth"
 	"toposcope/server/internal/config"
@@ -64,6 +66,9 @@ func run(ctx context.Context) error {
 		return err
 	}
 	if err := loadData(ctx, storage, devSettings.RegionDirectory, os.Stdout); err != nil {
+		return err
+	}
+	if err := samplechallenges.Load(ctx, storage.DB, time.Now()); err != nil {
 		return err
 	}
 	return runApp(ctx, settings, storage)

@@ -26,6 +26,6 @@ func newRootCommand() *cobra.Command {
 		// Arguments are valid at this point, so the usage text would not explain a later error.
 		PersistentPreRun: func(command *cobra.Command, _ []string) { command.SilenceUsage = true },
 	}
-	command.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand(), newImportCommand())
+	command.AddCommand(newServeCommand(), newWorkerCommand(), newMigrateCommand(), newImportCommand(), newChallengeCommand())
 	return command
 }

@@ -8,6 +8,7 @@ import (
 	"toposcope/server/internal/auth"
 	"toposcope/server/internal/cablecars"
 	"toposcope/server/internal/catalog"
+	"toposcope/server/internal/challenges"
 	"toposcope/server/internal/config"
 	"toposcope/server/internal/coverage"
 	"toposcope/server/internal/dataset"
@@ -41,6 +42,7 @@ type (
 	authHandler        = auth.Handler
 	cableCarsHandler   = cablecars.Handler
 	catalogHandler     = catalog.Handler
+	challengesHandler  = challenges.Handler
 	coverageHandler    = coverage.Handler
 	entitlementHandler = entitlement.Handler
 	healthHandler      = health.Handler
@@ -58,6 +60,7 @@ type handlers struct {
 	*authHandler
 	*cableCarsHandler
 	*catalogHandler
+	*challengesHandler
 	*coverageHandler
 	*entitlementHandler
 	*healthHandler
@@ -84,12 +87,14 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	queue := jobs.NewQueue(dependencies.Redis)
 	accountOperations := &account.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Queue: queue}
 	authOperations := auth.NewHandler(sessions, dependencies.Redis, dependencies.Mailer)
+	challengeOperations := challenges.NewHandler(dependencies.DB, dependencies.Redis, sessions.AuthenticateRequest)
 	entitlementOperations := &entitlement.Handler{DB: dependencies.DB, Queue: queue, Verifiers: dependencies.ReceiptVerifiers}
 	router, err := httpserver.NewRouter(handlers{
 		accountHandler:     accountOperations,
 		authHandler:        authOperations,
 		cableCarsHandler:   &cablecars.Handler{DB: dependencies.DB},
 		catalogHandler:     &catalog.Handler{DB: dependencies.DB, Cache: cache},
+		challengesHandler:  challengeOperations,
 		coverageHandler:    &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
 		entitlementHandler: entitlementOperations,
 		healthHandler:      &health.Handler{},
@@ -107,9 +112,11 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	router.GET(challenges.LiveRoute, challengeOperations.StreamLeaderboard)
 	backgroundJobs := []jobs.Job{
 		accountOperations.NewFileDeletionJob(),
 		authOperations.NewCleanupJob(),
+		challengeOperations.NewCreationJob(),
 		entitlementOperations.NewRecheckJob(),
 		entitlementOperations.NewRecheckSchedulingJob(),
 		weatherOperations.NewRefreshJob(),
