@@ -1,3 +1,4 @@
+export * from "./aerialView";
 export * from "./computePanorama";
 export * from "./distanceBands";
 export { MIN_IMAGE_ALTITUDE_DEG } from "./image/imageLayout";

@@ -3,11 +3,14 @@ import {
   computePanorama,
   loadPeakCatalog,
   loadScene,
+  renderAerialView,
   renderImage,
+  type AerialView,
   type Panorama,
   type PanoramaImage,
   type PanoramaImageRequest,
   type Scene,
+  type Summit,
 } from "../panorama";
 import {
   analyzeImport,
@@ -35,6 +38,8 @@ export type TerrainService = {
   /** Tiles that cannot be loaded are reported in the result, and retried by the next call. */
   computePanorama: (viewpoint: LatLon) => Promise<Panorama>;
   renderPanoramaImage: (request: PanoramaImageRequest) => Promise<PanoramaImage>;
+  /** Resolves to null where the server has no terrain. */
+  renderAerialView: (summits: Summit[]) => Promise<AerialView | null>;
   /** A sample is null where the server has no terrain. Rejects when a tile cannot be loaded. */
   sampleTerrain: (points: LatLon[]) => Promise<(TerrainSample | null)[]>;
   /** Rejects with a `RoutingError`. Legs that the previous request had are not recomputed. */
@@ -87,6 +92,7 @@ export function createTerrainService({
     async renderPanoramaImage({ viewpoint, bounds }) {
       return { bounds, uri: await encodeImage(renderImage(await getScene(viewpoint), bounds)) };
     },
+    renderAerialView: (summits) => renderAerialView(loader, summits, encodeImage),
     sampleTerrain: (points) => sampleTerrain(loader, points),
     planRoute: (request) => router.planRoute(request),
     snapWaypoint: (request) => router.snapWaypoint(request),
