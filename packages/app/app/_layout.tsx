@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 
 import { AccountMonitor } from "../src/components/account/AccountMonitor";
+import { ChallengeMonitor } from "../src/components/challenges/ChallengeMonitor";
 import { OnboardingScreen } from "../src/components/onboarding/OnboardingScreen";
 import { RecoveryDialog } from "../src/components/tracking/RecoveryDialog";
 import { LayoutProviders } from "../src/providers/LayoutProviders";
@@ -18,6 +19,7 @@ export default function RootLayout() {
     <LayoutProviders>
       {isOnboarded ? <Stack screenOptions={{ headerShown: false }} /> : <OnboardingScreen />}
       <AccountMonitor />
+      <ChallengeMonitor />
       <RecoveryDialog />
     </LayoutProviders>
   );

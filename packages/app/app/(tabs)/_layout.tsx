@@ -51,6 +51,14 @@ export default function TabLayout() {
           tabBarButtonTestID: "tab-activities",
         }}
       />
+      <Tabs.Screen
+        name="challenges"
+        options={{
+          title: t("challenges.title"),
+          tabBarIcon: createTabIcon("trophy", "trophy-outline"),
+          tabBarButtonTestID: "tab-challenges",
+        }}
+      />
     </Tabs>
   );
 }

@@ -3,6 +3,7 @@ import type { Bbox } from "@toposcope/shared/geo";
 import { formatTileKey, type TileReader } from "@toposcope/shared/tiles";
 import type { AxiosAdapter } from "axios";
 
+import { ChallengeSync } from "../challenges/challengeSync";
 import type { Database, OpenDatabase } from "../db/database";
 import { MAP_SCHEMA } from "../db/map/mapSchema";
 import { openMigratedDatabase } from "../db/schema";
@@ -24,6 +25,7 @@ export interface AppData {
   api: ApiClient;
   /** Reads through map.db. For public JSON data that has to work offline. */
   cachedApi: ApiClient;
+  challengeSync: ChallengeSync;
   responseCache: ResponseCache;
   session: Session;
   readTile: TileReader;
@@ -65,11 +67,13 @@ export async function openAppData(options: AppDataOptions): Promise<AppData> {
     clock,
     maxSizeBytes: MAX_CACHE_SIZE_BYTES,
   });
+  const api = createAuthenticatedApi(http, session);
   const cachedApi = createCachedApi(responseCache);
 
   return {
-    api: createAuthenticatedApi(http, session),
+    api,
     cachedApi,
+    challengeSync: new ChallengeSync({ ...options, api, cachedApi, session, userDatabase }),
     responseCache,
     session,
     readTile: async (kind, address) =>

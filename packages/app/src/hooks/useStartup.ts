@@ -11,6 +11,7 @@ import { useOnboardingStore } from "../stores/onboardingStore";
 import { usePlannerStore } from "../stores/plannerStore";
 import { usePositionStore } from "../stores/positionStore";
 import { useSettingsStore } from "../stores/settingsStore";
+import { useStandingsStore } from "../stores/standingsStore";
 import { loadFonts } from "../theme/loadFonts";
 import { getSharedAppData } from "../tracking/sharedInstances";
 
@@ -22,6 +23,7 @@ const PERSISTED_STORES = [
   usePlannerStore,
   usePositionStore,
   useSettingsStore,
+  useStandingsStore,
 ];
 
 /** Loads fonts and settings and opens the databases, then hides the splash screen. */

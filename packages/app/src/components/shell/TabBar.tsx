@@ -2,6 +2,8 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSyncQueue } from "../../hooks/challenges/useSyncQueue";
+import { useUser } from "../../hooks/useUser";
 import { createStyles, spacing, useTheme } from "../../theme";
 import { Icon, OfflineIndicator, Text, Touchable, type IconName } from "../ui";
 
@@ -9,10 +11,12 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const user = useUser();
+  const { pendingCount } = useSyncQueue();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <OfflineIndicator />
+      <OfflineIndicator pendingCount={user ? pendingCount : 0} />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { title, tabBarIcon, tabBarButtonTestID } = descriptors[route.key]!.options;

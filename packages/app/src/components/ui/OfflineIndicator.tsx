@@ -6,17 +6,20 @@ import { createStyles, spacing } from "../../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-/** A full-width strip that shows only while the phone is offline. The tab bar includes one. */
-export function OfflineIndicator() {
+/** A full-width strip that shows only while the phone is offline or climbs wait to sync. */
+export function OfflineIndicator({ pendingCount = 0 }: { pendingCount?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (useIsOnline()) return null;
+  const isOnline = useIsOnline();
+  if (isOnline && pendingCount === 0) return null;
+
+  const pendingKey = isOnline ? "challenges.sync.pending" : "challenges.sync.offlinePending";
 
   return (
     <View role="status" aria-live="polite" style={styles.strip} testID="offline-indicator">
-      <Icon name="cloud-offline" size={13} color="textSecondary" />
+      <Icon name={isOnline ? "sync" : "cloud-offline"} size={13} color="textSecondary" />
       <Text variant="smallLabel" color="textSecondary" style={styles.label}>
-        {t("common.offline")}
+        {pendingCount > 0 ? t(pendingKey, { count: pendingCount }) : t("common.offline")}
       </Text>
     </View>
   );

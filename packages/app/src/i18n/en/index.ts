@@ -1,6 +1,7 @@
 import { account } from "./account";
 import { activities } from "./activities";
 import { cableCar } from "./cableCar";
+import { challenges } from "./challenges";
 import { chart } from "./chart";
 import { common } from "./common";
 import { details } from "./details";
@@ -27,6 +28,7 @@ export const en = {
   account,
   activities,
   cableCar,
+  challenges,
   chart,
   common,
   details,

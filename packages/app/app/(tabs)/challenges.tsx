@@ -1,0 +1,5 @@
+import { ChallengesScreen } from "../../src/components/challenges/ChallengesScreen";
+
+export default function ChallengesRoute() {
+  return <ChallengesScreen />;
+}
