@@ -16,15 +16,8 @@ import {
   STEEPNESS_COLORS,
   type SteepnessFilter,
 } from "../mapProtocol";
-import { parseColor } from "../style/color";
-import {
-  createImage,
-  createSolidImage,
-  getAncestor,
-  listDescendants,
-  magnifyGrid,
-  setPixel,
-} from "./raster";
+import { parseColor, type Rgb } from "../style/color";
+import { createImage, getAncestor, listDescendants, magnifyGrid, setPixel } from "./raster";
 
 /** 512 × 512 values each. */
 export interface SteepnessTile {
@@ -45,6 +38,8 @@ const MAX_CACHED_TILE_COUNT = 24;
 const OPACITY = 0.55;
 const FILTERED_OUT_OPACITY = 0.16;
 const NO_DATA_RGB = parseColor(NO_DATA_COLOR);
+const HATCH_RGB = parseColor("#d1d5db");
+const HATCH_PERIOD_PX = 16;
 const BAND_RGBS = new Map(
   Object.entries(STEEPNESS_COLORS).map(([band, color]) => [band, parseColor(color)]),
 );
@@ -119,15 +114,19 @@ export function createSteepnessLoader(elevationLoader: ElevationLoader): Steepne
   return loadSteepness;
 }
 
-/** Ground without a computed slope is grey, because clear ground reads as safe. */
-export function paintSteepness(tile: SteepnessTile | null): RgbaImage {
-  if (!tile) return createSolidImage(NO_DATA_RGB, OPACITY);
+/** Stripes tell the grey from shaded rock and from the dark theme's ground. */
+function getHatchColor(index: number): Rgb {
+  const diagonal = (index % SIZE) + Math.floor(index / SIZE);
+  return diagonal % HATCH_PERIOD_PX < HATCH_PERIOD_PX / 2 ? NO_DATA_RGB : HATCH_RGB;
+}
 
+/** Ground without a computed slope is hatched in grey, because clear ground reads as safe. */
+export function paintSteepness(tile: SteepnessTile | null): RgbaImage {
   const image = createImage(SIZE);
-  for (let index = 0; index < tile.slopesDeg.length; index++) {
-    const slopeDeg = tile.slopesDeg[index]!;
-    if (Number.isNaN(slopeDeg)) {
-      setPixel(image, index, NO_DATA_RGB, OPACITY);
+  for (let index = 0; index < SIZE * SIZE; index++) {
+    const slopeDeg = tile?.slopesDeg[index] ?? NaN;
+    if (!tile || Number.isNaN(slopeDeg)) {
+      setPixel(image, index, getHatchColor(index), OPACITY);
       continue;
     }
     const color = BAND_RGBS.get(getSlopeBand(slopeDeg));

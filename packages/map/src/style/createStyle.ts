@@ -32,7 +32,8 @@ export function createStyle(state: MapState): StyleSpecification {
     ...(state.is3d && { terrain: { source: "mesh" } }),
     sky: {
       "sky-color": palette.sky,
-      "horizon-color": palette.horizon,
+      // Haze beyond the terrain has the fog colour; another one here would show as a band.
+      "horizon-color": palette.fog,
       "fog-color": palette.fog,
       "sky-horizon-blend": 0.55,
       "horizon-fog-blend": 0.8,

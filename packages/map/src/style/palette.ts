@@ -49,8 +49,7 @@ const WINTER_SURFACES: typeof SUMMER_SURFACES = {
 
 const LIGHT_INKS = {
   sky: "#7db4ee",
-  horizon: "#e8f1fb",
-  fog: "#dce8f6",
+  fog: "#e3edf9",
   casing: "#ffffff",
   road: "#ffffff",
   majorRoad: "#fef3c7",
@@ -70,8 +69,7 @@ const LIGHT_INKS = {
 
 const DARK_INKS: typeof LIGHT_INKS = {
   sky: "#0b1220",
-  horizon: "#3b5070",
-  fog: "#27374f",
+  fog: "#324562",
   casing: "#0f172a",
   road: "#8d9bb0",
   majorRoad: "#b9b08f",

@@ -28,12 +28,12 @@ export function LayerTile({ label, icon, isOn, ...props }: LayerTileProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tile: { width: "25%", gap: 6 },
+  tile: { width: "25%", gap: 6, paddingHorizontal: spacing.xs },
   face: {
     height: 56,
     alignItems: "center",
     justifyContent: "center",
-    marginHorizontal: spacing.xs,
+
     borderWidth: 2,
     borderColor: colors.card,
     borderRadius: radii.card,

@@ -30,7 +30,7 @@ export const layers = {
     avalancheTerrain: "Avalanche terrain",
     extreme: "Extreme",
     caveat:
-      "A 30 m model misses short steep steps and does not replace the avalanche bulletin. Grey: no data.",
+      "A 30 m model misses short steep steps and does not replace the avalanche bulletin. Stripes: no data.",
     zoomIn: "Zoom in to see steepness",
   },
   snowDepth: {
