@@ -9,8 +9,10 @@ import { MapController } from "../view/mapController";
 
 let startedController: Promise<MapController> | undefined;
 
-function getController(): Promise<MapController> {
-  return startedController ?? Promise.reject(new Error('Method "start" has not been called.'));
+/** Resolves to undefined after a failed start, whose error only `start` reports. */
+async function getController(): Promise<MapController | undefined> {
+  if (!startedController) throw new Error('Method "start" has not been called.');
+  return startedController.catch(() => undefined);
 }
 
 /** Labels are measured before they are drawn, so their fonts cannot load lazily. */
@@ -25,10 +27,10 @@ const app: Endpoint<MapAppMethods, MapEvent> = connectToApp<MapMethods, MapEvent
     startedController ??= loadFonts().then(() => MapController.start(app, state, camera));
     await startedController;
   },
-  updateState: async (changes) => (await getController()).updateState(changes),
-  moveCamera: async (move) => (await getController()).camera.moveCamera(move),
+  updateState: async (changes) => (await getController())?.updateState(changes),
+  moveCamera: async (move) => (await getController())?.camera.moveCamera(move),
   fitPoints: async ({ points, ...options }) =>
-    (await getController()).camera.fitPoints(points, options),
-  projectPoint: async (point) => (await getController()).projectPoint(point),
-  retryFailedTiles: async () => (await getController()).retryFailedTiles(),
+    (await getController())?.camera.fitPoints(points, options),
+  projectPoint: async (point) => (await getController())?.projectPoint(point) ?? null,
+  retryFailedTiles: async () => (await getController())?.retryFailedTiles(),
 });

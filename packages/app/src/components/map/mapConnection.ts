@@ -56,7 +56,6 @@ export function createMapConnection(initialCamera: MapCamera) {
     startPage(page: MapPage, state: MapState): Promise<void> {
       session = { page, state };
       const started = page.request("start", { state, camera: handle.getCamera() });
-      // A command fails when the start does, which the caller reports.
       const commanded = pendingCommand?.(page);
       pendingCommand = null;
       return Promise.all([started, commanded]).then(() => undefined, ignoreClosedBridge);
