@@ -2,8 +2,7 @@ import type { MapFeature } from "@toposcope/map/mapProtocol";
 import { useTranslation } from "react-i18next";
 
 import { useCableCar } from "../../hooks/useCableCar";
-import { useDistanceM } from "../../hooks/useDistanceM";
-import { useFormat } from "../../hooks/useFormat";
+import { useDistanceText } from "../../hooks/useDistance";
 import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";
 import { DetailStatus } from "../details/DetailStatus";
 import { formatSeason, joinFacts } from "../details/detailText";
@@ -13,11 +12,10 @@ import { TimetableSection } from "./TimetableSection";
 
 export function CableCarSheet({ feature, ...callbacks }: SheetCallbacks & { feature: MapFeature }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const query = useCableCar(feature.id);
   const cableCar = query.data;
-  const location = cableCar?.bottom ?? feature;
-  const distanceM = useDistanceM(location);
+  const { lat, lon } = cableCar?.bottom ?? feature;
+  const distanceText = useDistanceText({ lat, lon });
   const kindName = cableCar ? t(`cableCar.kinds.${cableCar.kind}`) : t("cableCar.lift");
   const seasons = cableCar?.seasons ?? [];
 
@@ -25,12 +23,8 @@ export function CableCarSheet({ feature, ...callbacks }: SheetCallbacks & { feat
     <DetailSheet
       kind="cable-car"
       title={feature.name || kindName}
-      subtitle={joinFacts([
-        feature.name && kindName,
-        distanceM !== null &&
-          t("details.distanceAway", { distance: format.distance(distanceM).text }),
-      ])}
-      location={location}
+      subtitle={joinFacts([feature.name && kindName, distanceText])}
+      location={{ lat, lon }}
       rows={
         seasons.length > 0 && (
           <ListRow

@@ -85,7 +85,9 @@ function Rides({ day, now }: { day: OperatingDay; now: Date }) {
           subtitle={formatHeadway(interval)}
           trailing={
             interval === nextInterval &&
-            interval.start.instant <= now && <Chip tone="primary" label={t("cableCar.running")} />
+            interval.start.instant <= now && (
+              <Chip tone="primary" label={t("cableCar.scheduledNow")} />
+            )
           }
           testID="cable-car-interval"
         />

@@ -24,8 +24,8 @@ interface DetailSheetProps extends SheetCallbacks {
   title: string;
   /** Null while it loads. */
   subtitle: string | null;
-  /** The point that the rows and buttons common to every sheet refer to. */
-  location: LatLon & { name?: string | null };
+  /** What the common rows and buttons refer to. A route ends exactly at a named location. */
+  location: LatLon & { name?: string };
   /** The sheet's own footer button. */
   button?: ReactNode;
   /** The sheet's own rows at the end of the content. */
@@ -38,7 +38,6 @@ export function DetailSheet(props: DetailSheetProps) {
   const { kind, location, button, rows, children, onClose, onHeightChange } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const { lat, lon, name } = location;
   const coordinates = format.coordinates(location);
 
   return (
@@ -48,7 +47,7 @@ export function DetailSheet(props: DetailSheetProps) {
       footer={
         <ButtonRow>
           {button}
-          <RouteHereButton destination={{ lat, lon, name: name || undefined }} />
+          <RouteHereButton destination={location} />
         </ButtonRow>
       }
       onClose={onClose}

@@ -39,13 +39,19 @@ export function ForecastSection({
   const selectedDay = days.find((day) => day.date === selectedDate) ?? days[0];
   const timeZone = knownTimeZone ?? forecast?.timeZone;
   const age = forecast ? formatAge(forecast.fetchedAt, now) : "";
-  const title = forecast
-    ? t("forecast.titleAtElevation", { elevation: format.elevation(forecast.elevationM).text })
-    : t("forecast.title");
 
   return (
     <View testID="forecast">
-      <SectionHeading title={title} />
+      <SectionHeading
+        title={t("forecast.title")}
+        trailing={
+          forecast && (
+            <Text variant="caption">
+              {t("forecast.atElevation", { elevation: format.elevation(forecast.elevationM).text })}
+            </Text>
+          )
+        }
+      />
       <Card style={styles.card}>
         {forecast && isForecastOutdated(forecast, now) && (
           <Chip

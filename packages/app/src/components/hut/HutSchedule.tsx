@@ -15,6 +15,11 @@ const STATUS_CHIPS: Record<HutStatus, { tone: ChipTone; icon: IconName }> = {
   unknown: { tone: "neutral", icon: "help-circle" },
 };
 
+/** Surrounds the dash of "10:00–21:00" with word joiners, so that no line breaks at it. */
+function joinRanges(text: string): string {
+  return text.replace(/\b[–-]\b/g, "\u2060$&\u2060");
+}
+
 export function HutSchedule({ hut }: { hut: Hut }) {
   const { t } = useTranslation();
   const now = useNow();
@@ -40,7 +45,7 @@ export function HutSchedule({ hut }: { hut: Hut }) {
         />
         <ListRow
           icon="restaurant-outline"
-          title={hut.diningHours ?? t("hut.notPublished")}
+          title={hut.diningHours ? joinRanges(hut.diningHours) : t("hut.notPublished")}
           truncatesTitle={false}
           subtitle={t("hut.diningHours")}
         />

@@ -1,7 +1,7 @@
 import type { MapFeature } from "@toposcope/map/mapProtocol";
 import { useTranslation } from "react-i18next";
 
-import { useDistanceM } from "../../hooks/useDistanceM";
+import { useDistanceText } from "../../hooks/useDistance";
 import { useFormat } from "../../hooks/useFormat";
 import { useHut } from "../../hooks/useHut";
 import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";
@@ -17,7 +17,7 @@ import { NearbyCableCars } from "./NearbyCableCars";
 export function HutSheet({ feature, ...callbacks }: SheetCallbacks & { feature: MapFeature }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const distanceM = useDistanceM(feature);
+  const distanceText = useDistanceText(feature);
   const query = useHut(feature.id);
 
   const hut = query.data;
@@ -32,8 +32,7 @@ export function HutSheet({ feature, ...callbacks }: SheetCallbacks & { feature: 
       subtitle={joinFacts([
         t("hut.kind"),
         elevationM !== null && format.elevation(elevationM).text,
-        distanceM !== null &&
-          t("details.distanceAway", { distance: format.distance(distanceM).text }),
+        distanceText,
       ])}
       location={feature}
       button={

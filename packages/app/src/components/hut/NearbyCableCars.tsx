@@ -1,8 +1,10 @@
 import type { NearbyCableCar, Station } from "@toposcope/shared/api";
+import { getCableCarDay } from "@toposcope/shared/schedule";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormat, type Format } from "../../hooks/useFormat";
+import { useNow } from "../../hooks/useNow";
 import { useSelectionStore } from "../../stores/selectionStore";
 import { spacing } from "../../theme";
 import { NextDepartures } from "../cableCar/NextDepartures";
@@ -10,13 +12,19 @@ import { Card, Icon, SectionHeading, Text } from "../ui";
 
 export function NearbyCableCars({ cableCars }: { cableCars: NearbyCableCar[] }) {
   const { t } = useTranslation();
+  const now = useNow();
   if (cableCars.length === 0) return null;
+
+  const operating = cableCars.filter(
+    ({ cableCar }) => getCableCarDay(cableCar, "up", now).state === "operating",
+  );
+  const operatingFirst = [...new Set([...operating, ...cableCars])];
 
   return (
     <View>
       <SectionHeading title={t("hut.nearbyCableCars")} />
       <View style={styles.cards}>
-        {cableCars.map((nearby) => (
+        {operatingFirst.map((nearby) => (
           <CableCarCard key={nearby.cableCar.id} {...nearby} />
         ))}
       </View>
@@ -45,7 +53,7 @@ function CableCarCard({ cableCar, distanceM }: NearbyCableCar) {
           <Text variant="caption">{format.distance(distanceM).text}</Text>
           <Icon name="chevron-forward" size={18} color="caption" />
         </View>
-        {stations.every(Boolean) && <Text variant="caption">{stations.join(" – ")}</Text>}
+        {stations.every(Boolean) && <Text variant="caption">{stations.join(" → ")}</Text>}
       </View>
       <NextDepartures cableCar={cableCar} />
     </Card>

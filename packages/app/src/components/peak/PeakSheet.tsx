@@ -3,7 +3,7 @@ import countryNames from "countries-list/minimal/countries.en.min.json";
 import { useTranslation } from "react-i18next";
 
 import { usePeakClimbs } from "../../hooks/useClimbs";
-import { useDistanceM } from "../../hooks/useDistanceM";
+import { useDistanceM } from "../../hooks/useDistance";
 import { usePeak } from "../../hooks/usePeak";
 import { useMapStore } from "../../stores/mapStore";
 import { showOnMap } from "../../stores/selectionStore";

@@ -1,11 +1,12 @@
 import type { LatLon } from "@toposcope/shared/geo";
 import { useTranslation } from "react-i18next";
 
-import { useDistanceM } from "../../hooks/useDistanceM";
+import { useDistanceText } from "../../hooks/useDistance";
 import { useFormat } from "../../hooks/useFormat";
 import { useTerrainSample } from "../../hooks/useTerrainSample";
 import { radii } from "../../theme";
 import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";
+import { joinFacts } from "../details/detailText";
 import { ForecastSection } from "../forecast/ForecastSection";
 import { Banner, Skeleton, Stat, StatRow } from "../ui";
 import { SlopeBandScale } from "./SlopeBandScale";
@@ -18,7 +19,7 @@ interface PointSheetProps extends SheetCallbacks {
 export function PointSheet({ point, ...callbacks }: PointSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const distanceM = useDistanceM(point);
+  const distanceText = useDistanceText(point);
   const { data: sample, error, isPending, refetch } = useTerrainSample(point);
   const elevationM = point.elevationM ?? sample?.elevationM ?? null;
   const slopeDeg = sample?.slopeDeg ?? null;
@@ -28,12 +29,11 @@ export function PointSheet({ point, ...callbacks }: PointSheetProps) {
     <DetailSheet
       kind="point"
       title={point.name ?? t("point.title")}
-      subtitle={
-        distanceM === null
-          ? ""
-          : t("details.distanceAway", { distance: format.distance(distanceM).text })
-      }
-      location={point}
+      subtitle={joinFacts([
+        point.name ? t("search.kinds.place") : format.coordinates(point),
+        distanceText,
+      ])}
+      location={{ lat: point.lat, lon: point.lon }}
       {...callbacks}
     >
       {elevationM === null && isPending && <Skeleton height={49} radius={radii.control} />}

@@ -23,7 +23,7 @@ export const cableCar = {
   interval: "{{start}} – {{end}}",
   headway: "Every {{count}} min",
   operatingHours: "Operating hours",
-  running: "Running now",
+  scheduledNow: "Scheduled now",
   states: {
     finished: {
       title: "No more rides today",

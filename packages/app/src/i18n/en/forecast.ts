@@ -1,6 +1,6 @@
 export const forecast = {
   title: "Weather",
-  titleAtElevation: "Weather at {{elevation}}",
+  atElevation: "at {{elevation}}",
   chipLabel: "Weather at the centre of the map: {{summary}}",
   today: "Today",
   dayLabel: "{{day}}: {{condition}}, from {{min}} to {{max}}",

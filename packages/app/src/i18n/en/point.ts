@@ -4,7 +4,7 @@ export const point = {
   aspect: "Aspect",
   noTerrain: "There is no terrain data for this point.",
   terrainFailed: "The terrain here is not on this phone yet.",
-  belowAvalancheTerrain: "Gentle here. Steeper slopes above can still reach this point.",
+  belowAvalancheTerrain: "Gentle slope. Check what lies above it.",
   avalancheTerrain: "Avalanche terrain",
   extreme: "Extreme steepness",
 } as const;
