@@ -22,7 +22,7 @@ interface PhotoViewerProps {
 /** Pages through uncropped photos on the whole screen, which is dark in both themes. */
 export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
   const { t } = useTranslation();
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   useBackButton(true, onClose);
 
@@ -33,14 +33,14 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
         <View
           aria-modal
           onAccessibilityEscape={onClose}
-          style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+          style={styles.viewer}
           testID="photo-viewer"
         >
           <IconButton
             icon="close"
             accessibilityLabel={t("common.close")}
             onPress={onClose}
-            style={styles.closeButton}
+            style={[styles.closeButton, { top: insets.top }]}
             testID="photo-viewer-close"
           />
           <FlatList
@@ -52,7 +52,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
             initialScrollIndex={initialIndex}
             getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
             renderItem={({ item, index }) => (
-              <View style={[styles.page, { width }]}>
+              <View style={{ width, height, paddingTop: insets.top, paddingBottom: insets.bottom }}>
                 <PhotoImage photo={item} contentFit="contain" />
                 <PhotoCredit
                   photo={item}
@@ -92,8 +92,7 @@ function PhotoCredit({ photo, pageLabel }: { photo: Photo; pageLabel: string }) 
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: darkTheme.colors.background },
-  closeButton: { alignSelf: "flex-end", margin: spacing.sm },
-  page: { height: "100%" },
+  closeButton: { position: "absolute", right: spacing.sm, zIndex: 1 },
   credit: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.screen },
   creditText: { flex: 1 },
 });
