@@ -1,0 +1,76 @@
+import type { Response } from "@playwright/test";
+
+import { expect, test } from "../fixtures";
+import {
+  closeSheet,
+  getSearchRows,
+  listAreaEntries,
+  openBySearch,
+  SEARCH_URL_PATTERN,
+} from "../helpers/details";
+import { FLAT_MAP_STORES, projectMapPoint } from "../helpers/map";
+import { skipMapRendering } from "../helpers/mapPage";
+
+const SUMMIT_NAME = "Großer Valdurn";
+
+async function isSummitTileResponse(response: Response): Promise<boolean> {
+  return (
+    response.url().includes("/tiles/catalog/") && (await response.text()).includes(SUMMIT_NAME)
+  );
+}
+
+test("the server finds a summit far from the stored area despite a typing error", async ({
+  page,
+  phone,
+}) => {
+  await phone.launchApp({ path: "/search", simulator: { position: { lat: 0, lon: 0 } } });
+
+  await page.getByTestId("search-input").fill("grosser valdrun");
+
+  await expect(getSearchRows(page, "server").first()).toContainText(SUMMIT_NAME);
+});
+
+test("stored results show while the server does not answer", async ({ page, phone }) => {
+  await page.route(SEARCH_URL_PATTERN, () => {});
+  await phone.launchApp({ path: "/search" });
+  await getSearchRows(page, "nearby").getByText(SUMMIT_NAME).waitFor();
+
+  await page.getByTestId("search-input").fill("piz valdurn");
+
+  await expect(getSearchRows(page, "stored").first()).toContainText("Großer Valdurn (Piz Valdurn)");
+});
+
+test("the area that the Map screen has shown is searchable offline", async ({ page, phone }) => {
+  await skipMapRendering(page);
+  await Promise.all([page.waitForResponse(isSummitTileResponse), phone.launchApp()]);
+  await phone.updateState({ isOnline: false });
+
+  await page.getByTestId("map-search").click();
+  await page.getByTestId("search-input").fill("grosser vald");
+
+  await expect(getSearchRows(page, "stored").first()).toContainText("Peak · 3,500 m");
+  await expect(page.getByTestId("search-stored-only")).toContainText("You are offline");
+});
+
+test("choosing a result centres the map on it", async ({ api, page, phone }) => {
+  const [place] = await listAreaEntries(api, "place");
+  await phone.launchApp({ path: "/search", stores: FLAT_MAP_STORES });
+
+  await page.getByTestId("search-input").fill(place!.name);
+  await page.getByTestId("search-row").getByText(place!.name, { exact: true }).click();
+
+  await expect(page.getByTestId("point-name")).toHaveText(place!.name);
+  expect((await projectMapPoint(page, place!)).x).toBeCloseTo(195, -1);
+});
+
+test("a chosen result is a recent search after a restart", async ({ page, phone }) => {
+  await skipMapRendering(page);
+  await phone.launchApp();
+  await openBySearch(page, SUMMIT_NAME);
+  await closeSheet(page);
+
+  await page.reload();
+  await page.getByTestId("map-search").click();
+
+  await expect(getSearchRows(page, "recent")).toContainText([SUMMIT_NAME]);
+});

@@ -1,0 +1,38 @@
+import { getLocalDate, getLocalNoon } from "@toposcope/shared/schedule";
+
+import { expect, test } from "../fixtures";
+import { listAreaCableCars, listAreaHuts, openBySearch } from "../helpers/details";
+import { skipMapRendering } from "../helpers/mapPage";
+
+const MINUTE_MS = 60_000;
+
+test.beforeEach(({ page }) => skipMapRendering(page));
+
+test("a closed hut shows Closed with its update time and overnight season", async ({
+  api,
+  page,
+  phone,
+}) => {
+  const hut = (await listAreaHuts(api)).find(({ isClosedByOperator }) => isClosedByOperator)!;
+  await phone.launchApp();
+
+  await openBySearch(page, hut.name);
+
+  await expect(page.getByTestId("hut-status")).toContainText("Closed");
+  await expect(page.getByTestId("hut-updated")).toHaveText(/^Updated .+, \d\d:\d\d$/);
+  await expect(page.getByTestId("hut-season")).toContainText(
+    /1 June – 31 October|1 December – 30 April/,
+  );
+});
+
+test("a cable car marks its next departure in local time", async ({ api, page, phone }) => {
+  const { name, timeZone } = (await listAreaCableCars(api)).find(
+    (cableCar) => cableCar.name === "Valdurnbahn",
+  )!;
+  const noon = getLocalNoon(getLocalDate(new Date(), timeZone), timeZone);
+  await phone.launchApp({ simulator: { clockOffsetMs: noon.getTime() + MINUTE_MS - Date.now() } });
+
+  await openBySearch(page, name);
+
+  await expect(page.getByTestId("cable-car-next")).toHaveText(/^12:30 · in \d+ min$/);
+});
