@@ -132,8 +132,16 @@ describe("analyzeImport", () => {
     expect(await importElevations(10, 50, 20)).toEqual([10, 50, 20]);
   });
 
-  it("interpolates a missing elevation", async () => {
-    expect(await importElevations(10, null, 20)).toEqual([10, 15, 20]);
+  it("interpolates between occasional elevations", async () => {
+    expect(await importElevations(10, null, null, null, 50)).toEqual([10, 20, 30, 40, 50]);
+  });
+
+  it("treats a 0 between high elevations as missing", async () => {
+    expect(await importElevations(2000, 0, 2020)).toEqual([2000, 2010, 2020]);
+  });
+
+  it("keeps a 0 at the coast", async () => {
+    expect(await importElevations(0, 10, 20)).toEqual([0, 10, 20]);
   });
 
   it.each([null, 0])("uses the terrain when every elevation is %j", async (elevationM) => {

@@ -1,8 +1,10 @@
 import type { TerrainSample } from "../terrain";
 import { interpolatePath, type MeasuredPoint } from "./path";
+import { findSampleIndex } from "./samples";
 
 /** Elevations are averaged over this distance to either side: one cell of the terrain model. */
 const SMOOTHING_RADIUS_M = 30;
+const MAX_INTERPOLATION_GAP_M = 250;
 
 export interface ProfileSample extends MeasuredPoint {
   slopeDeg: number | null;
@@ -10,16 +12,26 @@ export interface ProfileSample extends MeasuredPoint {
 }
 
 /**
- * Interpolates the elevations that a few points of a file lack. Discards all of them when most are
- * missing or 0, which exporters write for "unknown", so that the terrain model is used instead.
+ * Interpolates the elevations that a file records only now and then. Those that remain null are
+ * taken from the terrain model.
  */
 export function repairElevations(path: MeasuredPoint[]): MeasuredPoint[] {
   const knownPoints = path.filter(({ elevationM }) => elevationM !== null && elevationM !== 0);
-  const isUsable = knownPoints.length >= path.length / 2;
-  return path.map((point) => ({
-    ...point,
-    elevationM: isUsable ? interpolatePath(knownPoints, point.distanceM).elevationM : null,
-  }));
+  return path.map((point) =>
+    point.elevationM ? point : { ...point, elevationM: estimateElevation(point, knownPoints) },
+  );
+}
+
+function estimateElevation(point: MeasuredPoint, knownPoints: MeasuredPoint[]): number | null {
+  if (knownPoints.length === 0) return null;
+  const nextIndex = findSampleIndex(knownPoints, point.distanceM);
+  const neighbors = knownPoints.slice(Math.max(0, nextIndex - 1), nextIndex + 1);
+  const gapM = Math.min(...neighbors.map(({ distanceM }) => Math.abs(distanceM - point.distanceM)));
+  const estimateM = interpolatePath(knownPoints, point.distanceM).elevationM!;
+
+  // Exporters write 0 for "unknown". It is sea level only if a slope of up to 45° leads there.
+  if (point.elevationM === 0 && Math.abs(estimateM) <= gapM) return 0;
+  return gapM <= MAX_INTERPOLATION_GAP_M ? estimateM : null;
 }
 
 /** Combines evenly spaced points with the terrain at each of them into a smoothed profile. */

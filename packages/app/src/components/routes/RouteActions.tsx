@@ -2,6 +2,7 @@ import type { Route } from "@toposcope/shared/route";
 import { useTranslation } from "react-i18next";
 
 import { useExportRoute } from "../../hooks/routes/useRouteFiles";
+import { StartRouteButton } from "../tracking/StartRouteButton";
 import { Button, ButtonRow } from "../ui";
 
 /** The main actions of a saved route. The others are in `RouteMenu`. */
@@ -11,7 +12,13 @@ export function RouteActions({ route }: { route: Route }) {
 
   return (
     <ButtonRow>
-      <Button icon="share-outline" label={t("gpx.export")} onPress={exportMutation.mutate} />
+      <Button
+        variant="secondary"
+        icon="share-outline"
+        label={t("gpx.export")}
+        onPress={exportMutation.mutate}
+      />
+      <StartRouteButton route={route} />
     </ButtonRow>
   );
 }
