@@ -8,7 +8,7 @@ import { serveSyntheticTiles } from "../helpers/syntheticTiles";
 const ORIGIN = { lat: 47, lon: 11 };
 const START: Offset = [0, 0];
 const HUT: Offset = [10_000, 0];
-const SUMMIT: Offset = [11_000, 0];
+const SUMMIT: Offset = [10_000, 1000];
 
 const toPoint = (offset: Offset) => offsetPoint(ORIGIN, offset);
 
@@ -34,7 +34,7 @@ test("two taps plan a route, which can be edited and saved", async ({ page, phon
 
   await test.step("10 km with 600 m of climb take 180 min", async () => {
     await tapMapPoint(page, toPoint([-100, 100]));
-    await tapMapPoint(page, toPoint([9990, -100]));
+    await tapMapPoint(page, toPoint([10_100, -100]));
 
     await expect(distance).toHaveText("10.0 km");
     await expect(page.getByTestId("route-stats")).toContainText("180 min");
@@ -83,6 +83,16 @@ test("two taps plan a route, which can be edited and saved", async ({ page, phon
     await page.getByTestId("dialog-confirm").click();
 
     await expect(page.getByTestId("route-screen")).toContainText("Hut descent");
+  });
+
+  await test.step("editing replaces the saved route", async () => {
+    await page.getByTestId("route-menu").click();
+    await page.getByTestId("route-edit").click();
+    await page.getByTestId("planner-return").click();
+    await page.getByTestId("planner-save").click();
+    await page.getByTestId("dialog-confirm").click();
+
+    await expect(page.getByTestId("route-screen")).toContainText("20.0 km");
   });
 });
 

@@ -43,7 +43,7 @@ test("a free user's fourth route opens the paywall", async ({ page, phone }) => 
     await page.getByTestId("routes-plan").click();
     await page.getByTestId("planner-save").click();
     await expect(page.getByTestId("paywall-screen")).toBeVisible();
-    await page.getByTestId("paywall-close").click();
+    await page.getByTestId("screen-close").click();
 
     await expect(page.getByTestId("route-distance")).toHaveText("2.0 km");
   });
@@ -51,7 +51,7 @@ test("a free user's fourth route opens the paywall", async ({ page, phone }) => 
   await test.step("importing opens it too, and nothing is saved", async () => {
     await page.getByTestId("route-close").click();
     await chooseGpxFile(page, buildGpxText("Route 4", POINTS));
-    await page.getByTestId("paywall-close").click();
+    await page.getByTestId("screen-close").click();
 
     await expect(getRouteRows(page)).toHaveCount(3);
   });

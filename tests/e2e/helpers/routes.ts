@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { searchCatalog, type ApiClient } from "@toposcope/shared/api";
 import { writeGpx } from "@toposcope/shared/gpx";
 import type { LatLon } from "@toposcope/shared/geo";
 import { INITIAL_DRAFT_STATE, type Draft } from "@toposcope/shared/route";
@@ -41,4 +42,9 @@ export async function importRoute(page: Page, gpxText: string): Promise<void> {
 
 export function getWaypointMarker(page: Page, waypointNumber: number) {
   return getMapFrame(page).getByLabel(`Waypoint ${waypointNumber}`, { exact: true });
+}
+
+export async function findWaypoint(client: ApiClient, name: string): Promise<LatLon> {
+  const { data } = await searchCatalog({ client, query: { q: name } });
+  return { lat: data[0]!.lat, lon: data[0]!.lon };
 }

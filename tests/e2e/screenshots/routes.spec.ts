@@ -1,4 +1,4 @@
-import { searchCatalog, type ApiClient } from "@toposcope/shared/api";
+import type { ApiClient } from "@toposcope/shared/api";
 import { getDestination } from "@toposcope/shared/geo";
 import type { Waypoint } from "@toposcope/shared/route";
 
@@ -8,16 +8,12 @@ import {
   buildDraftStores,
   buildGpxText,
   chooseGpxFile,
+  findWaypoint,
   getWaypointMarker,
   importRoute,
   openRouteList,
 } from "../helpers/routes";
 import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
-
-async function findWaypoint(client: ApiClient, name: string): Promise<Waypoint> {
-  const { data } = await searchCatalog({ client, query: { q: name } });
-  return { lat: data[0]!.lat, lon: data[0]!.lon };
-}
 
 async function findSummitWaypoints(client: ApiClient): Promise<[Waypoint, Waypoint]> {
   return Promise.all([findWaypoint(client, "Sankt Aurin"), findWaypoint(client, "Großer Valdurn")]);

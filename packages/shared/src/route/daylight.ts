@@ -6,7 +6,7 @@ const MINUTE_MS = 60_000;
 
 export type DaylightWarning =
   /** Starting now ends after sunset. Starting at the time of day of `latestStart` does not. */
-  { kind: "afterSunset"; sunset: Date; latestStart: Date } | { kind: "longerThanDaylight" };
+  { kind: "afterSunset"; latestStart: Date } | { kind: "longerThanDaylight" };
 
 /** Returns the sunset of the local solar day that contains `date`, or null in polar day or night. */
 export function getSunset(date: Date, { lat, lon }: LatLon): Date | null {
@@ -25,5 +25,5 @@ export function getDaylightWarning(
   const latestStart = new Date(sunset.getTime() - durationMinutes * MINUTE_MS);
   if (start <= latestStart) return null;
   if (sunrise && latestStart < sunrise) return { kind: "longerThanDaylight" };
-  return { kind: "afterSunset", sunset, latestStart };
+  return { kind: "afterSunset", latestStart };
 }

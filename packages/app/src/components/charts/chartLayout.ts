@@ -12,6 +12,7 @@ import { area, line } from "d3-shape";
 export const CHART_MARGIN = { top: 6, right: 2, bottom: 20, left: 42 };
 /** A level route is drawn level, not stretched until its noise fills the chart. */
 const MIN_ELEVATION_SPAN_M = 100;
+const Y_TICK_SPACING = 28;
 const AXIS_UNITS = {
   metric: { elevationUnitM: 1, distanceUnitM: 1000, distanceUnit: "km" },
   imperial: { elevationUnitM: METERS_PER_FOOT, distanceUnitM: METERS_PER_MILE, distanceUnit: "mi" },
@@ -59,10 +60,12 @@ export function computeChartLayout(
       x: xScale(value * distanceUnitM),
       text: index === values.length - 1 ? `${value} ${distanceUnit}` : String(value),
     })),
-    yTicks: listTicks(elevationDomainM, elevationUnitM, 3).map((value) => ({
-      y: yScale(value * elevationUnitM),
-      text: formatNumber(value),
-    })),
+    yTicks: listTicks(elevationDomainM, elevationUnitM, baselineY / Y_TICK_SPACING).map(
+      (value) => ({
+        y: yScale(value * elevationUnitM),
+        text: formatNumber(value),
+      }),
+    ),
   };
 }
 

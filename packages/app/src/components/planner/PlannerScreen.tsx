@@ -9,9 +9,11 @@ import { usePosition } from "../../hooks/usePosition";
 import { useMapStore } from "../../stores/mapStore";
 import { usePlannerStore } from "../../stores/plannerStore";
 import { createCamera, TerrainMap, WORLD_CAMERA, type TerrainMapHandle } from "../map";
+import { limitPitch } from "../routes/routeCamera";
 import { RouteMapControls } from "../routes/RouteMapControls";
+import { useRouteFraming } from "../routes/useRouteFraming";
 import { useRouteSheetLayout } from "../routes/useRouteSheetLayout";
-import { ROUTE_PITCH_DEG, useRouteFraming, useRouteView } from "../routes/useRouteView";
+import { useRouteView } from "../routes/useRouteView";
 import { buildWaypointMarker } from "../routes/waypointMarkers";
 import { PlannerNotice } from "./PlannerNotice";
 import { PlannerSheet } from "./PlannerSheet";
@@ -24,10 +26,10 @@ export function PlannerScreen() {
   const draft = usePlannerStore((state) => state.draft);
   const planned = usePlannedRoute(draft);
   const plan = planned.result?.plan ?? null;
-  const { collapsedHeight, mapPadding, setSheetHeight } = useRouteSheetLayout();
+  const { collapsedHeight, mapPadding, sheetOverlap, setSheetHeight } = useRouteSheetLayout();
   const view = useRouteView(plan, mapRef);
-  const releaseCamera = useRouteFraming(plan, mapRef, mapPadding.bottom);
-  const editing = useWaypointEditing(releaseCamera);
+  const reportMapTouch = useRouteFraming(plan, mapRef, mapPadding.bottom);
+  const editing = useWaypointEditing(reportMapTouch);
 
   const waypointMarkers = planned.snappedWaypoints.map((waypoint, index) => ({
     ...buildWaypointMarker(waypoint, draft.needsStart ? 1 : index),
@@ -45,12 +47,12 @@ export function PlannerScreen() {
         position={position}
         lines={view.lines}
         markers={[...waypointMarkers, ...view.cursorMarkers]}
-        onCameraChange={(_view, { isGesture }) => isGesture && releaseCamera()}
+        onCameraChange={(_view, { isGesture }) => isGesture && reportMapTouch()}
         {...editing.mapHandlers}
       >
         <RouteMapControls
           exit="close"
-          bottomPadding={mapPadding.bottom}
+          bottomPadding={sheetOverlap}
           notices={<PlannerNotice draft={draft} planned={planned} editing={editing} view={view} />}
           tools={<PlannerTools onEdit={editing.editDraft} />}
         />
@@ -72,8 +74,7 @@ function chooseInitialCamera({ waypoints }: Draft, position: LatLon | null): Map
   const mapCamera =
     useMapStore.getState().camera ?? (position ? createCamera(position) : WORLD_CAMERA);
   const destination = waypoints.at(-1);
-  const camera = destination ? createCamera(destination, mapCamera.bearingDeg) : mapCamera;
-  return { ...camera, pitchDeg: Math.min(camera.pitchDeg, ROUTE_PITCH_DEG) };
+  return limitPitch(destination ? createCamera(destination, mapCamera.bearingDeg) : mapCamera);
 }
 
 const styles = StyleSheet.create({

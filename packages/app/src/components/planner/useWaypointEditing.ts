@@ -12,7 +12,7 @@ import { showSnackbar } from "../../stores/snackbarStore";
 export type WaypointEditing = ReturnType<typeof useWaypointEditing>;
 
 /** Turns map gestures into draft actions, and holds the selected waypoint. */
-export function useWaypointEditing(onEdit: () => void) {
+export function useWaypointEditing(onMapTouch: () => void) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -26,7 +26,7 @@ export function useWaypointEditing(onEdit: () => void) {
     if (!isAccepted)
       showSnackbar({ message: t("planner.waypointLimit", { maxCount: MAX_WAYPOINT_COUNT }) });
     clearSelection();
-    onEdit();
+    if ("waypoint" in action) onMapTouch();
   }
 
   const mapHandlers = {

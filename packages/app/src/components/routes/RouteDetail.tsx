@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { usePosition } from "../../hooks/usePosition";
 import {
+  CompassButton,
   createCamera,
   MapPlaceholder,
   MapStatusBanner,
@@ -13,22 +14,24 @@ import {
 import { SheetPanel, Skeleton } from "../ui";
 import { ProfileChip } from "./ProfileChip";
 import { RouteActions } from "./RouteActions";
+import { limitPitch } from "./routeCamera";
 import { RouteMapControls } from "./RouteMapControls";
 import { RouteMenu } from "./RouteMenu";
 import { OffTrailBanner } from "./RouteNotices";
 import { RouteOverview, RouteOverviewSkeleton, SheetHeading } from "./RouteOverview";
 import { SectionBar } from "./SectionBar";
 import { SectionSheet } from "./SectionSheet";
+import { useRouteFraming } from "./useRouteFraming";
 import { useRouteSheetLayout } from "./useRouteSheetLayout";
-import { ROUTE_PITCH_DEG, useRouteFraming, useRouteView } from "./useRouteView";
+import { useRouteView } from "./useRouteView";
 import { buildWaypointMarker } from "./waypointMarkers";
 
 export function RouteDetail({ route }: { route: Route }) {
   const mapRef = useRef<TerrainMapHandle>(null);
   const { position } = usePosition();
-  const { collapsedHeight, mapPadding, setSheetHeight } = useRouteSheetLayout();
+  const { collapsedHeight, mapPadding, sheetOverlap, setSheetHeight } = useRouteSheetLayout();
   const view = useRouteView(route, mapRef);
-  const releaseCamera = useRouteFraming(route, mapRef, mapPadding.bottom);
+  const reportMapTouch = useRouteFraming(route, mapRef, mapPadding.bottom);
 
   const notices = view.section ? (
     <SectionBar sections={route.sections} section={view.section} onChange={view.showSection} />
@@ -43,18 +46,19 @@ export function RouteDetail({ route }: { route: Route }) {
     <View style={styles.screen} testID="route-screen">
       <TerrainMap
         ref={mapRef}
-        initialCamera={{ ...createCamera(route.waypoints[0]!), pitchDeg: ROUTE_PITCH_DEG }}
+        initialCamera={limitPitch(createCamera(route.waypoints[0]!))}
         padding={mapPadding}
         position={position}
         lines={view.lines}
         markers={[...route.waypoints.map(buildWaypointMarker), ...view.cursorMarkers]}
-        onCameraChange={(_view, { isGesture }) => isGesture && releaseCamera()}
+        onCameraChange={(_view, { isGesture }) => isGesture && reportMapTouch()}
       >
         <RouteMapControls
           exit="back"
-          bottomPadding={mapPadding.bottom}
+          bottomPadding={sheetOverlap}
           notices={notices}
-          trailing={<RouteMenu route={route} />}
+          trailing={!view.section && <RouteMenu route={route} />}
+          tools={<CompassButton />}
         />
       </TerrainMap>
       <SheetPanel

@@ -137,5 +137,5 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   fill: { flexGrow: 1 },
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
-  header: { paddingBottom: spacing.sm },
+  header: { paddingVertical: spacing.sm },
 });

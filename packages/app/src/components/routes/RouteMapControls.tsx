@@ -68,8 +68,7 @@ const styles = StyleSheet.create({
     left: spacing.lg,
     right: spacing.lg,
     justifyContent: "space-between",
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
+    paddingVertical: spacing.sm,
     pointerEvents: "box-none",
   },
   row: {

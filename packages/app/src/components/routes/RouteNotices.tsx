@@ -56,7 +56,6 @@ export function DaylightBanner({ plan }: { plan: RoutePlan }) {
     warning.kind === "afterSunset"
       ? t("routes.daylight.startBy", {
           latestStart: dayjs(warning.latestStart).format("HH:mm"),
-          sunset: dayjs(warning.sunset).format("HH:mm"),
         })
       : t("routes.daylight.longerThanDaylight");
   return (

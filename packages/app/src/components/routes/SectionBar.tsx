@@ -14,13 +14,13 @@ interface SectionBarProps {
 export function SectionBar({ sections, section, onChange }: SectionBarProps) {
   const { t } = useTranslation();
   const describeSection = useSectionText();
-  const { title, length, position } = describeSection(section);
+  const { title, extent } = describeSection(section);
   const nextSection = sections[(sections.indexOf(section) + 1) % sections.length]!;
 
   return (
     <InstructionBar
       title={title}
-      hint={`${length} ${position}`}
+      hint={extent}
       actions={[
         {
           icon: "arrow-forward",

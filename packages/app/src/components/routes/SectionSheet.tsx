@@ -52,13 +52,13 @@ interface SectionRowProps {
 
 function SectionRow({ section, ...rowProps }: SectionRowProps) {
   const describeSection = useSectionText();
-  const { title, length, position, terrain } = describeSection(section);
+  const { title, extent, terrain } = describeSection(section);
   const { icon, color } = SECTION_BADGES[section.kind];
 
   return (
     <ListRow
       title={title}
-      subtitle={`${length} ${position}`}
+      subtitle={extent}
       leading={
         <View style={[styles.badge, { backgroundColor: color }]}>
           <Icon name={icon} color="onInverse" />

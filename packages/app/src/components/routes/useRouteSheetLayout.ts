@@ -6,6 +6,7 @@ import { sizes, spacing } from "../../theme";
 /** On a shorter screen the whole sheet would leave too little of the map, so it opens collapsed. */
 const MIN_TALL_SCREEN_HEIGHT = 760;
 const COLLAPSED_HEIGHT_RATIO = 0.52;
+const BUTTON_ROW_HEIGHT = spacing.sm + sizes.mapButton;
 
 export function useRouteSheetLayout() {
   const { height } = useSafeAreaFrame();
@@ -13,14 +14,12 @@ export function useRouteSheetLayout() {
   const [sheetHeight, setSheetHeight] = useState(0);
   const collapsedHeight =
     height < MIN_TALL_SCREEN_HEIGHT ? Math.round(height * COLLAPSED_HEIGHT_RATIO) : undefined;
-
-  return {
-    collapsedHeight,
-    setSheetHeight,
-    /** An expanded sheet slides over the map without moving it. */
-    mapPadding: {
-      top: insets.top + spacing.sm + sizes.mapButton,
-      bottom: Math.min(sheetHeight, collapsedHeight ?? Infinity),
-    },
+  // An expanded sheet slides over the map without moving it.
+  const sheetOverlap = Math.min(sheetHeight, collapsedHeight ?? Infinity);
+  const mapPadding = {
+    top: insets.top + BUTTON_ROW_HEIGHT,
+    bottom: sheetOverlap + BUTTON_ROW_HEIGHT,
   };
+
+  return { collapsedHeight, mapPadding, sheetOverlap, setSheetHeight };
 }

@@ -1,17 +1,16 @@
 import type { MapLine, MapMarker } from "@toposcope/map/mapProtocol";
 import {
+  findSampleAt,
   splitGeometry,
   toLatLon,
   type ElevationSample,
   type RoutePlan,
   type RouteSection,
 } from "@toposcope/shared/route";
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from "react";
+import { useMemo, useState, type RefObject } from "react";
 
 import type { TerrainMapHandle } from "../map";
-
-/** Steeper than the Map screen's view, so that ridges hide less of a route. */
-export const ROUTE_PITCH_DEG = 45;
+import { frameRoute, frameSection } from "./routeCamera";
 
 export type RouteView = ReturnType<typeof useRouteView>;
 
@@ -32,7 +31,10 @@ export function useRouteView(plan: RoutePlan | null, mapRef: RefObject<TerrainMa
   function showSection(nextSection: RouteSection | null) {
     setSection(nextSection);
     setIsSectionListOpen(false);
-    mapRef.current?.fitPoints(nextSection?.points ?? plan?.geometry.map(toLatLon) ?? []);
+    if (!plan || !mapRef.current) return;
+    setCursor(nextSection && findSampleAt(plan.samples, nextSection.startM)!);
+    if (nextSection) frameSection(mapRef.current, nextSection);
+    else frameRoute(mapRef.current, plan);
   }
 
   return {
@@ -44,30 +46,6 @@ export function useRouteView(plan: RoutePlan | null, mapRef: RefObject<TerrainMa
     showSection,
     isSectionListOpen,
     setIsSectionListOpen,
-  };
-}
-
-/**
- * Frames a route when it appears, and again while the sheet settles. Returns a function that hands
- * the camera over to the user until the next route appears.
- */
-export function useRouteFraming(
-  plan: RoutePlan | null,
-  mapRef: RefObject<TerrainMapHandle | null>,
-  sheetHeight: number,
-) {
-  const isFramingRef = useRef(true);
-  const geometry = plan?.geometry;
-  const frameRoute = useEffectEvent(() => {
-    if (!geometry) isFramingRef.current = true;
-    else if (isFramingRef.current && sheetHeight > 0)
-      mapRef.current?.fitPoints(geometry.map(toLatLon));
-  });
-
-  useEffect(() => frameRoute(), [geometry, sheetHeight]);
-
-  return function releaseCamera() {
-    if (geometry) isFramingRef.current = false;
   };
 }
 

@@ -36,11 +36,10 @@ export function useSectionText() {
 
   return (section: RouteSection) => ({
     title: formatTitle(section),
-    length: format.distance(section.lengthM).text,
-    position:
-      section.startM === 0
-        ? t("routes.sections.atStart")
-        : t("routes.sections.position", { distance: format.distance(section.startM).text }),
+    extent: t(section.startM === 0 ? "routes.sections.atStart" : "routes.sections.position", {
+      length: format.distance(section.lengthM).text,
+      distance: format.distance(section.startM).text,
+    }),
     terrain: formatTerrain(section),
   });
 }

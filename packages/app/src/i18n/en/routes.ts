@@ -11,8 +11,7 @@ export const routes = {
   planRoute: "Plan a route",
   empty: {
     title: "Plan your first route",
-    message:
-      "Tap two points on the map and see the time, the climb and the steep ground between them.",
+    message: "Tap two points on the map to see the time, the climb and the steep ground.",
   },
   missing: { title: "This route is gone", message: "It was deleted from this phone." },
   options: "Route options",
@@ -34,7 +33,7 @@ export const routes = {
   },
   daylight: {
     afterSunset: "Ends after sunset",
-    startBy: "Start by {{latestStart}} to finish by {{sunset}}",
+    startBy: "Set out by {{latestStart}} instead",
     longerThanDaylight: "Longer than today’s daylight",
   },
   sections: {
@@ -42,8 +41,8 @@ export const routes = {
     title: "Sections to watch",
     disclaimer:
       "Steepness comes from a 30 m terrain model. It misses small cliffs and ignores the slopes above you.",
-    position: "at {{distance}}",
-    atStart: "at the start",
+    position: "{{length}} long, after {{distance}}",
+    atStart: "{{length}} long, from the start",
     next: "Next section",
     aspect: "faces {{direction}}",
     slope: "up to {{degrees}}°",

@@ -1,0 +1,24 @@
+import { expect, test } from "../fixtures";
+import { FLAT_MAP_STORES, tapMapLabel } from "../helpers/map";
+import { findWaypoint } from "../helpers/routes";
+
+test("Route here plans to a summit", async ({ api, page, phone }) => {
+  await phone.launchApp({ stores: FLAT_MAP_STORES });
+  await tapMapLabel(page, "Großer Valdurn");
+
+  await test.step("it asks for a start when the position is far away", async () => {
+    await phone.updateState({ position: { lat: 0, lon: 0 } });
+    await page.getByTestId("route-here").click();
+
+    await expect(page.getByText("Where do you start?")).toBeVisible();
+  });
+
+  await test.step("it starts at a position nearby", async () => {
+    await page.getByTestId("route-close").click();
+    await phone.updateState({ position: await findWaypoint(api, "Sankt Aurin") });
+    await page.getByTestId("route-here").click();
+
+    await expect(page.getByText("Sankt Aurin to Großer Valdurn")).toBeVisible();
+    await expect(page.getByTestId("route-steepness")).toContainText("in avalanche terrain");
+  });
+});
