@@ -5,7 +5,7 @@ import panoramaImage from "../../../assets/illustrations/panorama.webp";
 import { useFormat } from "../../hooks/useFormat";
 import { createStyles, radii, spacing } from "../../theme";
 import { Text } from "../ui";
-import { PanoramaIllustration } from "./PanoramaIllustration";
+import { TerrainIllustration } from "./TerrainIllustration";
 
 const LABEL_HEIGHT = 24;
 const LABEL_AREA_HEIGHT = 215;
@@ -26,7 +26,7 @@ export function FinderIllustration() {
   const insets = useSafeAreaInsets();
 
   return (
-    <PanoramaIllustration
+    <TerrainIllustration
       source={panoramaImage}
       aspectRatio={50 / 34}
       minSkyHeight={insets.top + LABEL_AREA_HEIGHT}
@@ -46,7 +46,7 @@ export function FinderIllustration() {
           </View>
         </View>
       ))}
-    </PanoramaIllustration>
+    </TerrainIllustration>
   );
 }
 

@@ -1,21 +1,27 @@
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useTheme } from "../../theme";
-import { NIGHT_SHADE } from "./illustrationColors";
+import mapImage from "../../../assets/illustrations/map.webp";
+import { useFormat } from "../../hooks/useFormat";
+import { Chip } from "../ui";
+import { PositionMarker } from "./PositionMarker";
+import { TerrainIllustration } from "./TerrainIllustration";
 
-/** A rendering of the 3D map that covers its parent. */
-export function MapIllustration({ source }: { source: number }) {
-  const { isDark } = useTheme();
+/** The 3D map with a position on the trail to a labelled summit. */
+export function MapIllustration() {
+  const format = useFormat();
+  const insets = useSafeAreaInsets();
 
   return (
-    <>
-      <Image source={source} resizeMode="cover" style={styles.image} />
-      {isDark && <View style={[StyleSheet.absoluteFill, styles.shade]} />}
-    </>
+    <TerrainIllustration source={mapImage} aspectRatio={39 / 38} minSkyHeight={insets.top + 100}>
+      <View style={styles.label}>
+        <Chip tone="floating" icon="triangle" label={`Großer Valdurn · ${format.elevation(3500).text}`} />
+      </View>
+      <PositionMarker left="36.4%" top="28.4%" />
+    </TerrainIllustration>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { width: "100%", height: "100%" },
-  shade: { backgroundColor: NIGHT_SHADE.color, opacity: NIGHT_SHADE.opacity },
+  label: { position: "absolute", right: 0, bottom: "97%", left: 0, alignItems: "center" },
 });

@@ -1,8 +1,8 @@
 import summitImage from "../../../assets/illustrations/summit.webp";
-import { PanoramaIllustration } from "./PanoramaIllustration";
+import { TerrainIllustration } from "./TerrainIllustration";
 
 export function SummitIllustration({ minSkyHeight }: { minSkyHeight: number }) {
   return (
-    <PanoramaIllustration source={summitImage} aspectRatio={5 / 2} minSkyHeight={minSkyHeight} />
+    <TerrainIllustration source={summitImage} aspectRatio={5 / 2} minSkyHeight={minSkyHeight} />
   );
 }

@@ -1,14 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import mapImage from "../../../assets/illustrations/map.webp";
-import trackImage from "../../../assets/illustrations/track.webp";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { useOnboardingStore } from "../../stores/onboardingStore";
 import { FinderIllustration } from "../illustrations/FinderIllustration";
 import { IllustratedScreen } from "../illustrations/IllustratedScreen";
 import { MapIllustration } from "../illustrations/MapIllustration";
+import { TrackIllustration } from "../illustrations/TrackIllustration";
 import { Text } from "../ui";
 import { EXPLAINED_PERMISSIONS } from "./explainedPermissions";
 import { PermissionActions } from "./PermissionActions";
@@ -16,8 +15,8 @@ import { StepIndicator } from "./StepIndicator";
 
 const ILLUSTRATIONS = {
   camera: <FinderIllustration />,
-  location: <MapIllustration source={mapImage} />,
-  backgroundLocation: <MapIllustration source={trackImage} />,
+  location: <MapIllustration />,
+  backgroundLocation: <TrackIllustration />,
 };
 
 /** Explains and requests one permission per step. Every answer leads to the next step. */

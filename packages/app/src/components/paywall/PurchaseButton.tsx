@@ -2,6 +2,7 @@ import { isFeatureUnlimited, type LimitedFeature } from "@toposcope/shared/entit
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useEntitlement } from "../../hooks/useEntitlement";
 import type { Plan } from "../../services/billing";
 import { spacing } from "../../theme";
 import { Button, Text } from "../ui";
@@ -17,13 +18,16 @@ interface PurchaseButtonProps {
 export function PurchaseButton({ plan, feature, ...buttonProps }: PurchaseButtonProps) {
   const { t } = useTranslation();
   const { id, priceText, trialDays } = plan;
+  const isOwned = useEntitlement().ownsLifetime && id === "lifetime";
   const offer = id === "yearly" && trialDays !== null ? "trial" : (`plans.${id}` as const);
   const keepsLimit = id === "lifetime" && feature !== null && !isFeatureUnlimited(id, feature);
+  const actionLabel = t(`paywall.${offer}.action`, { priceText, trialDays: trialDays ?? 0 });
 
   return (
     <View style={styles.offer}>
       <Button
-        label={t(`paywall.${offer}.action`, { priceText, trialDays: trialDays ?? 0 })}
+        label={isOwned ? t("paywall.outcomes.alreadyOwned.title") : actionLabel}
+ disabled={isOwned}
         testID="paywall-purchase"
         {...buttonProps}
       />

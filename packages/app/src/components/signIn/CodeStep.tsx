@@ -1,10 +1,12 @@
 import type { SignInResult } from "@toposcope/shared/api";
 import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useBackButton } from "../../hooks/useBackButton";
 import { showSnackbar } from "../../stores/snackbarStore";
-import { Banner, Button, ErrorBanner } from "../ui";
+import { spacing } from "../../theme";
+import { Banner, Button, ErrorBanner, Text } from "../ui";
 import { CodeField } from "./CodeField";
 import { SignInStep } from "./SignInStep";
 import { useCodeEntry } from "./useCodeEntry";
@@ -39,14 +41,19 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps) {
       message={t("signIn.code.message", { email })}
       onBack={onBack}
       footer={
-        <Button
-          variant={needsNewCode ? "primary" : "secondary"}
-          label={canResend ? t("signIn.code.resend") : t("signIn.code.resendIn", { remainingS })}
-          disabled={!canResend}
-          isLoading={resend.isPending}
-          onPress={() => resend.requestCode(email)}
-          testID="sign-in-resend"
-        />
+        canResend ? (
+          <Button
+            variant={needsNewCode ? "primary" : "secondary"}
+            label={t("signIn.code.resend")}
+            isLoading={resend.isPending}
+            onPress={() => resend.requestCode(email)}
+            testID="sign-in-resend"
+          />
+        ) : (
+          <Text variant="subtitle" align="center" style={styles.countdown}>
+            {t("signIn.code.resendIn", { remainingS })}
+          </Text>
+        )
       }
     >
       <CodeField
@@ -72,3 +79,7 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps) {
     </SignInStep>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.lg, fontVariant: ["tabular-nums"] },
+});

@@ -50,7 +50,7 @@ export const legal = {
       },
       {
         heading: "Location",
-        text: "Your position is used on the phone, and in the background only while you record. The server receives the map areas, searches and forecast places that you ask for, which can show roughly where you are. These requests are not tied to your account, and its request log holds neither those places nor your IP address.",
+        text: "Your position is used on the phone, and in the background only while you record. The server receives the map areas, searches and forecast places that you ask for, which can show roughly where you are. Of these, only region downloads carry your sign-in, so that your plan can be checked. The request log holds neither those places nor your IP address.",
       },
       {
         heading: "If you sign in",

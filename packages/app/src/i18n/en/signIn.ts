@@ -10,7 +10,7 @@ export const signIn = {
   email: {
     label: "Email",
     placeholder: "name@example.org",
-    hint: "We send you a code. New here? This creates your account.",
+    hint: "New here? This also creates your account.",
     invalid: "Enter an address like name@example.org.",
     submit: "Send code",
   },
@@ -24,7 +24,7 @@ export const signIn = {
     expired: "This code has expired. Send a new one to continue.",
     locked: "This code is locked after too many wrong tries. Send a new one to continue.",
     resend: "Send a new code",
-    resendIn: "Send a new code in {{remainingS}} s",
+    resendIn: "No email? Send a new code in {{remainingS}} s",
     resent: "A new code is on its way",
   },
   displayName: {

@@ -3,9 +3,16 @@ import { Image, StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import { useTheme } from "../../theme";
-import { NIGHT_SHADE, SKY_COLORS } from "./illustrationColors";
 
-interface PanoramaIllustrationProps {
+/** Covers the daylight rendering in the dark theme. */
+const NIGHT_SHADE = { color: "#071a45", opacity: 0.36 };
+
+const SKY_COLORS = {
+  light: { zenith: "#5b97e0", horizon: "#cfe2f7" },
+  dark: { zenith: "#0c1a45", horizon: "#5d6092" },
+};
+
+interface TerrainIllustrationProps {
   /** Terrain under a transparent sky. */
   source: number;
   aspectRatio: number;
@@ -15,13 +22,13 @@ interface PanoramaIllustrationProps {
   children?: ReactNode;
 }
 
-/** A rendering of the Finder's panorama that fills its parent. */
-export function PanoramaIllustration({
+/** Rendered terrain under the theme's sky. It fills its parent. */
+export function TerrainIllustration({
   source,
   aspectRatio,
   minSkyHeight,
   children,
-}: PanoramaIllustrationProps) {
+}: TerrainIllustrationProps) {
   const { isDark } = useTheme();
   const gradientId = useId();
   const { zenith, horizon } = SKY_COLORS[isDark ? "dark" : "light"];
