@@ -5,6 +5,8 @@ import { isPanoramaComplete, type PanoramaState } from "../../hooks/finder/usePa
 import { useErrorText } from "../../hooks/useErrorText";
 import { useFormat } from "../../hooks/useFormat";
 import type { FinderMode } from "../../stores/finderStore";
+import { useLimitTexts } from "../paywall/useLimitTexts";
+import { useUnlockedPeaks } from "../paywall/useUnlockedPeaks";
 import { PeakRow, StatusRow } from "./SummaryRows";
 
 export interface FinderSummaryProps {
@@ -25,6 +27,8 @@ export function FinderSummary({
   const format = useFormat();
   const getErrorText = useErrorText();
   const { viewpoint, panorama, error, retry } = panoramaState;
+  const { peaks: unlockedPeaks } = useUnlockedPeaks(panorama);
+  const limitTexts = useLimitTexts();
 
   if (!viewpoint) {
     return <StatusRow title={t("finder.locating.title")} message={t("finder.locating.message")} />;
@@ -64,8 +68,17 @@ export function FinderSummary({
       />
     );
   }
+  if (unlockedPeaks.length === 0) {
+    return (
+      <StatusRow
+        icon="lock-closed-outline"
+        title={t("paywall.locks.allPeaks.title", limitTexts)}
+        message={t("paywall.locks.allPeaks.message")}
+      />
+    );
+  }
 
-  const peak = panorama.peaks.find(({ id }) => id === focusedPeakId);
+  const peak = unlockedPeaks.find(({ id }) => id === focusedPeakId);
   if (peak) return <PeakRow peak={peak} onPress={() => onPeakPress(peak)} />;
   return (
     <StatusRow

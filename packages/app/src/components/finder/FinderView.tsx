@@ -12,6 +12,8 @@ import { usePanorama } from "../../hooks/finder/usePanorama";
 import { usePanoramaPose } from "../../hooks/finder/usePanoramaPose";
 import { useIsScreenActive } from "../../hooks/useIsScreenActive";
 import { spacing } from "../../theme";
+import { UnlockPeaksChip } from "../paywall/UnlockChips";
+import { useUnlockedPeaks } from "../paywall/useUnlockedPeaks";
 import { PeakSheet } from "../peak/PeakSheet";
 import { RidgeIllustration } from "../ui";
 import { CameraBackground } from "./CameraBackground";
@@ -36,6 +38,7 @@ export function FinderView({ viewpoint, modeControl }: FinderViewProps) {
   const isActive = useIsScreenActive();
   const panoramaState = usePanorama(viewpoint);
   const { panorama } = panoramaState;
+  const { peaks, lockedPeakCount } = useUnlockedPeaks(panorama);
   const { lens, insets, onLayout } = useFinderLayout(mode);
   const devicePose = useDevicePose(viewpoint, isActive && hasCompass);
   const panoramaPose = usePanoramaPose(devicePose, panorama, lens);
@@ -62,7 +65,7 @@ export function FinderView({ viewpoint, modeControl }: FinderViewProps) {
             <SceneOverlay
               {...camera}
               panorama={panorama}
-              peaks={panorama.peaks}
+              peaks={peaks}
               insets={insets}
               onPeakPress={setOpenedPeak}
               onFocusChange={setFocusedPeakId}
@@ -77,6 +80,7 @@ export function FinderView({ viewpoint, modeControl }: FinderViewProps) {
           modeControl={modeControl}
           usesCompass={isActive && usesCompass}
         />
+        {lockedPeakCount > 0 && <UnlockPeaksChip lockedPeakCount={lockedPeakCount} />}
       </FinderHeader>
 
       <View style={[styles.corner, { bottom: insets.bottom }]} onLayout={onLayout.corner}>

@@ -15,7 +15,11 @@ export function MapIllustration() {
   return (
     <TerrainIllustration source={mapImage} aspectRatio={39 / 38} minSkyHeight={insets.top + 100}>
       <View style={styles.label}>
-        <Chip tone="floating" icon="triangle" label={`Großer Valdurn · ${format.elevation(3500).text}`} />
+        <Chip
+          tone="floating"
+          icon="triangle"
+          label={`Großer Valdurn · ${format.elevation(3500).text}`}
+        />
       </View>
       <PositionMarker left="36.4%" top="28.4%" />
     </TerrainIllustration>

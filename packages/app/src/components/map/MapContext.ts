@@ -26,6 +26,9 @@ interface MapContextValue {
 
 export const MapContext = createContext<MapContextValue | null>(null);
 
+/** True while the plan limits the map to 2D. */
+export const Is3dLockedContext = createContext(false);
+
 function useMapContext(): MapContextValue {
   const context = use(MapContext);
   if (!context) throw new Error("Map controls must be children of <TerrainMap>.");

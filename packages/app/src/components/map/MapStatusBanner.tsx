@@ -1,18 +1,23 @@
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCoverage } from "../../hooks/useCoverage";
 import { useIsOnline } from "../../hooks/useIsOnline";
+import { useMapStore } from "../../stores/mapStore";
+import { Unlock3dChip } from "../paywall/UnlockChips";
 import { Banner } from "../ui";
 import { createCamera } from "./camera";
-import { useMap, useMapSnapshot } from "./MapContext";
+import { Is3dLockedContext, useMap, useMapSnapshot } from "./MapContext";
 
-/** Explains gaps in the map: tiles that did not load, or an area without terrain. */
+/** Explains gaps in the map: tiles that did not load, an area without terrain, or locked 3D. */
 export function MapStatusBanner() {
   const { t } = useTranslation();
   const map = useMap();
   const isOnline = useIsOnline();
   const coverage = useCoverage();
   const status = useMapSnapshot((snapshot) => snapshot.status);
+  const is3dLocked = use(Is3dLockedContext);
+  const prefers3d = useMapStore((state) => state.is3d);
   const firstView = coverage.data?.firstView;
 
   function retryLoading() {
@@ -42,7 +47,8 @@ export function MapStatusBanner() {
       />
     );
   }
-  if (!status || status.hasTerrainAtCenter) return null;
+  if (!status || status.hasTerrainAtCenter)
+    return is3dLocked && prefers3d ? <Unlock3dChip /> : null;
 
   const showFirstView = firstView && {
     label: t("map.status.showCoverage"),

@@ -15,9 +15,10 @@ import { useSteepnessFilter } from "../../hooks/useSteepnessFilter";
 import { useMapLayers, useMapStore } from "../../stores/mapStore";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { createStyles, useTheme } from "../../theme";
+import { useIs3dLocked } from "../paywall/useIs3dLocked";
 import { MapAttribution } from "./MapAttribution";
 import { createMapConnection } from "./mapConnection";
-import { MapContext, type TerrainMapHandle } from "./MapContext";
+import { Is3dLockedContext, MapContext, type TerrainMapHandle } from "./MapContext";
 import { MapFailure, type MapFailureCause } from "./MapFailure";
 import { OverlayRegistryContext, useOverlayRegistry } from "./MapOverlay";
 import { MapPageHost } from "./MapPageHost";
@@ -79,7 +80,10 @@ export function TerrainMap(props: TerrainMapProps) {
   const [connection] = useState(() => createMapConnection(props.initialCamera));
   const [failureCause, setFailureCause] = useState<MapFailureCause | null>(null);
   const { rects, registry } = useOverlayRegistry(viewRef);
-  const state = useMapState(props, rects);
+  // The limit follows the camera at rest, because a change of mode would interrupt a gesture.
+  const [restingCenter, setRestingCenter] = useState(props.initialCamera.center);
+  const is3dLocked = useIs3dLocked(restingCenter);
+  const state = useMapState(is3dLocked ? { ...props, is3d: false } : props, rects);
   const { padding } = state;
 
   useImperativeHandle(props.ref, () => connection.handle, [connection]);
@@ -96,6 +100,7 @@ export function TerrainMap(props: TerrainMapProps) {
         return props.onIdle?.(event.view);
       case "cameraChange":
         connection.snapshotStore.setState({ camera: event.view.camera });
+        if (!event.isMoving) setRestingCenter(event.view.camera.center);
         return props.onCameraChange?.(event.view, event);
       case "tap":
         return props.onTap?.(event.point, event.feature);
@@ -131,7 +136,9 @@ export function TerrainMap(props: TerrainMapProps) {
       <MapContext value={connection}>
         <OverlayRegistryContext value={registry}>
           <MapAttribution bottom={padding.bottom} />
-          {props.children}
+          <Is3dLockedContext value={is3dLocked && props.is3d !== false}>
+            {props.children}
+          </Is3dLockedContext>
         </OverlayRegistryContext>
       </MapContext>
     </View>

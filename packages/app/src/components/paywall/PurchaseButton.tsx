@@ -27,7 +27,7 @@ export function PurchaseButton({ plan, feature, ...buttonProps }: PurchaseButton
     <View style={styles.offer}>
       <Button
         label={isOwned ? t("paywall.outcomes.alreadyOwned.title") : actionLabel}
- disabled={isOwned}
+        disabled={isOwned}
         testID="paywall-purchase"
         {...buttonProps}
       />

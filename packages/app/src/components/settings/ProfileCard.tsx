@@ -20,7 +20,9 @@ export function ProfileCard() {
         <Avatar displayName={user?.displayName} size={52} />
         <View style={styles.text}>
           <Text variant="heading">{user?.displayName ?? t("settings.signedOut.title")}</Text>
-          <Text variant="caption" numberOfLines={user ? 1 : undefined} ellipsizeMode="middle">{user?.email ?? t("settings.signedOut.message")}</Text>
+          <Text variant="caption" numberOfLines={user ? 1 : undefined} ellipsizeMode="middle">
+            {user?.email ?? t("settings.signedOut.message")}
+          </Text>
         </View>
         {user && (
           <IconButton
