@@ -1,0 +1,29 @@
+import { getCoverage } from "@toposcope/shared/api";
+import { getDestination } from "@toposcope/shared/geo";
+
+import { expect, test } from "../fixtures";
+import { purchasePlan } from "../helpers/account";
+import { moveMapCamera } from "../helpers/map";
+
+test("the free Finder counts the peaks beyond 5 km until a purchase", async ({ page, phone }) => {
+  await phone.launchApp({ path: "/finder", plan: "free" });
+
+  await page.getByRole("button", { name: /Unlock \d+ peaks beyond 5\skm/ }).click();
+  await expect(page.getByText("Name the whole horizon")).toBeVisible();
+  await purchasePlan(page, "lifetime");
+
+  await expect(page.getByTestId("finder-peak-card")).toBeVisible();
+  await expect(page.getByTestId("finder-unlock-peaks")).toBeHidden();
+});
+
+test("the free map turns 2D beyond 5 km and offers to unlock it", async ({ api, page, phone }) => {
+  const { data: coverage } = await getCoverage({ client: api });
+  await phone.launchApp({ plan: "free" });
+  await expect(page.getByTestId("map-view-mode")).toHaveText("2D");
+
+  await moveMapCamera(page, { center: getDestination(coverage.firstView!, 90, 5500) });
+
+  await expect(page.getByTestId("map-view-mode")).toHaveText("3D");
+  await page.getByTestId("map-unlock-3d").click();
+  await expect(page.getByText("Explore it all in 3D")).toBeVisible();
+});
