@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useUser } from "../../hooks/useUser";
+import { PendingQueueCard } from "../challenges/PendingQueueCard";
 import { Screen } from "../ui";
 import { AboutCard } from "./AboutCard";
 import { AccountActionsCard } from "./AccountActionsCard";
@@ -21,6 +22,7 @@ export function SettingsScreen() {
       <PlanCard />
       <PreferencesCard />
       <StorageCard />
+      <PendingQueueCard />
       <PermissionsCard />
       {user && <AccountActionsCard />}
       <AboutCard />
