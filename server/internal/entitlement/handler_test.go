@@ -29,7 +29,11 @@ func (s fakeStore) VerifyReceipt(_ context.Context, receipt openapi.Receipt) (en
 }
 
 func (s fakeStore) RecheckPurchase(_ context.Context, previous entitlement.PurchaseState) (entitlement.PurchaseState, error) {
-	return s[previous.StoreKey], nil
+	state, isKnown := s[previous.StoreKey]
+	if !isKnown {
+		return state, entitlement.ErrUnknownPurchase
+	}
+	return state, nil
 }
 
 func newServer(t *testing.T, store fakeStore) *apptest.Server {
@@ -133,6 +137,19 @@ func TestRecheckFindsARefund(t *testing.T) {
 	require.Equal(t, http.StatusOK, syncReceipt(anna, "a"))
 	require.NoError(t, server.DB.Exec("UPDATE purchases SET checked_at = now() - interval '25 hours'").Error)
 	store["a"] = entitlement.PurchaseState{StoreKey: "a", PlanID: openapi.PlanIDLifetime, IsRevoked: true}
+
+	runRechecks(t, server)
+
+	waitForTier(t, anna, "free")
+}
+
+func TestRecheckRevokesAPurchaseThatTheStoreNoLongerKnows(t *testing.T) {
+	store := fakeStore{"a": buildState("a", 30)}
+	server := newServer(t, store)
+	anna := server.CreateUser("Anna")
+	require.Equal(t, http.StatusOK, syncReceipt(anna, "a"))
+	require.NoError(t, server.DB.Exec("UPDATE purchases SET checked_at = now() - interval '25 hours'").Error)
+	delete(store, "a")
 
 	runRechecks(t, server)
 

@@ -57,9 +57,14 @@ func (h *Handler) recheckPurchase(ctx context.Context, purchaseID int64) error {
 	if err != nil {
 		return err
 	}
-	purchase.PurchaseState, err = verifier.RecheckPurchase(ctx, purchase.PurchaseState)
-	if err != nil {
+	state, err := verifier.RecheckPurchase(ctx, purchase.PurchaseState)
+	switch {
+	case errors.Is(err, ErrUnknownPurchase):
+		purchase.IsRevoked = true
+	case err != nil:
 		return fmt.Errorf("recheck purchase %d: %w", purchaseID, err)
+	default:
+		purchase.PurchaseState = state
 	}
 	purchase.CheckedAt = time.Now()
 	return SavePurchase(ctx, h.DB, purchase)
