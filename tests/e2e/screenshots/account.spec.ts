@@ -142,6 +142,7 @@ test("free limits", async ({ api, page, phone }) => {
   const { data: coverage } = await getCoverage({ client: api });
   await phone.launchApp({ plan: "free" });
   await moveMapCamera(page, { center: getDestination(coverage.firstView!, 90, 5500) });
+  await expect(page.getByTestId("map-unlock-3d")).toBeVisible();
   await captureScreen(page, "map-free-limit", waitForMapIdle);
 
   await page.getByTestId("tab-finder").click();
