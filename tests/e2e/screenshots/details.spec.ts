@@ -76,7 +76,9 @@ test.describe("sheets without the map", () => {
     await captureScreen(page, "details-peak-photo");
     await page.getByTestId("photo-viewer-close").click();
 
-    await page.getByTestId("detail-coordinates").evaluate((row) => row.scrollIntoView());
+    await page
+      .getByTestId("peak-sheet")
+      .evaluate((sheet) => sheet.scrollIntoView({ block: "end" }));
     await captureScreen(page, "details-peak-article");
   });
 

@@ -9,9 +9,6 @@ import { joinFacts } from "../details/detailText";
 import { Card, Stat, Text } from "../ui";
 
 const MARKER_SIZE = 14;
-const LINE_WIDTH = 2;
-/** Extends the line from the edge of a station's row to beneath its marker. */
-const LINE_OVERLAP = 14;
 
 export function Stations({ bottom, top }: { bottom: Station; top: Station }) {
   const { t } = useTranslation();
@@ -27,7 +24,9 @@ export function Stations({ bottom, top }: { bottom: Station; top: Station }) {
     <Card style={styles.card}>
       <StationRow end="top" station={top} />
       <View style={styles.row}>
-        <View style={styles.line} />
+        <View style={styles.markerColumn}>
+          <View style={styles.line} />
+        </View>
         <Text variant="label" color="primary" style={[styles.text, styles.span]}>
           {joinFacts([
             riseM !== null && t("cableCar.rise", { rise: format.elevation(riseM).text }),
@@ -47,8 +46,12 @@ function StationRow({ end, station }: { end: "top" | "bottom"; station: Station 
   const endName = t(`cableCar.stations.${end}`);
 
   return (
-    <View accessible style={[styles.row, styles.station]} testID={`cable-car-${end}`}>
-      <View style={styles.marker} />
+    <View accessible style={styles.row} testID={`cable-car-${end}`}>
+      <View style={styles.markerColumn}>
+        <View style={[styles.line, end === "top" && styles.hidden]} />
+        <View style={styles.marker} />
+        <View style={[styles.line, end === "bottom" && styles.hidden]} />
+      </View>
       <View style={styles.text}>
         <Text variant="row">{station.name ?? endName}</Text>
         {station.name !== null && <Text variant="caption">{endName}</Text>}
@@ -63,7 +66,7 @@ function StationRow({ end, station }: { end: "top" | "bottom"; station: Station 
 const useStyles = createStyles(({ colors }) => ({
   card: { paddingVertical: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  station: { zIndex: 1 },
+  markerColumn: { width: MARKER_SIZE, alignSelf: "stretch", alignItems: "center" },
   text: { flex: 1 },
   span: { paddingVertical: 10 },
   marker: {
@@ -74,11 +77,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  line: {
-    width: LINE_WIDTH,
-    alignSelf: "stretch",
-    marginHorizontal: (MARKER_SIZE - LINE_WIDTH) / 2,
-    marginVertical: -LINE_OVERLAP,
-    backgroundColor: colors.primary,
-  },
+  line: { flex: 1, width: 2, backgroundColor: colors.primary },
+  hidden: { opacity: 0 },
 }));
