@@ -488,6 +488,81 @@ paths:
               schema: { $ref: "#/components/schemas/SnowDepth" }
         default: { $ref: "#/components/responses/Failure" }
 
+  /regions/estimate:
+    get:
+      operationId: estimateRegion
+      tags: [regions]
+      summary: Describes the offline region of a bounding box without building it.
+      description: A side longer than 200 km gets 422 region_too_large.
+      parameters:
+        - $ref: "#/components/parameters/Bbox"
+      responses:
+        "200":
+          description: The estimate.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RegionEstimate" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /regions/pack:
+    get:
+      operationId: getRegionPack
+      tags: [regions]
+      summary: Lists the parts of an offline region, and queues those that are not built.
+      description: >-
+        Requires a subscription. A side longer than 200 km gets 422 region_too_large. Building
+        continues only while the client repeats the request.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/Bbox"
+      responses:
+        "200":
+          description: Every part is built.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RegionManifest" }
+        "202":
+          description: Some parts are not built yet.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/RegionBuildProgress" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /regions/parts/{sha256}:
+    get:
+      operationId: getRegionPart
+      tags: [regions]
+      summary: Returns a part that a manifest lists. Requires a subscription.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - name: sha256
+          in: path
+          required: true
+          schema: { type: string, pattern: "^[0-9a-f]{64}$" }
+      responses:
+        "200":
+          description: A response archive, in the format that docs/offline.md describes.
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /regions/conditions/10/{x}/{y}:
+    get:
+      operationId: getRegionConditions
+      tags: [regions]
+      summary: Returns the current forecasts, snow depth, huts and lifts of a zoom 10 tile.
+      parameters:
+        - $ref: "#/components/parameters/TileX"
+        - $ref: "#/components/parameters/TileY"
+      responses:
+        "200":
+          description: A response archive, in the format that docs/offline.md describes.
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
+        default: { $ref: "#/components/responses/Failure" }
+
   /photos/{id}:
     get:
       operationId: getPhoto
@@ -1138,6 +1213,53 @@ components:
             marks missing data.
           type: array
           items: { type: integer, nullable: true }
+
+    RegionEstimate:
+      type: object
+      required: [sizeBytes, peakCount, hutCount, cableCarCount, landmarkName, rangeName]
+      properties:
+        sizeBytes:
+          type: integer
+          format: int64
+          description: Approximates the sum of the parts' installedBytes.
+        peakCount: { type: integer }
+        hutCount: { type: integer }
+        cableCarCount: { type: integer }
+        landmarkName:
+          type: string
+          nullable: true
+          description: The most important catalogue entry.
+        rangeName:
+          type: string
+          nullable: true
+          description: The range or park that has two thirds of the summits, and at least 20.
+
+    RegionBuildProgress:
+      type: object
+      required: [builtPartCount, partCount]
+      properties:
+        builtPartCount: { type: integer }
+        partCount: { type: integer }
+
+    RegionManifest:
+      type: object
+      required: [parts]
+      properties:
+        parts:
+          type: array
+          items: { $ref: "#/components/schemas/RegionPart" }
+
+    RegionPart:
+      type: object
+      required: [key, sha256, sizeBytes, installedBytes]
+      properties:
+        key:
+          type: string
+          description: The same in every region and data version.
+          example: detail/12/2156/1438
+        sha256: { type: string, description: The digest of the archive. }
+        sizeBytes: { type: integer, format: int64, description: The size of the archive. }
+        installedBytes: { type: integer, format: int64, description: The size of its responses. }
 
     Photo:
       type: object

@@ -18,6 +18,7 @@ import (
 	"toposcope/server/internal/huts"
 	"toposcope/server/internal/jobs"
 	"toposcope/server/internal/peaks"
+	"toposcope/server/internal/regions"
 	"toposcope/server/internal/routingtile"
 	"toposcope/server/internal/terrain"
 	"toposcope/server/internal/vectortile"
@@ -48,6 +49,7 @@ type (
 	healthHandler      = health.Handler
 	hutsHandler        = huts.Handler
 	peaksHandler       = peaks.Handler
+	regionsHandler     = regions.Handler
 	routingHandler     = routingtile.Handler
 	terrainHandler     = terrain.Handler
 	vectorTileHandler  = vectortile.Handler
@@ -66,6 +68,7 @@ type handlers struct {
 	*healthHandler
 	*hutsHandler
 	*peaksHandler
+	*regionsHandler
 	*routingHandler
 	*terrainHandler
 	*vectorTileHandler
@@ -89,7 +92,8 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	authOperations := auth.NewHandler(sessions, dependencies.Redis, dependencies.Mailer)
 	challengeOperations := challenges.NewHandler(dependencies.DB, dependencies.Redis, sessions.AuthenticateRequest)
 	entitlementOperations := &entitlement.Handler{DB: dependencies.DB, Queue: queue, Verifiers: dependencies.ReceiptVerifiers}
-	router, err := httpserver.NewRouter(handlers{
+	regionOperations := regions.NewHandler(dependencies.DB, dependencies.Objects, cache, queue)
+	operations := handlers{
 		accountHandler:     accountOperations,
 		authHandler:        authOperations,
 		cableCarsHandler:   &cablecars.Handler{DB: dependencies.DB},
@@ -100,11 +104,14 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		healthHandler:      &health.Handler{},
 		hutsHandler:        &huts.Handler{DB: dependencies.DB},
 		peaksHandler:       &peaks.Handler{Store: peakStore, Objects: dependencies.Objects},
+		regionsHandler:     regionOperations,
 		routingHandler:     &routingtile.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
 		terrainHandler:     &terrain.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
 		vectorTileHandler:  &vectortile.Handler{DB: dependencies.DB, Cache: cache},
 		weatherHandler:     weatherOperations,
-	}, httpserver.Options{
+	}
+	regionOperations.API = httpserver.NewInternalRouter(operations)
+	router, err := httpserver.NewRouter(operations, httpserver.Options{
 		TrustedProxies: settings.TrustedProxies,
 		Middleware:     dependencies.Middleware,
 		Authenticate:   sessions.AuthenticateRequest,
@@ -119,6 +126,8 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		challengeOperations.NewCreationJob(),
 		entitlementOperations.NewRecheckJob(),
 		entitlementOperations.NewRecheckSchedulingJob(),
+		regionOperations.NewBuildJob(),
+		regionOperations.NewCleanupJob(),
 		weatherOperations.NewRefreshJob(),
 	}
 	return &App{Handler: router, settings: settings, redis: dependencies.Redis, jobs: backgroundJobs}, nil
