@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Services } from "@toposcope/app/src/services/services";
+import { deleteDatabaseAsync } from "expo-sqlite";
 
 import { getApiUrl } from "../apiUrl";
 import { FakeBilling } from "../billing/FakeBilling";
@@ -37,6 +38,7 @@ export function createBrowserServices(): Services {
     CameraFeed: SimulatedCameraFeed,
     clock: simulatedClock,
     connectivity: simulatedConnectivity,
+    deleteDatabase: deleteDatabaseAsync,
     DeveloperScreen,
     files: browserFiles,
     getFreeStorageBytes: () => useSimulatorStore.getState().freeStorageBytes,

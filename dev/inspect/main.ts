@@ -2,15 +2,30 @@ import { Command } from "commander";
 
 import { gpxCommand } from "./commands/gpx";
 import { panoramaCommand } from "./commands/panorama";
+import { regionCommand } from "./commands/region";
 import { routeCommand } from "./commands/route";
 import { terrainCommand } from "./commands/terrain";
 import { trackCommand } from "./commands/track";
+import { selectOfflineFile } from "./session";
 
-const COMMANDS = [gpxCommand, panoramaCommand, routeCommand, terrainCommand, trackCommand];
+const COMMANDS = [
+  gpxCommand,
+  panoramaCommand,
+  regionCommand,
+  routeCommand,
+  terrainCommand,
+  trackCommand,
+];
 
-const program = new Command("inspect").description(
-  "Runs the app's own code against the server at API_URL, and prints the result as JSON.",
-);
+const program = new Command("inspect")
+  .description(
+    "Runs the app's own code against the server at API_URL, and prints the result as JSON.",
+  )
+  .option(
+    "--offline <file>",
+    "read the map database that `region` wrote, and no network",
+    selectOfflineFile,
+  );
 // Commander would otherwise reject an argument such as -43.6,170.1 as an unknown option.
 for (const command of COMMANDS) program.addCommand(command.allowUnknownOption());
 

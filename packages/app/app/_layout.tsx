@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import { AccountMonitor } from "../src/components/account/AccountMonitor";
 import { ChallengeMonitor } from "../src/components/challenges/ChallengeMonitor";
 import { OnboardingScreen } from "../src/components/onboarding/OnboardingScreen";
+import { RegionMonitor } from "../src/components/regions/RegionMonitor";
 import { RecoveryDialog } from "../src/components/tracking/RecoveryDialog";
 import { LayoutProviders } from "../src/providers/LayoutProviders";
 import { useOnboardingStore } from "../src/stores/onboardingStore";
@@ -20,6 +21,7 @@ export default function RootLayout() {
       {isOnboarded ? <Stack screenOptions={{ headerShown: false }} /> : <OnboardingScreen />}
       <AccountMonitor />
       <ChallengeMonitor />
+      <RegionMonitor />
       <RecoveryDialog />
     </LayoutProviders>
   );

@@ -23,6 +23,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     CameraFeed: () => null,
     clock: { now: () => new Date("2027-01-15T12:00:00Z") },
     connectivity: buildConnectivity(true),
+    deleteDatabase: () => Promise.resolve(),
     files: {
       pickDocument: () => Promise.resolve(null),
       shareText: () => Promise.resolve(),

@@ -105,24 +105,25 @@ func (h *Handler) estimatePartBytes(ctx context.Context, key estimateKey) (int64
 	}
 }
 
-// The coefficients are bytes per feature and per vertex, fitted to built parts of OpenStreetMap data.
+// The coefficients are bytes per way, per metre of way, per other vertex and per summit. They are a
+// least-squares fit to built parts of OpenStreetMap data.
 const detailSizeSQL = `
-	SELECT coalesce(sum(feature_bytes + vertex_bytes * ST_NPoints(
-		ST_ClipByBox2D(geom, ST_MakeEnvelope(@west, @south, @east, @north, 4326))
-	)), 0)::bigint
-	FROM (
-		SELECT geom, 40 AS feature_bytes, 10.0 AS vertex_bytes FROM ways
-		UNION ALL SELECT geom, 30, 4.0 FROM land_cover
-		UNION ALL SELECT geom, 30, 4.0 FROM water_bodies
-		UNION ALL SELECT geom, 30, 4.0 FROM waterways
-		UNION ALL SELECT geom, 600 + coalesce(octet_length(extract), 0), 0.0
-		FROM peaks LEFT JOIN peak_articles ON peak_id = id
-	) AS features
-	WHERE geom && ST_MakeEnvelope(@west, @south, @east, @north, 4326)`
+	SELECT (1100 + coalesce(sum(size_bytes), 0))::bigint
+	FROM ST_MakeEnvelope(?, ?, ?, ?, 4326) AS tile, LATERAL (
+		SELECT 20 + 0.53 * ST_Length(geography(ST_ClipByBox2D(geom, tile)), false) FROM ways WHERE geom && tile
+		UNION ALL
+		SELECT 7.7 * ST_NPoints(ST_ClipByBox2D(geom, tile)) FROM (
+			SELECT geom FROM land_cover UNION ALL SELECT geom FROM water_bodies UNION ALL SELECT geom FROM waterways
+		) AS shapes WHERE geom && tile
+		UNION ALL
+		SELECT 600 + coalesce(octet_length(extract), 0) FROM peaks LEFT JOIN peak_articles ON peak_id = id WHERE geom && tile
+	) AS features (size_bytes)`
 
 func estimateDetailBytes(ctx context.Context, db *gorm.DB, tile maptile.Tile) (int64, error) {
 	var sizeBytes int64
-	if err := db.WithContext(ctx).Raw(detailSizeSQL, area{tile.Bound()}.buildArguments()).Scan(&sizeBytes).Error; err != nil {
+	bound := tile.Bound()
+	err := db.WithContext(ctx).Raw(detailSizeSQL, bound.Left(), bound.Bottom(), bound.Right(), bound.Top()).Scan(&sizeBytes).Error
+	if err != nil {
 		return 0, fmt.Errorf("estimate size of tile %s: %w", formatTile(tile), err)
 	}
 	return sizeBytes, nil

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { CatalogPreloader } from "../../src/components/home/CatalogPreloader";
 import { HomeControls } from "../../src/components/home/HomeControls";
 import { HomeMap } from "../../src/components/home/HomeMap";
+import { PositionPrefetcher } from "../../src/components/home/PositionPrefetcher";
 import { SelectionSheet } from "../../src/components/home/SelectionSheet";
 import { useSheetOverlap } from "../../src/components/home/useSheetOverlap";
 import { LayerSheet, type LayerPanel } from "../../src/components/layers/LayerSheet";
@@ -25,6 +26,7 @@ export default function MapScreen() {
       <HomeMap bottomPadding={overlap}>
         <HomeControls bottomPadding={overlap} onOpenLayers={openLayers} />
         <CatalogPreloader />
+        <PositionPrefetcher />
       </HomeMap>
       <SelectionSheet onHeightChange={setSheetHeight} />
       <LayerSheet

@@ -4,8 +4,8 @@ import { formatTileKey, type TileReader } from "@toposcope/shared/tiles";
 import type { AxiosAdapter } from "axios";
 
 import { ChallengeSync } from "../challenges/challengeSync";
-import type { Database, OpenDatabase } from "../db/database";
-import { MAP_SCHEMA } from "../db/map/mapSchema";
+import type { Database } from "../db/database";
+import { openMapDatabase, type DatabaseFiles, type MapDatabase } from "../db/map/mapDatabase";
 import { openMigratedDatabase } from "../db/schema";
 import { USER_SCHEMA } from "../db/user/userSchema";
 import type { Clock } from "../services/clock";
@@ -30,17 +30,16 @@ export interface AppData {
   session: Session;
   readTile: TileReader;
   readCatalog: (bbox: Bbox) => Promise<CatalogEntry[]>;
-  mapDatabase: Database;
+  mapDatabase: MapDatabase;
   userDatabase: Database;
   close: () => Promise<void>;
 }
 
-export interface AppDataOptions {
+export interface AppDataOptions extends DatabaseFiles {
   apiUrl: string;
   clock: Clock;
   httpAdapter: AxiosAdapter;
   keyValueStorage: KeyValueStorage;
-  openDatabase: OpenDatabase;
   secureStorage: KeyValueStorage;
 }
 
@@ -54,12 +53,10 @@ export async function openAppData(options: AppDataOptions): Promise<AppData> {
   await session.restoreUser();
 
   const userDatabase = await openMigratedDatabase(openDatabase, USER_SCHEMA);
-  const mapDatabase = await openMigratedDatabase(openDatabase, MAP_SCHEMA).catch(
-    async (error: unknown) => {
-      await userDatabase.close();
-      throw error;
-    },
-  );
+  const mapDatabase = await openMapDatabase(options).catch(async (error: unknown) => {
+    await userDatabase.close();
+    throw error;
+  });
 
   const responseCache = new ResponseCache({
     database: mapDatabase,

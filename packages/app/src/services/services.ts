@@ -25,6 +25,7 @@ export interface Services {
   CameraFeed: ComponentType<CameraFeedProps>;
   clock: Clock;
   connectivity: ConnectivityService;
+  deleteDatabase: (fileName: string) => Promise<void>;
   files: FileService;
   /** A screen that Settings links to. Only the development entry point has one. */
   DeveloperScreen?: ComponentType;

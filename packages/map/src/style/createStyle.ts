@@ -16,6 +16,7 @@ import { createSteepnessLayers } from "../layers/steepness";
 import { createTouringLayers } from "../layers/touring";
 import { createTrailLayers } from "../layers/trails";
 import { createWaterLayers } from "../layers/water";
+import { createWorldLayers, WORLD_OUTLINE } from "../layers/world";
 import type { MapState } from "../mapProtocol";
 import { getPalette } from "./palette";
 import { createTileSources } from "./sources";
@@ -42,11 +43,13 @@ export function createStyle(state: MapState): StyleSpecification {
     },
     sources: {
       ...createTileSources(state),
+      world: { type: "geojson", data: WORLD_OUTLINE },
       areas: { type: "geojson", data: toAreaCollection(state.areas) },
       lines: { type: "geojson", data: toLineCollection(state.lines) },
       liveLines: { type: "geojson", data: toLineCollection(state.liveLines) },
     },
     layers: [
+      ...createWorldLayers(palette),
       ...createReliefLayers(),
       ...createLandCoverLayers(palette),
       ...createSnowDepthLayers(state),

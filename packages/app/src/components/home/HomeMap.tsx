@@ -2,6 +2,7 @@ import type { MapCamera } from "@toposcope/map/mapProtocol";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useRegionAreas } from "../../hooks/regions/useRegions";
 import { useCoverage } from "../../hooks/useCoverage";
 import { usePosition } from "../../hooks/usePosition";
 import { useServices } from "../../providers/ServicesContext";
@@ -9,6 +10,9 @@ import { useMapStore } from "../../stores/mapStore";
 import { useSelectionStore } from "../../stores/selectionStore";
 import { centerMap, createCamera, MapPlaceholder, TerrainMap, type TerrainMapHandle } from "../map";
 import { chooseFirstCamera } from "./firstCamera";
+
+/** Shows the bundled world outline, which is all that the map has before its first connection. */
+const OUTLINE_ZOOM = 3.5;
 
 interface HomeMapProps {
   /** The height of the map that a sheet covers. */
@@ -27,7 +31,7 @@ export function HomeMap(props: HomeMapProps) {
   if (!isReady) return <MapPlaceholder />;
 
   const firstCamera = chooseFirstCamera({
-    position,
+    position: coverage.isError ? null : position,
     rememberedCamera: useMapStore.getState().camera,
     firstView: coverage.data?.firstView ?? null,
   });
@@ -44,9 +48,11 @@ function SelectableMap({
   const { position } = usePosition();
   const { selection, setSelection } = useSelectionStore();
   const setCamera = useMapStore((state) => state.setCamera);
+  const coverage = useCoverage();
+  const areas = useRegionAreas();
   const mapRef = useRef<TerrainMapHandle>(null);
   /** The first fix moves the map, unless the user has moved it already. */
-  const awaitsFirstFixRef = useRef(!position);
+  const awaitsFirstFixRef = useRef(!position || !coverage.data);
 
   useEffect(() => {
     if (!selection || !mapRef.current) return;
@@ -55,10 +61,14 @@ function SelectableMap({
   }, [selection]);
 
   useEffect(() => {
-    if (!position || !awaitsFirstFixRef.current) return;
+    if (!position || !awaitsFirstFixRef.current || coverage.isPending) return;
+    if (coverage.isError) {
+      mapRef.current?.jumpTo({ center: position, zoom: OUTLINE_ZOOM, pitchDeg: 0 });
+      return;
+    }
     awaitsFirstFixRef.current = false;
     mapRef.current?.easeTo(createCamera(position, mapRef.current.getCamera().bearingDeg));
-  }, [position]);
+  }, [coverage.isError, coverage.isPending, position]);
 
   return (
     <TerrainMap
@@ -67,6 +77,7 @@ function SelectableMap({
       padding={{ top: insets.top, bottom: bottomPadding }}
       position={position}
       selection={selection}
+      areas={areas}
       onCameraChange={({ camera }, { isMoving, isGesture }) => {
         if (isGesture) awaitsFirstFixRef.current = false;
         if (!isMoving) setCamera(camera);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useMapLayers, useMapStore, type LayerName, type Season } from "../../stores/mapStore";
 import { spacing } from "../../theme";
+import { OfflineRegionsRow } from "../regions/OfflineRegionsRow";
 import { IconButton, SegmentedControl, type IconName } from "../ui";
 import { LayerTile } from "./LayerTile";
 import { TrailLegend } from "./TrailLegend";
@@ -78,6 +79,7 @@ export function LayerPicker({ onOpenFilter, onClose }: LayerPickerProps) {
         />
       </View>
       {layers.trails && <TrailLegend />}
+      <OfflineRegionsRow onOpen={onClose} />
     </>
   );
 }

@@ -31,7 +31,7 @@ export function MapStatusBanner() {
         isFloating
         tone="info"
         icon="cloud-offline"
-        message={t("map.status.offline")}
+        message={t(coverage.data ? "map.status.offline" : "map.status.neverConnected")}
         testID="map-offline"
       />
     );

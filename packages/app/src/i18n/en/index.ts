@@ -17,6 +17,7 @@ import { paywall } from "./paywall";
 import { peak } from "./peak";
 import { planner } from "./planner";
 import { point } from "./point";
+import { regions } from "./regions";
 import { routes } from "./routes";
 import { search } from "./search";
 import { settings } from "./settings";
@@ -44,6 +45,7 @@ export const en = {
   peak,
   planner,
   point,
+  regions,
   routes,
   search,
   settings,

@@ -27,6 +27,8 @@ export const map = {
   },
   status: {
     offline: "Part of this area is not on your phone. It loads when you are back online.",
+    neverConnected:
+      "No connection yet, so this is only an outline of the world. The mountains load once you are online.",
     failed: "Part of the map did not load.",
     noTerrain: "There is no terrain for this area yet.",
     showCoverage: "Show mountains",

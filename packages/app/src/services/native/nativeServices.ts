@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import axios from "axios";
 import { Paths } from "expo-file-system";
+import { deleteDatabaseAsync } from "expo-sqlite";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { unavailableBilling } from "../billing";
@@ -27,6 +28,7 @@ export function createNativeServices(apiUrl: string): Services {
     CameraFeed: NativeCameraFeed,
     clock: systemClock,
     connectivity: createNativeConnectivity(),
+    deleteDatabase: deleteDatabaseAsync,
     files: nativeFiles,
     getFreeStorageBytes: () => Paths.availableDiskSpace,
     haptics: nativeHaptics,
