@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { clearMapCache, measureStorageUsage } from "../../data/storageUsage";
 import { useAppData } from "../../providers/AppDataContext";
 import { spacing } from "../../theme";
+import { StoredRegions } from "../regions/StoredRegions";
 import { ConfirmDialog, ErrorBanner, ListRow, ListSkeleton } from "../ui";
 import { SettingsCard } from "./SettingsCard";
 import { StorageSummary } from "./StorageSummary";
@@ -37,6 +38,7 @@ export function StorageCard() {
             <ErrorBanner error={usageQuery.error} onRetry={usageQuery.refetch} />
           )}
         </View>
+        <StoredRegions />
         <ListRow
           icon="refresh-outline"
           title={t("settings.storage.clear.action")}
