@@ -15,6 +15,16 @@ paths:
       responses:
         "204": { description: The process is running. }
 
+  /ready:
+    get:
+      operationId: getReadiness
+      tags: [operations]
+      summary: Reports whether PostgreSQL, Redis and S3 answer.
+      description: Otherwise the failure is 503 unavailable, and its message names the services.
+      responses:
+        "204": { description: Every service answers. }
+        default: { $ref: "#/components/responses/Failure" }
+
   /auth/request:
     post:
       operationId: requestSignInCode
@@ -660,7 +670,7 @@ components:
 
   responses:
     Failure:
-      description: The request failed.
+      description: The request failed. After 503 unavailable, the same request can succeed later.
       content:
         application/json:
           schema: { $ref: "#/components/schemas/ErrorBody" }

@@ -6,6 +6,7 @@ import (
 	"os"
 
 	"github.com/spf13/cobra"
+	"golang.org/x/sync/errgroup"
 
 	"toposcope/server/internal/app"
 	"toposcope/server/internal/config"
@@ -18,8 +19,8 @@ func newServeCommand() *cobra.Command {
 		Short: "Serve the API",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			return runWithApp(command.Context(), func(application *app.App) error {
-				return application.ServeAPI(command.Context(), command.OutOrStdout())
+			return runWithApp(command.Context(), func(ctx context.Context, application *app.App) error {
+				return application.ServeAPI(ctx, command.OutOrStdout())
 			})
 		},
 	}
@@ -31,19 +32,19 @@ func newWorkerCommand() *cobra.Command {
 		Short: "Run background jobs",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			return runWithApp(command.Context(), func(application *app.App) error {
-				return application.RunWorker(command.Context())
+			return runWithApp(command.Context(), func(ctx context.Context, application *app.App) error {
+				return application.RunWorker(ctx)
 			})
 		},
 	}
 }
 
-func runWithApp(ctx context.Context, run func(*app.App) error) error {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+func runWithApp(ctx context.Context, run func(context.Context, *app.App) error) error {
 	settings, err := config.Parse[config.Production](os.Environ())
 	if err != nil {
 		return err
 	}
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})))
 	dependencies, err := newExternalServices(settings)
 	if err != nil {
 		return err
@@ -54,7 +55,12 @@ func runWithApp(ctx context.Context, run func(*app.App) error) error {
 		if err != nil {
 			return err
 		}
-		return run(application)
+		group, ctx := errgroup.WithContext(ctx)
+		group.Go(func() error { return run(ctx, application) })
+		if settings.MonitoringAddress != "" {
+			group.Go(func() error { return app.ServeMonitoring(ctx, settings.MonitoringAddress, storage) })
+		}
+		return group.Wait()
 	})
 }
 

@@ -1,5 +1,5 @@
 // Package apierror defines the errors that handlers return to clients. The router answers any other
-// error with status 500 and does not send its text.
+// error with status 500 or 503 and does not send its text.
 package apierror
 
 import (
@@ -31,4 +31,9 @@ func NewInvalidRequest(format string, values ...any) error {
 // NewNotFound returns an error with status 404.
 func NewNotFound(format string, values ...any) error {
 	return New(http.StatusNotFound, "not_found", format, values...)
+}
+
+// NewUnavailable returns an error with status 503.
+func NewUnavailable(format string, values ...any) error {
+	return New(http.StatusServiceUnavailable, "unavailable", format, values...)
 }

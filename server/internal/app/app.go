@@ -101,7 +101,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		challengesHandler:  challengeOperations,
 		coverageHandler:    &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
 		entitlementHandler: entitlementOperations,
-		healthHandler:      &health.Handler{},
+		healthHandler:      newHealthHandler(dependencies.Storage),
 		hutsHandler:        &huts.Handler{DB: dependencies.DB},
 		peaksHandler:       &peaks.Handler{Store: peakStore, Objects: dependencies.Objects},
 		regionsHandler:     regionOperations,

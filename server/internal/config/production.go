@@ -1,11 +1,17 @@
 package config
 
-// Production adds the settings of the services for which the development server has stand-ins.
+import "log/slog"
+
+// Production adds monitoring, and the services for which the development server has stand-ins.
 type Production struct {
 	Config
 	SMTP       SMTP       `envPrefix:"SMTP_"`
 	AppStore   AppStore   `envPrefix:"APP_STORE_"`
 	GooglePlay GooglePlay `envPrefix:"GOOGLE_PLAY_"`
+	// MonitoringAddress is the host and port of /metrics and /ready. Empty disables the listener.
+	MonitoringAddress string `env:"MONITORING_ADDRESS"`
+	// LogLevel WARN omits the line per request.
+	LogLevel slog.Level `env:"LOG_LEVEL" envDefault:"INFO"`
 }
 
 // SMTP addresses the server that delivers sign-in codes.

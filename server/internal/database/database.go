@@ -2,6 +2,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -28,6 +29,7 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	if err != nil {
 		return nil, errors.New("set DATABASE_URL to a PostgreSQL address such as postgres://user:password@host:5432/name")
 	}
+	connConfig.ConnectTimeout = cmp.Or(connConfig.ConnectTimeout, connectTimeout)
 	pool := stdlib.OpenDB(*connConfig)
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)

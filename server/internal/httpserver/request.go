@@ -38,7 +38,8 @@ func logRequest(c *gin.Context) {
 	startedAt := time.Now()
 	c.Next()
 	attributes := []any{
-		"method", c.Request.Method, "route", c.FullPath(), "status", c.Writer.Status(), "duration", time.Since(startedAt),
+		"method", c.Request.Method, "route", c.FullPath(), "status", c.Writer.Status(),
+		"durationMs", time.Since(startedAt).Milliseconds(),
 	}
 	switch {
 	case len(c.Errors) == 0:

@@ -43,7 +43,7 @@ func NewRouter(handlers openapi.StrictServerInterface, options Options) (*gin.En
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("read TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequest, gin.CustomRecoveryWithWriter(nil, abortWithPanic))
+	router.Use(logRequest, measureRequest, gin.CustomRecoveryWithWriter(nil, abortWithPanic))
 	router.Use(options.Middleware...)
 	router.NoRoute(func(c *gin.Context) {
 		AbortWithError(c, apierror.NewNotFound("no operation has this path"))

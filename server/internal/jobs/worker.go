@@ -47,6 +47,7 @@ func NewPeriodicJob(taskType, cronSpec string, run func(context.Context) error) 
 // RunWorker runs jobs until ctx ends. Tasks that do not finish during shutdown return to the queue.
 func RunWorker(ctx context.Context, redis *redisdb.Client, concurrency int, jobs []Job) error {
 	mux := asynq.NewServeMux()
+	mux.Use(measureTasks)
 	for _, job := range jobs {
 		mux.Handle(job.taskType, job.handle)
 	}
@@ -54,6 +55,7 @@ func RunWorker(ctx context.Context, redis *redisdb.Client, concurrency int, jobs
 		Concurrency:       concurrency,
 		Queues:            map[string]int{redis.Namespace: 1},
 		TaskCheckInterval: taskCheckInterval,
+		Logger:            slogAdapter{},
 		LogLevel:          asynq.WarnLevel,
 		ErrorHandler: asynq.ErrorHandlerFunc(func(ctx context.Context, task *asynq.Task, err error) {
 			slog.ErrorContext(ctx, "task failed", "type", task.Type(), "error", err)
@@ -67,7 +69,7 @@ func RunWorker(ctx context.Context, redis *redisdb.Client, concurrency int, jobs
 }
 
 func runScheduler(ctx context.Context, redis *redisdb.Client, jobs []Job) error {
-	scheduler := asynq.NewScheduler(getConnectionOptions(redis), &asynq.SchedulerOpts{LogLevel: asynq.WarnLevel})
+	scheduler := asynq.NewScheduler(getConnectionOptions(redis), &asynq.SchedulerOpts{Logger: slogAdapter{}, LogLevel: asynq.WarnLevel})
 	for _, job := range jobs {
 		if job.cronSpec == "" {
 			continue

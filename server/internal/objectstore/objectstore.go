@@ -6,13 +6,24 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net/http"
+	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
+	"github.com/aws/aws-sdk-go-v2/aws/ratelimit"
+	"github.com/aws/aws-sdk-go-v2/aws/retry"
+	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 
 	"toposcope/server/internal/config"
+)
+
+const (
+	// With the SDK's default backoff, reporting an outage takes up to 6 s.
+	maxRetryBackoff       = 250 * time.Millisecond
+	responseHeaderTimeout = 30 * time.Second
 )
 
 // ErrNotFound reports that no object has the key.
@@ -38,6 +49,14 @@ func Open(ctx context.Context, settings config.S3) (*Store, error) {
 		Region:       settings.Region,
 		Credentials:  credentials.NewStaticCredentialsProvider(settings.AccessKeyID, settings.SecretAccessKey, ""),
 		UsePathStyle: true,
+		Retryer: retry.NewStandard(func(options *retry.StandardOptions) {
+			options.MaxBackoff = maxRetryBackoff
+			// An exhausted retry quota would replace the cause in the error.
+			options.RateLimiter = ratelimit.None
+		}),
+		HTTPClient: awshttp.NewBuildableClient().WithTransportOptions(func(transport *http.Transport) {
+			transport.ResponseHeaderTimeout = responseHeaderTimeout
+		}),
 		// Not every S3-compatible server implements the optional checksums.
 		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
 		ResponseChecksumValidation: aws.ResponseChecksumValidationWhenRequired,
@@ -52,6 +71,12 @@ func Open(ctx context.Context, settings config.S3) (*Store, error) {
 			settings.Bucket, settings.Endpoint, err)
 	}
 	return &Store{client: client, bucket: &settings.Bucket}, nil
+}
+
+// Ping returns an error unless the store answers and has the bucket.
+func (s *Store) Ping(ctx context.Context) error {
+	_, err := s.client.HeadBucket(ctx, &s3.HeadBucketInput{Bucket: s.bucket})
+	return err
 }
 
 // PutObject creates or replaces the object at key.

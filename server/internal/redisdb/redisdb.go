@@ -23,6 +23,7 @@ func Open(ctx context.Context, redisURL, namespace string) (*Client, error) {
 	if err != nil {
 		return nil, errors.New("set REDIS_URL to a Redis address such as redis://host:6379")
 	}
+	options.ContextTimeoutEnabled = true
 	client := redis.NewClient(options)
 	if err := client.Ping(ctx).Err(); err != nil {
 		err = fmt.Errorf("cannot use Redis at %s (%w): start it or set REDIS_URL", options.Addr, err)
