@@ -1,7 +1,8 @@
 import { offsetPoint, type Offset } from "@toposcope/shared/testing";
 
 import { expect, test } from "../fixtures";
-import { FLAT_MAP_STORES, longPressMapPoint, projectMapPoint, tapMapPoint } from "../helpers/map";
+import { longPressMapPoint, projectMapPoint, tapMapPoint } from "../helpers/map";
+import { skipMapRendering } from "../helpers/mapPage";
 import { buildDraftStores, getWaypointMarker } from "../helpers/routes";
 import { serveSyntheticTiles } from "../helpers/syntheticTiles";
 
@@ -97,10 +98,8 @@ test("two taps plan a route, which can be edited and saved", async ({ page, phon
 });
 
 test("a harder trail is offered when only it reaches the destination", async ({ page, phone }) => {
-  const stores = {
-    ...FLAT_MAP_STORES,
-    ...buildDraftStores({ waypoints: [START, SUMMIT].map(toPoint) }),
-  };
+  const stores = buildDraftStores({ waypoints: [START, SUMMIT].map(toPoint) });
+  await skipMapRendering(page);
   await phone.launchApp({ path: "/planner", stores });
   await expect(page.getByTestId("planner-harder-trail")).toContainText("Only a T5 trail");
 

@@ -5,7 +5,7 @@ import { buildPurchases } from "@toposcope/dev/billing/fakePurchases";
 import { readGpx } from "@toposcope/shared/gpx";
 
 import { expect, test } from "../fixtures";
-import { FLAT_MAP_STORES } from "../helpers/map";
+import { skipMapRendering } from "../helpers/mapPage";
 import {
   buildDraftStores,
   buildGpxText,
@@ -21,7 +21,7 @@ const POINTS = [
 ];
 const LAUNCH_OPTIONS = {
   path: "/activities",
-  stores: { ...FLAT_MAP_STORES, ...buildDraftStores({ waypoints: POINTS }) },
+  stores: buildDraftStores({ waypoints: POINTS }),
 };
 
 async function importRoutes(page: Page, routeCount: number): Promise<void> {
@@ -34,6 +34,8 @@ async function importRoutes(page: Page, routeCount: number): Promise<void> {
 function getRouteRows(page: Page) {
   return page.getByTestId(/^routes-row-/);
 }
+
+test.beforeEach(({ page }) => skipMapRendering(page));
 
 test("a free user's fourth route opens the paywall", async ({ page, phone }) => {
   await phone.launchApp({ ...LAUNCH_OPTIONS, plan: "free" });

@@ -8,7 +8,13 @@ import { usePlannedRoute } from "../../hooks/routes/usePlannedRoute";
 import { usePosition } from "../../hooks/usePosition";
 import { useMapStore } from "../../stores/mapStore";
 import { usePlannerStore } from "../../stores/plannerStore";
-import { createCamera, TerrainMap, WORLD_CAMERA, type TerrainMapHandle } from "../map";
+import {
+  createCamera,
+  MapStatusBanner,
+  TerrainMap,
+  WORLD_CAMERA,
+  type TerrainMapHandle,
+} from "../map";
 import { limitPitch } from "../routes/routeCamera";
 import { RouteMapControls } from "../routes/RouteMapControls";
 import { useRouteFraming } from "../routes/useRouteFraming";
@@ -53,7 +59,12 @@ export function PlannerScreen() {
         <RouteMapControls
           exit="close"
           bottomPadding={sheetOverlap}
-          notices={<PlannerNotice draft={draft} planned={planned} editing={editing} view={view} />}
+          notices={
+            <>
+              <PlannerNotice draft={draft} planned={planned} editing={editing} view={view} />
+              {!planned.error && <MapStatusBanner />}
+            </>
+          }
           tools={<PlannerTools onEdit={editing.editDraft} />}
         />
       </TerrainMap>

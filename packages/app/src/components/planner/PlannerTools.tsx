@@ -1,20 +1,17 @@
 import type { DraftAction } from "@toposcope/shared/route";
 import { useTranslation } from "react-i18next";
 
-import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { usePlannerStore } from "../../stores/plannerStore";
-import { CompassButton, LocateButton } from "../map";
+import { LocateButton } from "../map";
 import { MapButton } from "../ui";
 
 export function PlannerTools({ onEdit }: { onEdit: (action: DraftAction) => void }) {
   const { t } = useTranslation();
-  const isNarrowScreen = useIsNarrowScreen();
   const hasRoute = usePlannerStore((state) => state.draft.waypoints.length > 1);
   const canUndo = usePlannerStore((state) => state.undoStack.length > 0);
 
   return (
     <>
-      {!isNarrowScreen && <CompassButton />}
       {hasRoute ? (
         <>
           <MapButton

@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { useExportRoute } from "../../hooks/routes/useRouteFiles";
 import { useDeleteRoute, useRenameRoute } from "../../hooks/routes/useRouteMutations";
 import { openPlanner } from "../../stores/plannerStore";
+import { DownloadRouteRow } from "../regions/DownloadRouteRow";
 import { ConfirmDialog, ListRow, MapButton, RenameDialog, Sheet } from "../ui";
 
 /** The options button of a saved route, with its sheet and dialogs. */
@@ -43,6 +44,7 @@ export function RouteMenu({ route }: { route: Route }) {
         onClose={() => setOverlay((current) => (current === "menu" ? null : current))}
       >
         <View>
+          <DownloadRouteRow route={route} />
           {profile && (
             <ListRow
               icon="git-branch-outline"

@@ -14,7 +14,7 @@ export function limitPitch(camera: MapCamera): MapCamera {
 }
 
 /** Shows the whole route, looking from its lowest point toward its highest. */
-export function frameRoute(map: TerrainMapHandle, { geometry }: RoutePlan): void {
+export function frameRoute(map: TerrainMapHandle, { geometry }: Pick<RoutePlan, "geometry">): void {
   const points = [...geometry].sort(([, , aM], [, , bM]) => (aM ?? 0) - (bM ?? 0));
   const uphillDeg = getAzimuthDeg(toLatLon(points[0]!), toLatLon(points.at(-1)!));
   map.fitPoints(geometry.map(toLatLon), getUphillView(map, uphillDeg));
