@@ -25,7 +25,10 @@ export default defineConfig({
       name: "screenshots",
       testDir: "e2e/screenshots",
       timeout: 900_000,
-      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+      use: {
+        launchOptions: getChromiumOptions("gpu"),
+        deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+      },
     },
   ],
 });
