@@ -120,5 +120,6 @@ test("offline before the first load, no terrain and no participants", async ({ p
 
   await phone.updateState({ isOnline: true });
   await captureElement(page, "leaderboard", "challenges-no-participants");
+  await expect(page.getByTestId("challenge-picture-loading")).toBeHidden();
   await captureElement(page, "challenge-title", "challenges-no-terrain");
 });

@@ -42,6 +42,10 @@ export function saveProgress({ userId, challengeId, progress }: AcceptedClimb) {
   if (stored) saveLeaderboard(userId, challengeId, { ...stored, ownProgress: progress });
 }
 
+export function clearStandings() {
+  useStandingsStore.setState(NO_STANDINGS);
+}
+
 export function saveResults(userId: string, results: LeaderboardEntry[]) {
   useStandingsStore.setState((state) => ({ ...selectStandings(state, userId), userId, results }));
 }

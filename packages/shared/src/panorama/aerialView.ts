@@ -65,6 +65,9 @@ export async function renderAerialView(
   summits: Summit[],
   encodeImage: (image: RgbaImage) => Promise<string>,
 ): Promise<AerialView | null> {
+  const [summitGround] = await sampleTerrain(loader, summits.slice(0, 1));
+  if (!summitGround) return null;
+
   for (const camera of listAerialCameras(summits)) {
     const { viewpoint, eyeElevationM, azimuthDeg, distanceM, positions } = camera;
     // A ray ends at the first missing terrain, so the camera has to be above known ground.

@@ -5,11 +5,11 @@ import { CHALLENGE_LIST_PATH } from "../../hooks/challenges/useChallenges";
 import { STANDINGS_QUERY_KEY } from "../../hooks/challenges/useStandings";
 import { useTracking } from "../../hooks/tracking/useTracking";
 import { useAppData } from "../../providers/AppDataContext";
-import { saveProgress } from "../../stores/standingsStore";
+import { clearStandings, saveProgress } from "../../stores/standingsStore";
 
 /** Syncs climbs at launch, and whenever there is a new one or a new chance to send it. */
 export function ChallengeMonitor() {
-  const { challengeSync, responseCache } = useAppData();
+  const { challengeSync, responseCache, session } = useAppData();
   const { climbVerifier } = useTracking();
   const queryClient = useQueryClient();
 
@@ -24,11 +24,14 @@ export function ChallengeMonitor() {
       }),
       climbVerifier.subscribe(({ newClimbs }) => syncIf(newClimbs.some((climb) => climb.verified))),
       responseCache.subscribe(({ path }) => syncIf(path === CHALLENGE_LIST_PATH)),
+      session.store.subscribe(({ user }) => {
+if (!user) clearStandings();
+}),
       onlineManager.subscribe(syncIf),
       focusManager.subscribe(syncIf),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  }, [challengeSync, climbVerifier, queryClient, responseCache]);
+  }, [challengeSync, climbVerifier, queryClient, responseCache, session]);
 
   return null;
 }

@@ -8,7 +8,7 @@ import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { useTheme } from "../../theme";
 import { skyColors } from "../finder/scene/sceneColors";
 import { VerticalGradient } from "../finder/scene/VerticalGradient";
-import { RidgeIllustration } from "../ui";
+import { RidgeIllustration, Spinner } from "../ui";
 import { TargetMarker } from "./TargetMarker";
 
 const FADE_IN_DURATION_MS = 300;
@@ -37,6 +37,8 @@ export function ChallengePicture({ targets }: { targets: Target[] }) {
           ]}
         />
       </View>
+      {isPending && (
+<View testID="challenge-picture-loading"><Spinner color="inverse" /></View>)}
       {targets.map((target) => {
         const position = view?.positions.find(({ id }) => id === target.peak.id);
         return position && <TargetMarker key={target.number} target={target} position={position} />;
@@ -66,7 +68,7 @@ function Landscape({ view, height }: { view?: AerialView | null; height: number 
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: AERIAL_VIEW_ASPECT_RATIO },
+  picture: { aspectRatio: AERIAL_VIEW_ASPECT_RATIO, alignItems: "center", justifyContent: "center" },
   // The overlap hides the image's last row where the height is fractional.
   fade: { position: "absolute", left: 0, right: 0, bottom: -1 },
 });

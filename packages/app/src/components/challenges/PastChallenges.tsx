@@ -3,15 +3,18 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { getRemainingTime } from "../../challenges/challengeStatus";
 import { useChallengeList } from "../../hooks/challenges/useChallenges";
 import { useChallengeResults } from "../../hooks/challenges/useStandings";
 import { useFormat } from "../../hooks/useFormat";
+import { useNow } from "../../hooks/useNow";
 import { ListRow, SectionHeading } from "../ui";
 
 export function PastChallenges({ currentId }: { currentId: string | undefined }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const challenges = useChallengeList().data?.filter(({ id }) => id !== currentId);
+  const now = useNow();
+  const challenges = useChallengeList().data?.filter((challenge) => challenge.id !== currentId && getRemainingTime(challenge, now) === null);
   const results = useChallengeResults();
   if (!challenges?.length) return null;
 

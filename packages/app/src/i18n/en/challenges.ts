@@ -18,7 +18,7 @@ export const challenges = {
     "This challenge has closed. Climbs from {{month}} can sync for 30 days after it ended.",
   signedOut: {
     title: "Get on the leaderboard",
-    message: "Sign in to count your summits and see how you rank.",
+    message: "Sign in to make your summits count.",
     waiting_one: "{{count}} climb is waiting on this phone. Sign in to send it.",
     waiting_other: "{{count}} climbs are waiting on this phone. Sign in to send them.",
   },
