@@ -5,10 +5,12 @@ import {
   launchChallenges,
   recordClimb,
 } from "../helpers/challenges";
+import { skipMapRendering } from "../helpers/mapPage";
 import { omitMapTiles } from "../helpers/tracking";
 
 test.beforeEach(async ({ page, phone }) => {
   await omitMapTiles(page);
+  await skipMapRendering(page);
   await launchChallenges(phone);
   await expect(page.getByTestId("challenge-progress")).toHaveText("0 of 6");
 });

@@ -5,9 +5,13 @@ import {
   launchChallenges,
   submitClimbs,
 } from "../helpers/challenges";
+import { skipMapRendering } from "../helpers/mapPage";
 import { omitMapTiles } from "../helpers/tracking";
 
-test.beforeEach(({ page }) => omitMapTiles(page));
+test.beforeEach(async ({ page }) => {
+  await omitMapTiles(page);
+  await skipMapRendering(page);
+});
 
 test("climbs from another phone arrive over the WebSocket", async ({ api, page, phone }) => {
   await launchChallenges(phone);

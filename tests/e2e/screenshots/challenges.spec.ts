@@ -11,6 +11,7 @@ import {
   recordClimb,
   submitClimbs,
 } from "../helpers/challenges";
+import { skipMapRendering } from "../helpers/mapPage";
 import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 import { omitMapTiles } from "../helpers/tracking";
 
@@ -57,7 +58,7 @@ test("pending, failed and refused climbs", async ({ api, page, phone }) => {
   const [firstPeak, secondPeak] = (await getSampleChallenges(api)).current.peaks;
   await launchChallenges(phone);
   await waitForPicture(page);
-  await omitMapTiles(page);
+  await skipMapRendering(page);
   await recordClimb(page, firstPeak!);
   await expect(page.getByTestId("challenge-progress")).toHaveText("1 of 6");
 

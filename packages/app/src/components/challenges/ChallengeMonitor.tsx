@@ -25,8 +25,8 @@ export function ChallengeMonitor() {
       climbVerifier.subscribe(({ newClimbs }) => syncIf(newClimbs.some((climb) => climb.verified))),
       responseCache.subscribe(({ path }) => syncIf(path === CHALLENGE_LIST_PATH)),
       session.store.subscribe(({ user }) => {
-if (!user) clearStandings();
-}),
+        if (!user) clearStandings();
+      }),
       onlineManager.subscribe(syncIf),
       focusManager.subscribe(syncIf),
     ];

@@ -38,7 +38,10 @@ export function ChallengePicture({ targets }: { targets: Target[] }) {
         />
       </View>
       {isPending && (
-<View testID="challenge-picture-loading"><Spinner color="inverse" /></View>)}
+        <View testID="challenge-picture-loading">
+          <Spinner color="inverse" />
+        </View>
+      )}
       {targets.map((target) => {
         const position = view?.positions.find(({ id }) => id === target.peak.id);
         return position && <TargetMarker key={target.number} target={target} position={position} />;
@@ -68,7 +71,11 @@ function Landscape({ view, height }: { view?: AerialView | null; height: number 
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: AERIAL_VIEW_ASPECT_RATIO, alignItems: "center", justifyContent: "center" },
+  picture: {
+    aspectRatio: AERIAL_VIEW_ASPECT_RATIO,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   // The overlap hides the image's last row where the height is fractional.
   fade: { position: "absolute", left: 0, right: 0, bottom: -1 },
 });

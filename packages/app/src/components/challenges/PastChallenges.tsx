@@ -14,7 +14,9 @@ export function PastChallenges({ currentId }: { currentId: string | undefined })
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const challenges = useChallengeList().data?.filter((challenge) => challenge.id !== currentId && getRemainingTime(challenge, now) === null);
+  const challenges = useChallengeList().data?.filter(
+    (challenge) => challenge.id !== currentId && getRemainingTime(challenge, now) === null,
+  );
   const results = useChallengeResults();
   if (!challenges?.length) return null;
 

@@ -1,24 +1,9 @@
+import { buildClimb } from "../../../testing/buildClimb";
 import { openNodeDatabase } from "../../../testing/nodeDatabase";
 import type { Database } from "../database";
 import { openMigratedDatabase } from "../schema";
-import { deleteClimb, insertClimb, listClimbs, listPeakClimbs, type ClimbedPeak } from "./climbs";
+import { deleteClimb, insertClimb, listClimbs, listPeakClimbs } from "./climbs";
 import { USER_SCHEMA } from "./userSchema";
-
-function buildClimb(fields: Partial<ClimbedPeak> = {}): ClimbedPeak {
-  return {
-    id: "climb-1",
-    peakId: "osm-node-1",
-    peakName: "Serles",
-    elevationM: 2717,
-    lat: 47.124,
-    lon: 11.381,
-    date: "2027-01-15",
-    climbedAt: "2027-01-15T12:00:00.000Z",
-    activityId: null,
-    verified: false,
-    ...fields,
-  };
-}
 
 let database: Database;
 
