@@ -3,13 +3,13 @@ import {
   getSampleChallenges,
   invalidateSubmittedPeaks,
   launchChallenges,
+  omitTerrain,
   recordClimb,
 } from "../helpers/challenges";
 import { skipMapRendering } from "../helpers/mapPage";
-import { omitMapTiles } from "../helpers/tracking";
 
 test.beforeEach(async ({ page, phone }) => {
-  await omitMapTiles(page);
+  await omitTerrain(page);
   await skipMapRendering(page);
   await launchChallenges(phone);
   await expect(page.getByTestId("challenge-progress")).toHaveText("0 of 6");

@@ -3,13 +3,13 @@ import {
   getCurrentLogin,
   getSampleChallenges,
   launchChallenges,
+  omitTerrain,
   submitClimbs,
 } from "../helpers/challenges";
 import { skipMapRendering } from "../helpers/mapPage";
-import { omitMapTiles } from "../helpers/tracking";
 
 test.beforeEach(async ({ page }) => {
-  await omitMapTiles(page);
+  await omitTerrain(page);
   await skipMapRendering(page);
 });
 

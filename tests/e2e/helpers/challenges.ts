@@ -72,3 +72,8 @@ export async function invalidateSubmittedPeaks(page: Page): Promise<void> {
     return route.continue({ postData: { ...submission, peakId: "osm-node-0" } });
   });
 }
+
+/** Answers terrain requests with "no data", so that no aerial view is rendered. */
+export async function omitTerrain(page: Page): Promise<void> {
+  await page.route("**/tiles/terrain/**", (route) => route.fulfill({ status: 204 }));
+}

@@ -7,13 +7,13 @@ import {
   getSampleChallenges,
   invalidateSubmittedPeaks,
   launchChallenges,
+  omitTerrain,
   PROGRESS_URL_PATTERN,
   recordClimb,
   submitClimbs,
 } from "../helpers/challenges";
 import { skipMapRendering } from "../helpers/mapPage";
 import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
-import { omitMapTiles } from "../helpers/tracking";
 
 const CURRENT_URL_PATTERN = "**/challenges/current";
 
@@ -113,7 +113,7 @@ test("offline before the first load, no terrain and no participants", async ({ p
     ownEntry: null,
     ownProgress: { count: 0, climbs: [] },
   };
-  await omitMapTiles(page);
+  await omitTerrain(page);
   await page.route("**/leaderboard", (route) => route.fulfill({ json: leaderboard }));
   await page.routeWebSocket(/\/live$/, (socket) => socket.send(JSON.stringify(leaderboard)));
   await launchChallenges(phone, { simulator: { isOnline: false } });
