@@ -450,6 +450,78 @@ paths:
               schema: { $ref: "#/components/schemas/CableCar" }
         default: { $ref: "#/components/responses/Failure" }
 
+  /flyover:
+    post:
+      operationId: createFlyover
+      tags: [flyover]
+      summary: Queues the export of a flyover video.
+      description: >-
+        Repeating a request with the same id returns the existing export. Failures are
+        403 premium_required, 429 too_many_exports with 2 unfinished exports, and 429 daily_limit
+        after 30 exports in 24 hours.
+      security: [{ bearerAuth: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/FlyoverRequest" }
+      responses:
+        "202":
+          description: The export.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Flyover" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /flyover/{id}:
+    get:
+      operationId: getFlyover
+      tags: [flyover]
+      summary: Returns the state of one of the user's exports.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The export.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Flyover" }
+        default: { $ref: "#/components/responses/Failure" }
+
+  /flyover/{id}/video:
+    get:
+      operationId: getFlyoverVideo
+      tags: [flyover]
+      summary: Returns the video of one of the user's exports.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: Range
+          in: header
+          description: A single byte range.
+          schema: { type: string, pattern: "^bytes=([0-9]{1,15}-[0-9]{0,15}|-[0-9]{1,15})$" }
+      responses:
+        "200":
+          description: H.264 in MP4, 720 × 1280 pixels, 30 frames a second.
+          headers:
+            Accept-Ranges:
+              required: true
+              schema: { type: string }
+          content:
+            video/mp4:
+              schema: { type: string, format: binary }
+        "206":
+          description: The requested range.
+          headers:
+            Content-Range:
+              required: true
+              schema: { type: string }
+          content:
+            video/mp4:
+              schema: { type: string, format: binary }
+        default: { $ref: "#/components/responses/Failure" }
+
   /forecast:
     get:
       operationId: getForecast
@@ -1164,6 +1236,86 @@ components:
           description: Null when the source states operating hours only.
           type: integer
           nullable: true
+
+    FlyoverRequest:
+      type: object
+      required: [id, title, subtitle, lineStyle, unitSystem, path]
+      properties:
+        id:
+          type: string
+          pattern: "^[A-Za-z0-9-]{1,64}$"
+          description: Chosen by the client, and unique among the user's exports.
+        title: { type: string, minLength: 1, maxLength: 120 }
+        subtitle: { type: string, maxLength: 120 }
+        lineStyle: { type: string, enum: [route, track] }
+        unitSystem: { type: string, enum: [metric, imperial] }
+        path: { $ref: "#/components/schemas/FlyoverPath" }
+
+    FlyoverPath:
+      type: object
+      required: [durationS, line, keyframes]
+      properties:
+        durationS: { type: integer, minimum: 15, maximum: 30 }
+        line:
+          type: array
+          description: Evenly spaced. A stretch along which distanceM stays the same is not drawn.
+          minItems: 2
+          maxItems: 2000
+          items: { $ref: "#/components/schemas/FlyoverPoint" }
+        keyframes:
+          type: array
+          description: Evenly spaced in time, from 0 to durationS. Interpolated linearly.
+          minItems: 2
+          maxItems: 301
+          items: { $ref: "#/components/schemas/FlyoverKeyframe" }
+
+    FlyoverPoint:
+      type: object
+      required: [lat, lon, elevationM, distanceM, ascentM]
+      properties:
+        lat: { type: number, format: double, minimum: -90, maximum: 90 }
+        lon: { type: number, format: double, minimum: -180, maximum: 180 }
+        elevationM: { type: number, format: double, minimum: -20000, maximum: 20000 }
+        distanceM: { type: number, format: double, minimum: 0, maximum: 100000000 }
+        ascentM: { type: number, format: double, minimum: 0, maximum: 10000000 }
+
+    FlyoverKeyframe:
+      type: object
+      description: The camera looks at the point lat, lon, elevationM from the distance rangeM.
+      required: [lat, lon, elevationM, rangeM, bearingDeg, pitchDeg, progress]
+      properties:
+        lat: { type: number, format: double, minimum: -85, maximum: 85 }
+        lon: { type: number, format: double, minimum: -180, maximum: 180 }
+        elevationM: { type: number, format: double, minimum: -20000, maximum: 20000 }
+        rangeM: { type: number, format: double, minimum: 1000, maximum: 10000000 }
+        bearingDeg:
+          type: number
+          format: double
+          minimum: -3600
+          maximum: 3600
+          description: Continuous from one keyframe to the next, so not limited to one turn.
+        pitchDeg:
+          type: number
+          format: double
+          minimum: 10
+          maximum: 70
+          description: 0 looks straight down.
+        progress:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+          description: The marker's position, as a fraction of the line.
+
+    Flyover:
+      type: object
+      required: [id, status, progress, expiresAt]
+      properties:
+        id: { type: string }
+        status: { type: string, enum: [queued, rendering, ready, failed] }
+        progress: { type: number, format: double, minimum: 0, maximum: 1 }
+        failure: { $ref: "#/components/schemas/ErrorBody" }
+        expiresAt: { type: string, format: date-time }
 
     Forecast:
       type: object

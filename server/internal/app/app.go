@@ -13,6 +13,7 @@ import (
 	"toposcope/server/internal/coverage"
 	"toposcope/server/internal/dataset"
 	"toposcope/server/internal/entitlement"
+	"toposcope/server/internal/flyover"
 	"toposcope/server/internal/health"
 	"toposcope/server/internal/httpserver"
 	"toposcope/server/internal/huts"
@@ -46,6 +47,7 @@ type (
 	challengesHandler  = challenges.Handler
 	coverageHandler    = coverage.Handler
 	entitlementHandler = entitlement.Handler
+	flyoverHandler     = flyover.Handler
 	healthHandler      = health.Handler
 	hutsHandler        = huts.Handler
 	peaksHandler       = peaks.Handler
@@ -65,6 +67,7 @@ type handlers struct {
 	*challengesHandler
 	*coverageHandler
 	*entitlementHandler
+	*flyoverHandler
 	*healthHandler
 	*hutsHandler
 	*peaksHandler
@@ -92,6 +95,9 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	authOperations := auth.NewHandler(sessions, dependencies.Redis, dependencies.Mailer)
 	challengeOperations := challenges.NewHandler(dependencies.DB, dependencies.Redis, sessions.AuthenticateRequest)
 	entitlementOperations := &entitlement.Handler{DB: dependencies.DB, Queue: queue, Verifiers: dependencies.ReceiptVerifiers}
+	vectorTiles := &vectortile.Handler{DB: dependencies.DB, Cache: cache}
+	flyoverWorker := flyover.NewWorker(dependencies.DB, dependencies.Objects,
+		flyover.NewRenderFunc(dependencies.DB, dependencies.Objects, vectorTiles))
 	regionOperations := regions.NewHandler(dependencies.DB, dependencies.Objects, cache, queue)
 	operations := handlers{
 		accountHandler:     accountOperations,
@@ -101,13 +107,14 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		challengesHandler:  challengeOperations,
 		coverageHandler:    &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
 		entitlementHandler: entitlementOperations,
+		flyoverHandler:     &flyover.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Queue: queue},
 		healthHandler:      newHealthHandler(dependencies.Storage),
 		hutsHandler:        &huts.Handler{DB: dependencies.DB},
 		peaksHandler:       &peaks.Handler{Store: peakStore, Objects: dependencies.Objects},
 		regionsHandler:     regionOperations,
 		routingHandler:     &routingtile.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
 		terrainHandler:     &terrain.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Cache: cache},
-		vectorTileHandler:  &vectortile.Handler{DB: dependencies.DB, Cache: cache},
+		vectorTileHandler:  vectorTiles,
 		weatherHandler:     weatherOperations,
 	}
 	regionOperations.API = httpserver.NewInternalRouter(operations)
@@ -126,6 +133,8 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		challengeOperations.NewCreationJob(),
 		entitlementOperations.NewRecheckJob(),
 		entitlementOperations.NewRecheckSchedulingJob(),
+		flyoverWorker.NewExpiryJob(),
+		flyoverWorker.NewRenderJob(),
 		regionOperations.NewBuildJob(),
 		regionOperations.NewCleanupJob(),
 		weatherOperations.NewRefreshJob(),

@@ -1,0 +1,72 @@
+package canvas_test
+
+import (
+	"image"
+	"testing"
+
+	"eliasnaur.com/font/roboto/robotobold"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"toposcope/server/internal/flyover/canvas"
+)
+
+const white = 0xffffff
+
+func loadFace(t *testing.T) *canvas.Face {
+	face, err := canvas.NewFace(robotobold.TTF, 20)
+	require.NoError(t, err)
+	return face
+}
+
+func TestMixKeepsTheChannelsApart(t *testing.T) {
+	assert.Equal(t, canvas.Color(0xbf4080), canvas.Mix(0xff0080, 0x00ff80, 0.25))
+}
+
+func TestEncodeYUVUsesLimitedRangeBT709(t *testing.T) {
+	red := &canvas.Canvas{Width: 2, Height: 2, Pixels: []canvas.Color{0xff0000, 0xff0000, 0xff0000, 0xff0000}}
+	encoded := make([]byte, red.GetYUVSize())
+
+	red.EncodeYUV(encoded)
+
+	assert.Equal(t, []byte{63, 63, 63, 63, 102, 240}, encoded)
+}
+
+func TestFillMaskAtSharesAPixelBetweenNeighbors(t *testing.T) {
+	target := canvas.New(2, 1)
+	dot := canvas.ComputeMask(image.Rect(0, 0, 1, 1), func(canvas.Point) float64 { return 1 })
+
+	target.FillMaskAt(dot, canvas.Point{X: 0.25}, white, 1)
+
+	assert.Equal(t, []canvas.Color{0xbebebe, 0x3f3f3f}, target.Pixels)
+}
+
+func TestStrokeHasSmoothEdges(t *testing.T) {
+	target, stroke := canvas.New(5, 1), canvas.NewStroke(5, 1)
+	stroke.Reset(2)
+	stroke.AddSegment(canvas.Point{X: 2.5, Y: -30}, canvas.Point{X: 2.5, Y: 30})
+
+	stroke.Paint(target, 2, white, 1)
+
+	assert.Equal(t, []canvas.Color{0, 0x808080, white, 0x808080, 0}, target.Pixels)
+}
+
+func TestKeepDrawable(t *testing.T) {
+	for text, expected := range map[string]string{
+		"a'; $(x) %{n} <b>":          "a'; $(x) %{n} <b>",
+		"Grießkar Écrins Łomnica":    "Grießkar Écrins Łomnica",
+		"Όλυμπος Эльбрус":            "Όλυμπος Эльбрус",
+		"Piz Palu\u0308":             "Piz Palü",
+		"Evening\nride \U0001F6B4 2": "Evening ride 2",
+	} {
+		assert.Equal(t, expected, loadFace(t).KeepDrawable(text))
+	}
+}
+
+func TestWrapTextBreaksAtSpaces(t *testing.T) {
+	assert.Equal(t, []string{"Around the", "Karwendel"}, loadFace(t).WrapText("Around the Karwendel", 140, 2))
+}
+
+func TestWrapTextMarksACut(t *testing.T) {
+	assert.Equal(t, []string{"Around the K…"}, loadFace(t).WrapText("Around the Karwendel", 140, 1))
+}

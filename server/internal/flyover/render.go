@@ -1,0 +1,58 @@
+package flyover
+
+import (
+	"context"
+	"slices"
+
+	"gorm.io/gorm"
+
+	"toposcope/server/internal/dataset"
+	"toposcope/server/internal/flyover/scene"
+	"toposcope/server/internal/flyover/video"
+	"toposcope/server/internal/objectstore"
+	"toposcope/server/internal/openapi"
+	"toposcope/server/internal/peaks"
+	"toposcope/server/internal/terrain"
+)
+
+// shownSourceKinds lists the imports whose data a video shows.
+var shownSourceKinds = []string{"osm", terrain.SourceKind, "geonames"}
+
+// NewRenderFunc returns a function that renders videos from the imported data.
+func NewRenderFunc(db *gorm.DB, objects *objectstore.Store, mapTiles scene.MapTileSource) RenderFunc {
+	return func(ctx context.Context, request openapi.FlyoverRequest, reportProgress video.ProgressFunc) ([]byte, error) {
+		if err := video.CheckFFmpeg(); err != nil {
+			return nil, err
+		}
+		attributions, err := listAttributions(ctx, db)
+		if err != nil {
+			return nil, err
+		}
+		renderer, err := video.LoadRenderer(ctx, video.Sources{
+			Terrain:      terrain.NewSampler(db, objects),
+			MapTiles:     mapTiles,
+			Peaks:        peaks.NewStore(db),
+			Attributions: attributions,
+		}, request)
+		if err != nil {
+			return nil, err
+		}
+		return renderer.EncodeVideo(ctx, video.FrameRate, reportProgress)
+	}
+}
+
+func listAttributions(ctx context.Context, db *gorm.DB) ([]string, error) {
+	sources, err := dataset.ListSources(ctx, db)
+	if err != nil {
+		return nil, err
+	}
+	var attributions []string
+	for _, kind := range shownSourceKinds {
+		for _, source := range sources {
+			if source.Kind == kind && source.Attribution != "" && !slices.Contains(attributions, source.Attribution) {
+				attributions = append(attributions, source.Attribution)
+			}
+		}
+	}
+	return attributions, nil
+}

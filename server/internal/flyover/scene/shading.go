@@ -1,0 +1,95 @@
+package scene
+
+import (
+	"image"
+	"math"
+
+	"toposcope/server/internal/flyover/canvas"
+)
+
+const (
+	skyColor     canvas.Color = 0x7db4ee
+	horizonColor canvas.Color = 0xe8f1fb
+	hazeColor    canvas.Color = 0xdce8f6
+	// Haze is blue over a short distance, and pales to hazeColor.
+	nearHazeColor canvas.Color = 0xa9c8ee
+
+	minTexelSizeM = 1.5
+	// A zoom is shown until its texels shrink to this many pixels. Smaller texels would shimmer.
+	minTexelSizePx = 0.85
+	// A zoom fades into the next coarser one over this last share of its depth range.
+	zoomBlendShare = 0.35
+
+	// The leading bits of a float32 depth index the shading table in 128 steps per doubling.
+	depthIndexShift = 16
+	depthIndexCount = 4096
+	// firstDepthIndex has the leading bits of 1 m.
+	firstDepthIndex = 0x3f80
+)
+
+type shadingEntry struct {
+	zoom uint8
+	// These weights are relative to canvas.FullWeight.
+	coarserWeight, haze uint16
+	hazeColor           canvas.Color
+}
+
+// shadingTable holds what depends only on a pixel's depth.
+type shadingTable []shadingEntry
+
+func newShadingTable(plane Plane, camera *Camera, frameWidth int) shadingTable {
+	maxZoom := float64(plane.getDeepestZoom(minTexelSizeM))
+	clearDepthM := camera.RangeM / 2
+	// The ray caster stops at the visibility on the ground, which is this depth.
+	maxDepthM := camera.getVisibilityM()*camera.sinPitch + camera.getAltitudeM()*camera.cosPitch
+	table := make(shadingTable, 0, depthIndexCount)
+	for index := range uint32(depthIndexCount) {
+		depthM := float64(math.Float32frombits((firstDepthIndex + index) << depthIndexShift))
+		if depthM > maxDepthM {
+			break
+		}
+		exactZoom := max(1, plane.getExactZoom(minTexelSizePx*depthM/(focalLengthPerWidth*float64(frameWidth))))
+		zoom := min(maxZoom, math.Floor(exactZoom))
+		distance := canvas.ClampFraction((depthM - clearDepthM) / (camera.getVisibilityM() - clearDepthM))
+		haze := 1 - math.Exp(-1.7*distance)*canvas.Smoothstep(0.85, 0.5, distance)
+		table = append(table, shadingEntry{
+			zoom:          uint8(zoom),
+			coarserWeight: uint16(canvas.FullWeight * canvas.ClampFraction(1-(exactZoom-zoom)/zoomBlendShare)),
+			haze:          uint16(canvas.FullWeight * haze),
+			hazeColor:     canvas.Mix(nearHazeColor, hazeColor, canvas.Smoothstep(0.1, 0.9, haze)),
+		})
+	}
+	return table
+}
+
+// getEntry returns full haze for the sky, and for ground beyond the visibility.
+func (t shadingTable) getEntry(depthM float32) shadingEntry {
+	if index := uint(math.Float32bits(depthM)>>depthIndexShift) - firstDepthIndex; index < uint(len(t)) {
+		return t[index]
+	}
+	return shadingEntry{haze: canvas.FullWeight}
+}
+
+// rowRay converts the depths of one image row to texture positions.
+type rowRay struct{ eyeX, eyeY, firstX, firstY, stepX, stepY float64 }
+
+func newRowRay(plane Plane, camera *Camera, y int) *rowRay {
+	grid := plane.getPixelGrid(positionZoom)
+	forward, _ := camera.getRowDirection(float64(y) + 0.5)
+	right := (0.5 - camera.centerX) / camera.focalLength
+	return &rowRay{
+		eyeX:   camera.eye.X*grid.pixelsPerM + grid.originX,
+		eyeY:   camera.eye.Y*grid.pixelsPerM + grid.originY,
+		firstX: (forward*camera.sinBearing + right*camera.cosBearing) * grid.pixelsPerM,
+		firstY: (right*camera.sinBearing - forward*camera.cosBearing) * grid.pixelsPerM,
+		stepX:  camera.cosBearing / camera.focalLength * grid.pixelsPerM,
+		stepY:  camera.sinBearing / camera.focalLength * grid.pixelsPerM,
+	}
+}
+
+func (r *rowRay) getPosition(column int, depthM float32) image.Point {
+	return image.Point{
+		X: int(r.eyeX + float64(depthM)*(r.firstX+float64(column)*r.stepX)),
+		Y: int(r.eyeY + float64(depthM)*(r.firstY+float64(column)*r.stepY)),
+	}
+}

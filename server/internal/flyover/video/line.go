@@ -1,0 +1,92 @@
+package video
+
+import (
+	"slices"
+
+	"toposcope/server/internal/flyover/canvas"
+	"toposcope/server/internal/flyover/scene"
+)
+
+// Widths and sizes are in pixels.
+const (
+	lineWidth        = 8
+	lineCasingWidth  = 13
+	aheadWidth       = 4
+	aheadCasingWidth = 7
+	markerSize       = 23
+	markerCasingSize = 32
+	markerHaloSize   = 62
+	endSize          = 10
+	endCasingSize    = 20
+	// The drawn ground is coarser than the ground under the line, and can lie slightly above it.
+	lineDepthTolerance = 0.05
+	// A segment with an end this far outside the frame is left out.
+	lineCullMargin = 400
+)
+
+// linePainter draws the line in screen space, so that its width does not change with distance.
+type linePainter struct {
+	*frameBuffers
+	flight *flight
+	camera *scene.Camera
+	color  canvas.Color
+}
+
+func (p linePainter) drawLine(progress float64) {
+	positions := p.flight.positions
+	index, fraction := findInterval(len(positions), progress)
+	marker := scene.InterpolateVector(positions[index], positions[index+1], fraction)
+
+	p.traceSection(slices.Concat([]scene.Vector{marker}, positions[index+1:]), index, aheadCasingWidth)
+	p.stroke.Paint(p.frame, aheadCasingWidth, p.color, 0.35)
+	p.stroke.Paint(p.frame, aheadWidth, white, 1)
+
+	p.traceSection(slices.Concat(positions[:index+1], []scene.Vector{marker}), 0, lineCasingWidth)
+	p.stroke.Paint(p.frame, lineCasingWidth, white, 1)
+	p.stroke.Paint(p.frame, lineWidth, p.color, 1)
+
+	for _, end := range []scene.Vector{positions[0], positions[len(positions)-1]} {
+		if point := p.camera.ProjectPoint(end); p.isVisible(point) {
+			p.traceDisc(point, endCasingSize)
+			p.stroke.Paint(p.frame, endCasingSize, white, 1)
+			p.stroke.Paint(p.frame, endSize, textColor, 1)
+		}
+	}
+}
+
+func (p linePainter) drawMarker(progress float64) {
+	index, fraction := findInterval(len(p.flight.positions), progress)
+	point := p.camera.ProjectPoint(scene.InterpolateVector(p.flight.positions[index], p.flight.positions[index+1], fraction))
+	if !point.IsInFront() {
+		return
+	}
+	p.traceDisc(point, markerHaloSize)
+	p.stroke.Paint(p.frame, markerHaloSize, p.color, 0.22)
+	p.stroke.Paint(p.frame, markerCasingSize, white, 1)
+	p.stroke.Paint(p.frame, markerSize, p.color, 1)
+}
+
+// traceSection traces the visible segments of positions, the first of which is firstSegment of the line.
+func (p linePainter) traceSection(positions []scene.Vector, firstSegment int, width float64) {
+	p.stroke.Reset(width)
+	line := p.flight.Line[firstSegment:]
+	from := p.camera.ProjectPoint(positions[0])
+	for index, position := range positions[1:] {
+		to := p.camera.ProjectPoint(position)
+		isGap := line[index+1].DistanceM == line[index].DistanceM
+		if !isGap && p.isVisible(from) && p.isVisible(to) {
+			p.stroke.AddSegment(from.Point, to.Point)
+		}
+		from = to
+	}
+}
+
+func (p linePainter) traceDisc(center scene.Projection, size float64) {
+	p.stroke.Reset(size)
+	p.stroke.AddSegment(center.Point, center.Point)
+}
+
+func (p linePainter) isVisible(point scene.Projection) bool {
+	isNearFrame := min(point.X, point.Y, frameWidth-point.X, frameHeight-point.Y) > -lineCullMargin
+	return point.IsInFront() && isNearFrame && !p.depths.IsHidden(point, lineDepthTolerance)
+}
