@@ -8,6 +8,7 @@ import { DeveloperScreen } from "../developer/DeveloperScreen";
 import { simulatedClock } from "../simulator/simulatedClock";
 import { attachSimulatorToWindow, useSimulatorStore } from "../simulator/simulatorStore";
 import { attachArrowKeys } from "./arrowKeys";
+import { browserDownloads } from "./browserDownloads";
 import { browserFiles } from "./browserFiles";
 import { SimulatedCameraFeed } from "./camera/SimulatedCameraFeed";
 import { IframePageHost } from "./IframePageHost";
@@ -40,6 +41,7 @@ export function createBrowserServices(): Services {
     connectivity: simulatedConnectivity,
     deleteDatabase: deleteDatabaseAsync,
     DeveloperScreen,
+    downloads: browserDownloads,
     files: browserFiles,
     getFreeStorageBytes: () => useSimulatorStore.getState().freeStorageBytes,
     haptics: { playEffect: () => undefined },

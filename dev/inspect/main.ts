@@ -1,5 +1,6 @@
 import { Command } from "commander";
 
+import { flyoverCommand } from "./commands/flyover";
 import { gpxCommand } from "./commands/gpx";
 import { panoramaCommand } from "./commands/panorama";
 import { regionCommand } from "./commands/region";
@@ -9,6 +10,7 @@ import { trackCommand } from "./commands/track";
 import { selectOfflineFile } from "./session";
 
 const COMMANDS = [
+  flyoverCommand,
   gpxCommand,
   panoramaCommand,
   regionCommand,

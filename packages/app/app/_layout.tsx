@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 
 import { AccountMonitor } from "../src/components/account/AccountMonitor";
 import { ChallengeMonitor } from "../src/components/challenges/ChallengeMonitor";
+import { ExportMonitor } from "../src/components/flyover/ExportMonitor";
 import { OnboardingScreen } from "../src/components/onboarding/OnboardingScreen";
 import { RegionMonitor } from "../src/components/regions/RegionMonitor";
 import { RecoveryDialog } from "../src/components/tracking/RecoveryDialog";
@@ -21,6 +22,7 @@ export default function RootLayout() {
       {isOnboarded ? <Stack screenOptions={{ headerShown: false }} /> : <OnboardingScreen />}
       <AccountMonitor />
       <ChallengeMonitor />
+      <ExportMonitor />
       <RegionMonitor />
       <RecoveryDialog />
     </LayoutProviders>

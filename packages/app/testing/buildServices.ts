@@ -24,6 +24,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     clock: { now: () => new Date("2027-01-15T12:00:00Z") },
     connectivity: buildConnectivity(true),
     deleteDatabase: () => Promise.resolve(),
+    downloads: { downloadToCache: ({ fileName }) => Promise.resolve(`file:///${fileName}`) },
     files: {
       pickDocument: () => Promise.resolve(null),
       shareText: () => Promise.resolve(),

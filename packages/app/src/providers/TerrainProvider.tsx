@@ -25,6 +25,7 @@ function createRemoteService(client: PageClient<TerrainService>): TerrainService
     planRoute: client.bindMethod("planRoute"),
     snapWaypoint: client.bindMethod("snapWaypoint"),
     analyzeImport: client.bindMethod("analyzeImport"),
+    planFlyover: client.bindMethod("planFlyover"),
   };
 }
 

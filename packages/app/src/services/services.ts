@@ -7,6 +7,7 @@ import type { Billing } from "./billing";
 import type { CameraFeedProps } from "./cameraFeed";
 import type { Clock } from "./clock";
 import type { ConnectivityService } from "./connectivityService";
+import type { DownloadService } from "./downloadService";
 import type { FileService } from "./fileService";
 import type { HapticsService } from "./hapticsService";
 import type { KeyValueStorage } from "./keyValueStorage";
@@ -26,6 +27,7 @@ export interface Services {
   clock: Clock;
   connectivity: ConnectivityService;
   deleteDatabase: (fileName: string) => Promise<void>;
+  downloads: DownloadService;
   files: FileService;
   /** A screen that Settings links to. Only the development entry point has one. */
   DeveloperScreen?: ComponentType;

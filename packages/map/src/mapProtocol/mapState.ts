@@ -1,3 +1,5 @@
+import type { FlyoverRequest } from "@toposcope/shared/api";
+import type { PlaybackClock } from "@toposcope/shared/flyover";
 import type { Bbox, LatLon } from "@toposcope/shared/geo";
 import type { UnitSystem } from "@toposcope/shared/units";
 
@@ -71,6 +73,8 @@ export interface MapArea {
   isHighlighted?: boolean;
 }
 
+export type MapFlyover = Pick<FlyoverRequest, "path" | "lineStyle">;
+
 /** Everything that the map shows, apart from its camera. */
 export interface MapState {
   colorScheme: "light" | "dark";
@@ -89,4 +93,7 @@ export interface MapState {
   liveLines: MapLine[];
   markers: MapMarker[];
   areas: MapArea[];
+  /** With `flyoverClock`, takes over the camera for the life of the page. */
+  flyover?: MapFlyover;
+  flyoverClock?: PlaybackClock;
 }

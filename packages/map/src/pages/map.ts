@@ -1,6 +1,7 @@
 import "maplibre-gl/dist/maplibre-gl.css";
 import "../labels/fonts.css";
 import "../labels/labels.css";
+import "../view/flyover.css";
 import "../view/page.css";
 
 import { connectToApp, type Endpoint } from "../bridge";

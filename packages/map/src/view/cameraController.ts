@@ -94,6 +94,7 @@ export class CameraController {
 
   /** After `easeTo`, MapLibre keeps the centre at the elevation that it knew during the move. */
   private clampCenterToGround(): void {
+    if (this.getState().flyover) return;
     this.map.setCenterClampedToGround(true);
     if (!this.isCommanded || this.map.isMoving()) return;
     const elevationM = this.map.queryTerrainElevation(this.map.getCenter()) ?? 0;

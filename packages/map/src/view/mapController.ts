@@ -21,6 +21,7 @@ import { createAppTiles, type AppTiles } from "./appTiles";
 import { CameraController } from "./cameraController";
 import { createMap, waitUntilDrawn } from "./createMap";
 import { findLift } from "./findLift";
+import { FlyoverPlayer } from "./flyoverPlayer";
 import { listenForCameraChanges, listenForPresses } from "./gestures";
 import { MarkerOverlay } from "./markers";
 import { registerTileProtocol } from "./tileProtocol";
@@ -37,6 +38,7 @@ export class MapController {
   private readonly map: MapLibreMap;
   private readonly labels: LabelOverlay;
   private readonly markers: MarkerOverlay;
+  private readonly flyoverPlayer: FlyoverPlayer;
 
   static async start(app: Endpoint<MapAppMethods, MapEvent>, state: MapState, camera: MapCamera) {
     const tiles = createAppTiles(app);
@@ -45,6 +47,7 @@ export class MapController {
     await controller.map.once("style.load");
     if (elevationM !== null) controller.camera.setInitialElevation(elevationM);
     controller.markers.applyState(state);
+    controller.flyoverPlayer.showCurrentFrame();
     return controller;
   }
 
@@ -62,6 +65,7 @@ export class MapController {
     this.camera = new CameraController(this.map, this.tiles, getState);
     this.labels = new LabelOverlay(this.map, getState, () => this.getScene());
     this.markers = new MarkerOverlay(this.map, app.emitEvent);
+    this.flyoverPlayer = new FlyoverPlayer(this.map, getState, () => this.getScene());
     this.forwardEvents();
   }
 
@@ -79,7 +83,8 @@ export class MapController {
       this.applyStyle();
     }
     if (hasChanged("is3d")) this.camera.applyViewMode();
-    if (hasChanged("padding")) this.camera.moveCamera({});
+    if (state.flyover) this.flyoverPlayer.showCurrentFrame();
+    else if (hasChanged("padding")) this.camera.moveCamera({});
     if (hasChanged("unitSystem", "layers", "selection", "coveredRects")) {
       this.labels.invalidateCandidates();
       this.labels.updatePlacement();
@@ -104,7 +109,10 @@ export class MapController {
       findFeature: (point: ScreenPoint) => this.findFeature(point),
     };
     listenForPresses(map, pressTargets, app.emitEvent);
-    listenForCameraChanges(map, app.emitEvent);
+    listenForCameraChanges(map, (event) => {
+      // Each frame of a flyover is a complete move, and the app already knows them all.
+      if (!this.state.flyover) app.emitEvent(event);
+    });
     map.on("render", () => document.body.setAttribute("aria-busy", "true"));
     map.on("webglcontextlost", () => app.emitEvent({ type: "contextLost" }));
     void waitUntilDrawn(map).then(() => app.emitEvent({ type: "drawn" }));

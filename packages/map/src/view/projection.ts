@@ -1,4 +1,4 @@
-import { toMercator, toRadians, type MercatorPoint } from "@toposcope/shared/geo";
+import { toDegrees, toMercator, toRadians, type MercatorPoint } from "@toposcope/shared/geo";
 import { getCellSizeM } from "@toposcope/shared/terrain";
 
 import type { MapCamera, MapPadding, ScreenPoint, ScreenRect } from "../mapProtocol";
@@ -13,6 +13,7 @@ export interface Viewport {
   width: number;
   height: number;
   padding: MapPadding;
+  verticalFieldOfViewDeg?: number;
 }
 
 export interface ProjectedPoint extends ScreenPoint {
@@ -26,8 +27,8 @@ export interface Projection {
   projectPoint: (point: GroundPoint) => ProjectedPoint | null;
 }
 
-/** MapLibre's vertical field of view is 36.87°. */
-const FOCAL_LENGTH_PER_HEIGHT = 1.5;
+/** MapLibre's default, 36.87°. */
+const DEFAULT_FIELD_OF_VIEW_DEG = 2 * toDegrees(Math.atan(1 / 3));
 
 /** Returns the width of the world in screen points. */
 export function getWorldSize(zoom: number): number {
@@ -41,12 +42,12 @@ export function getPaddedRect({ width, height, padding }: Viewport): ScreenRect 
 
 /** MapLibre's perspective, for points of known elevation and for cameras other than the current. */
 export function createProjection(viewport: Viewport): Projection {
-  const { camera, centerElevationM } = viewport;
+  const { camera, centerElevationM, verticalFieldOfViewDeg = DEFAULT_FIELD_OF_VIEW_DEG } = viewport;
   const rect = getPaddedRect(viewport);
   const center = toMercator(camera.center);
   const worldSize = getWorldSize(camera.zoom);
   const pixelSizeM = getCellSizeM(camera.center.lat, camera.zoom);
-  const focalLength = FOCAL_LENGTH_PER_HEIGHT * viewport.height;
+  const focalLength = viewport.height / 2 / Math.tan(toRadians(verticalFieldOfViewDeg / 2));
   const sinBearing = Math.sin(toRadians(camera.bearingDeg));
   const cosBearing = Math.cos(toRadians(camera.bearingDeg));
   const sinPitch = Math.sin(toRadians(camera.pitchDeg));

@@ -25,6 +25,7 @@ export function readViewport(map: MapLibreMap): Viewport {
     width: window.innerWidth,
     height: window.innerHeight,
     padding: { top, right, bottom, left },
+    verticalFieldOfViewDeg: map.getVerticalFieldOfView(),
   };
 }
 

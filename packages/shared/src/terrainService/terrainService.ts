@@ -1,3 +1,5 @@
+import type { FlyoverPath } from "../api";
+import { planFlyover, type FlyoverSource } from "../flyover";
 import type { LatLon } from "../geo";
 import {
   computePanorama,
@@ -47,6 +49,7 @@ export type TerrainService = {
   /** Moves a waypoint onto the trail network as `planRoute` would. */
   snapWaypoint: (request: SnapRequest) => Promise<Waypoint>;
   analyzeImport: (segments: PathPoint[][]) => Promise<RoutePlan>;
+  planFlyover: (source: FlyoverSource) => Promise<FlyoverPath>;
 };
 
 export interface TerrainServiceOptions {
@@ -97,6 +100,7 @@ export function createTerrainService({
     planRoute: (request) => router.planRoute(request),
     snapWaypoint: (request) => router.snapWaypoint(request),
     analyzeImport: (segments) => analyzeImport(segments, sampleAvailableTerrain),
+    planFlyover: (source) => planFlyover(loader, source),
   };
 }
 

@@ -26,7 +26,15 @@ import { MapPageHost } from "./MapPageHost";
 type ContentProps = Partial<
   Pick<
     MapState,
-    "coveredRects" | "position" | "selection" | "lines" | "liveLines" | "markers" | "areas"
+    | "coveredRects"
+    | "position"
+    | "selection"
+    | "lines"
+    | "liveLines"
+    | "markers"
+    | "areas"
+    | "flyover"
+    | "flyoverClock"
   >
 >;
 
@@ -69,6 +77,8 @@ function useMapState(props: TerrainMapProps, overlayRects: MapState["coveredRect
     liveLines: props.liveLines ?? [],
     markers: props.markers ?? [],
     areas: props.areas ?? [],
+    flyover: props.flyover,
+    flyoverClock: props.flyoverClock,
   };
 }
 
@@ -82,7 +92,8 @@ export function TerrainMap(props: TerrainMapProps) {
   const { rects, registry } = useOverlayRegistry(viewRef);
   // The limit follows the camera at rest, because a change of mode would interrupt a gesture.
   const [restingCenter, setRestingCenter] = useState(props.initialCamera.center);
-  const is3dLocked = useIs3dLocked(restingCenter);
+  // Flyover playback is free everywhere.
+  const is3dLocked = useIs3dLocked(restingCenter) && !props.flyover;
   const state = useMapState(is3dLocked ? { ...props, is3d: false } : props, rects);
   const { padding } = state;
 

@@ -6,6 +6,7 @@ import { chart } from "./chart";
 import { common } from "./common";
 import { details } from "./details";
 import { finder } from "./finder";
+import { flyover } from "./flyover";
 import { forecast } from "./forecast";
 import { gpx } from "./gpx";
 import { hut } from "./hut";
@@ -34,6 +35,7 @@ export const en = {
   common,
   details,
   finder,
+  flyover,
   forecast,
   gpx,
   hut,

@@ -11,6 +11,7 @@ import { openExpoDatabase } from "./expoDatabase";
 import { nativeBackgroundLocation } from "./nativeBackgroundLocation";
 import { NativeCameraFeed } from "./NativeCameraFeed";
 import { createNativeConnectivity } from "./nativeConnectivity";
+import { nativeDownloads } from "./nativeDownloads";
 import { nativeFiles } from "./nativeFiles";
 import { nativeHaptics } from "./nativeHaptics";
 import { nativeLocation } from "./nativeLocation";
@@ -29,6 +30,7 @@ export function createNativeServices(apiUrl: string): Services {
     clock: systemClock,
     connectivity: createNativeConnectivity(),
     deleteDatabase: deleteDatabaseAsync,
+    downloads: nativeDownloads,
     files: nativeFiles,
     getFreeStorageBytes: () => Paths.availableDiskSpace,
     haptics: nativeHaptics,

@@ -1,0 +1,6 @@
+import { useExportSync } from "../../hooks/flyover/useExportSync";
+
+export function ExportMonitor() {
+  useExportSync();
+  return null;
+}

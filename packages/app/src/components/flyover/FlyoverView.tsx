@@ -1,0 +1,94 @@
+import { useMemo, type PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { FlyoverSubject } from "../../hooks/flyover/useFlyoverSubject";
+import { usePlayback } from "../../hooks/flyover/usePlayback";
+import { useFormat } from "../../hooks/useFormat";
+import { createStyles, radii, shadows, sizes, spacing } from "../../theme";
+import { createCamera, MapPlaceholder, TerrainMap } from "../map";
+import { Skeleton, StatRow } from "../ui";
+import { ExportControls } from "./ExportControls";
+import { FlyoverHeader } from "./FlyoverHeader";
+import { PlaybackControls } from "./PlaybackControls";
+
+export function FlyoverView({ subject }: { subject: FlyoverSubject }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const { path, lineStyle } = subject;
+  const playback = usePlayback(path.durationS);
+  const flyover = useMemo(() => ({ path, lineStyle }), [lineStyle, path]);
+  const distance = format.distance(path.line.at(-1)!.distanceM);
+  const subtitle = `${t(`flyover.kinds.${subject.kind}`)} · ${distance.text}`;
+
+  return (
+    <View style={styles.screen} testID="flyover-screen">
+      <TerrainMap
+        is3d
+        initialCamera={createCamera(path.keyframes[0]!)}
+        padding={{ top: insets.top + spacing.sm + sizes.mapButton, bottom: radii.sheet }}
+        flyover={flyover}
+        flyoverClock={playback.clock}
+        onIdle={isMotionReduced ? undefined : playback.startOnce}
+      />
+      <FlyoverHeader title={subject.title} subtitle={subtitle} />
+      <Panel>
+        <PlaybackControls path={path} playback={playback} />
+        <ExportControls subject={subject} subtitle={subtitle} />
+      </Panel>
+    </View>
+  );
+}
+
+export function FlyoverSkeleton() {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.screen} testID="flyover-loading">
+      <View style={styles.screen}>
+        <MapPlaceholder />
+      </View>
+      <FlyoverHeader />
+      <Panel>
+        <StatRow>
+          <Skeleton width={76} height={46} />
+          <Skeleton width={76} height={46} />
+          <Skeleton width={76} height={46} />
+        </StatRow>
+        <Skeleton height={spacing.sm} style={styles.scrubberSkeleton} />
+        <Skeleton height={sizes.button} radius={radii.pill} />
+      </Panel>
+    </View>
+  );
+}
+
+function Panel({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1 },
+  panel: {
+    gap: spacing.sm,
+    marginTop: -radii.sheet,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.screen,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.high,
+  },
+  scrubberSkeleton: { marginVertical: spacing.screen },
+}));

@@ -1,0 +1,58 @@
+import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { syncExports } from "../../flyover/exportQueue";
+import { useAppData } from "../../providers/AppDataContext";
+import { showSnackbar } from "../../stores/snackbarStore";
+import { useIsOnline } from "../useIsOnline";
+import { useUser } from "../useUser";
+
+/** The prefix of every query on the flyover_exports table. */
+export const EXPORTS_QUERY_KEY = ["flyoverExports"] as const;
+/** Invalidate it to send a new export. */
+export const EXPORT_SYNC_QUERY_KEY = ["flyoverExportSync"] as const;
+
+const POLL_INTERVAL_MS = 1000;
+const RETRY_INTERVAL_MS = 10_000;
+
+/** Sends and follows the user's exports on every screen. */
+export function useExportSync(): void {
+  const { t } = useTranslation();
+  const { api, userDatabase } = useAppData();
+  const queryClient = useQueryClient();
+  const user = useUser();
+  const isOnline = useIsOnline();
+
+  async function runSync(userId: string): Promise<number> {
+    try {
+      return await syncExports({
+        api,
+        userDatabase,
+        userId,
+        onFinish({ status, title }) {
+          const isShown = queryClient
+            .getQueryCache()
+            .find({ queryKey: EXPORTS_QUERY_KEY, exact: false, type: "active" });
+          if (isShown) return;
+          showSnackbar({
+            message: t(`flyover.notice.${status === "ready" ? "ready" : "failed"}`, { title }),
+          });
+        },
+      });
+    } finally {
+      await queryClient.invalidateQueries({ queryKey: EXPORTS_QUERY_KEY });
+    }
+  }
+
+  useQuery({
+    queryKey: [...EXPORT_SYNC_QUERY_KEY, user?.id],
+    queryFn: user ? () => runSync(user.id) : skipToken,
+    enabled: user !== null && isOnline,
+    staleTime: 0,
+    retry: false,
+    refetchInterval({ state }) {
+      if (state.status === "error") return RETRY_INTERVAL_MS;
+      return state.data ? POLL_INTERVAL_MS : false;
+    },
+  });
+}

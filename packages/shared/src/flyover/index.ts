@@ -1,0 +1,3 @@
+export * from "./planFlyover";
+export * from "./playback";
+export type { FlyoverSource } from "./line";
