@@ -5,6 +5,7 @@ import (
 	"io"
 
 	"toposcope/server/internal/app"
+	"toposcope/server/internal/jobs"
 	"toposcope/server/internal/osm"
 	"toposcope/server/internal/terrain"
 	"toposcope/server/internal/terrain/demfile"
@@ -13,7 +14,8 @@ import (
 // importRegion imports the elevation files first, so that summits are ranked once.
 func importRegion(ctx context.Context, storage app.Storage, files regionFiles, output io.Writer) error {
 	if len(files.elevationPaths) > 0 {
-		if err := demfile.Import(ctx, storage.DB, storage.Objects, files.elevationPaths, "", output); err != nil {
+		importer := demfile.Importer{DB: storage.DB, Objects: storage.Objects, Queue: jobs.NewQueue(storage.Redis), Output: output}
+		if err := importer.ImportFiles(ctx, files.elevationPaths, ""); err != nil {
 			return err
 		}
 	}

@@ -22,6 +22,7 @@ import (
 	"toposcope/server/internal/regions"
 	"toposcope/server/internal/routingtile"
 	"toposcope/server/internal/terrain"
+	"toposcope/server/internal/terrain/demfile"
 	"toposcope/server/internal/vectortile"
 	"toposcope/server/internal/weather"
 )
@@ -131,6 +132,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		accountOperations.NewFileDeletionJob(),
 		authOperations.NewCleanupJob(),
 		challengeOperations.NewCreationJob(),
+		demfile.NewTileJob(dependencies.Objects),
 		entitlementOperations.NewRecheckJob(),
 		entitlementOperations.NewRecheckSchedulingJob(),
 		flyoverWorker.NewExpiryJob(),

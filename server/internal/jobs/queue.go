@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"log/slog"
 
 	"github.com/hibiken/asynq"
 
@@ -16,13 +17,18 @@ const defaultMaxRetryCount = 3
 
 // Queue adds tasks for the workers.
 type Queue struct {
-	client *asynq.Client
-	name   string
+	client    *asynq.Client
+	inspector *asynq.Inspector
+	name      string
 }
 
 // NewQueue returns the queue of the client's namespace.
 func NewQueue(redis *redisdb.Client) *Queue {
-	return &Queue{client: asynq.NewClientFromRedisClient(redis.Client), name: redis.Namespace}
+	return &Queue{
+		client:    asynq.NewClientFromRedisClient(redis.Client),
+		inspector: asynq.NewInspectorFromRedisClient(redis.Client),
+		name:      redis.Namespace,
+	}
 }
 
 // EnqueueTask adds a task with payload as JSON. A duplicate under asynq.Unique is not an error.
@@ -37,4 +43,11 @@ func (q *Queue) EnqueueTask(ctx context.Context, taskType string, payload any, o
 		return fmt.Errorf("enqueue task %q: %w", taskType, err)
 	}
 	return nil
+}
+
+// WithdrawTask removes the task with the given asynq.TaskID unless a worker has taken it.
+func (q *Queue) WithdrawTask(ctx context.Context, taskID string) {
+	if err := q.inspector.DeleteTask(q.name, taskID); err != nil {
+		slog.DebugContext(ctx, "task not withdrawn", "id", taskID, "error", err)
+	}
 }

@@ -10,8 +10,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"toposcope/server/internal/database/databasetest"
+	"toposcope/server/internal/jobs"
 	"toposcope/server/internal/objectstore/objectstoretest"
 	"toposcope/server/internal/osm"
+	"toposcope/server/internal/redisdb/redistest"
 	"toposcope/server/internal/referencetest"
 	"toposcope/server/internal/terrain"
 	"toposcope/server/internal/terrain/demfile"
@@ -30,7 +32,8 @@ func TestReferenceProminenceMatchesThePublishedValuesOfTyrol(t *testing.T) {
 	importer := osm.Importer{DB: db, Terrain: terrain.NewSampler(db, objects), Output: io.Discard}
 	require.NoError(t, importer.ImportFiles(t.Context(), referencetest.FindFiles(t, "regions/tyrol/peaks-*.osm.pbf")))
 
-	require.NoError(t, demfile.Import(t.Context(), db, objects, referencetest.FindFiles(t, "regions/tyrol/*.tif"), "", io.Discard))
+	terrainImporter := demfile.Importer{DB: db, Objects: objects, Queue: jobs.NewQueue(redistest.Open(t)), Output: io.Discard}
+	require.NoError(t, terrainImporter.ImportFiles(t.Context(), referencetest.FindFiles(t, "regions/tyrol/*.tif"), ""))
 
 	var summary struct {
 		PublishedCount, ComparedCount                      int

@@ -3,12 +3,10 @@ package terrain
 import (
 	"context"
 	"io"
-	"maps"
 	"runtime"
 	"slices"
 
 	"github.com/paulmach/orb"
-	"github.com/paulmach/orb/maptile"
 	"golang.org/x/sync/errgroup"
 
 	"toposcope/server/internal/database"
@@ -26,16 +24,24 @@ const SourceKind = "terrain"
 func Import(
 	ctx context.Context, tx *database.Tx, objects *objectstore.Store, sources []Source, attribution string, output io.Writer,
 ) ([]orb.Bound, error) {
+	return ImportWithScheduler(ctx, tx, objects, localScheduler{objects, sources}, sources, attribution, output)
+}
+
+// ImportWithScheduler is Import with the tiles of the source layers built through scheduler.
+func ImportWithScheduler(
+	ctx context.Context, tx *database.Tx, objects *objectstore.Store, scheduler Scheduler,
+	sources []Source, attribution string, output io.Writer,
+) ([]orb.Bound, error) {
 	store := newStore(tx.DB, objects)
-	sourcesByLayer := map[layer][]Source{}
+	var layers []layer
 	var footprints []Footprint
 	for _, source := range sources {
-		layer := getSourceLayer(source)
-		sourcesByLayer[layer] = append(sourcesByLayer[layer], source)
+		layers = append(layers, getSourceLayer(source))
 		footprints = append(footprints, source.ListFootprints()...)
 	}
-	for _, layer := range slices.Sorted(maps.Keys(sourcesByLayer)) {
-		if err := newLayerWriter(store, layer, sourcesByLayer[layer]).writeTiles(ctx, output); err != nil {
+	slices.Sort(layers)
+	for _, layer := range slices.Compact(layers) {
+		if err := newLayerWriter(store, scheduler, layer, sources).writeTiles(ctx, output); err != nil {
 			return nil, err
 		}
 	}
@@ -58,18 +64,18 @@ func recordFootprints(ctx context.Context, tx *database.Tx, footprints []Footpri
 	return geo.MergeBounds(bounds), nil
 }
 
-// processTiles calls process for each tile on every processor, and stops at the first error.
-func processTiles(ctx context.Context, tiles []maptile.Tile, task progress.Task, process func(context.Context, maptile.Tile) error) error {
+// processConcurrently calls process for each item on every processor, and stops at the first error.
+func processConcurrently[Item any](ctx context.Context, items []Item, task progress.Task, process func(context.Context, Item) error) error {
 	// Calls in progress keep ctx, because cancelling a statement closes the transaction's connection.
 	group, groupCtx := errgroup.WithContext(ctx)
 	group.SetLimit(runtime.GOMAXPROCS(0))
-	for _, tile := range tiles {
+	for _, item := range items {
 		group.Go(func() error {
 			if err := groupCtx.Err(); err != nil {
 				return err
 			}
 			defer task.Add(1)
-			return process(ctx, tile)
+			return process(ctx, item)
 		})
 	}
 	return group.Wait()

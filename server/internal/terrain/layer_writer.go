@@ -3,7 +3,6 @@ package terrain
 import (
 	"context"
 	"fmt"
-	"image"
 	"io"
 	"slices"
 
@@ -12,19 +11,26 @@ import (
 	"toposcope/server/internal/progress"
 )
 
+// taskBatchSize bounds the tasks that are offered at once, and so the delay of other queued jobs.
+const taskBatchSize = 256
+
 // layerWriter adds sources to the pyramid of their layer.
 type layerWriter struct {
-	store   *store
-	layer   layer
-	sources []Source
+	store     *store
+	scheduler Scheduler
+	layer     layer
 	// sourceIndexes lists the sources that intersect each tile, in ascending order.
 	sourceIndexes map[maptile.Tile][]int
 	tilesByZoom   [maxZoom + 1][]maptile.Tile
 }
 
-func newLayerWriter(store *store, layer layer, sources []Source) *layerWriter {
-	writer := &layerWriter{store: store, layer: layer, sources: sources, sourceIndexes: map[maptile.Tile][]int{}}
+// newLayerWriter ignores the sources of other layers.
+func newLayerWriter(store *store, scheduler Scheduler, layer layer, sources []Source) *layerWriter {
+	writer := &layerWriter{store: store, scheduler: scheduler, layer: layer, sourceIndexes: map[maptile.Tile][]int{}}
 	for sourceIndex, source := range sources {
+		if getSourceLayer(source) != layer {
+			continue
+		}
 		for _, footprint := range source.ListFootprints() {
 			writer.addFootprint(sourceIndex, footprint)
 		}
@@ -54,77 +60,49 @@ func (w *layerWriter) addTile(sourceIndex int, tile maptile.Tile) {
 
 // writeTiles writes the deepest zoom first, because each other tile is built from its children.
 func (w *layerWriter) writeTiles(ctx context.Context, output io.Writer) error {
-	task := progress.Start(output, fmt.Sprintf("Tiling terrain with %d m cells", w.layer), len(w.sourceIndexes))
+	tiling := progress.Start(output, fmt.Sprintf("Tiling terrain with %d m cells", w.layer), len(w.sourceIndexes))
 	for _, tiles := range slices.Backward(w.tilesByZoom[:]) {
-		if err := processTiles(ctx, tiles, task, w.writeTile); err != nil {
-			return err
+		for batch := range slices.Chunk(tiles, taskBatchSize) {
+			if err := w.writeBatch(ctx, batch, tiling); err != nil {
+				return err
+			}
 		}
 	}
-	task.Finish()
+	tiling.Finish()
 	return nil
 }
 
-func (w *layerWriter) writeTile(ctx context.Context, tile maptile.Tile) error {
-	buildRaster := w.averageChildren
-	if w.layer.isLeaf(tile) {
-		buildRaster = w.overlaySources
+func (w *layerWriter) writeBatch(ctx context.Context, tiles []maptile.Tile, tiling progress.Task) (err error) {
+	tasks := make([]TileTask, len(tiles))
+	for index, tile := range tiles {
+		if tasks[index], err = w.planTask(ctx, tile); err != nil {
+			return err
+		}
 	}
-	raster, err := buildRaster(ctx, tile)
-	if err != nil || !raster.hasData(raster.Rect) {
+	if err := w.scheduler.OfferTasks(ctx, tasks); err != nil {
 		return err
 	}
-	return w.store.writeTile(ctx, w.layer, tile, raster)
+	return processConcurrently(ctx, tasks, tiling, func(ctx context.Context, task TileTask) error {
+		contentHash, err := w.scheduler.RunTask(ctx, task)
+		if err != nil || contentHash == "" {
+			return err
+		}
+		return w.store.indexTile(ctx, w.layer, task.Tile, contentHash)
+	})
 }
 
-func (w *layerWriter) overlaySources(ctx context.Context, tile maptile.Tile) (*Raster, error) {
-	raster := NewRaster(GetTileRect(tile))
-	if err := w.overlayStoredTile(ctx, raster, tile); err != nil {
-		return nil, err
+func (w *layerWriter) planTask(ctx context.Context, tile maptile.Tile) (TileTask, error) {
+	if w.layer.isLeaf(tile) {
+		hashes, err := w.store.getContentHashes(ctx, tile)
+		return TileTask{Tile: tile, SourceIndexes: w.sourceIndexes[tile], StoredHash: hashes[w.layer]}, err
 	}
-	for _, sourceIndex := range w.sourceIndexes[tile] {
-		resampled, err := w.sources[sourceIndex].ReadTile(ctx, tile)
+	task := TileTask{Tile: tile}
+	for index, child := range tile.Children() {
+		hashes, err := w.store.getContentHashes(ctx, child)
 		if err != nil {
-			return nil, err
+			return TileTask{}, err
 		}
-		raster.overlayRaster(resampled)
+		task.ChildHashes[index] = hashes[w.layer]
 	}
-	return raster, nil
-}
-
-func (w *layerWriter) averageChildren(ctx context.Context, tile maptile.Tile) (*Raster, error) {
-	rect := GetTileRect(tile)
-	children := NewRaster(image.Rectangle{Min: rect.Min.Mul(2), Max: rect.Max.Mul(2)})
-	for _, child := range tile.Children() {
-		if err := w.overlayStoredTile(ctx, children, child); err != nil {
-			return nil, err
-		}
-	}
-	return ComputeRaster(rect, func(x, y int) float32 {
-		upper := children.ElevationsM[children.GetIndex(2*x, 2*y):]
-		lower := children.ElevationsM[children.GetIndex(2*x, 2*y+1):]
-		return averageElevations(upper[0], upper[1], lower[0], lower[1])
-	}), nil
-}
-
-func (w *layerWriter) overlayStoredTile(ctx context.Context, target *Raster, tile maptile.Tile) error {
-	stored, err := w.store.readTile(ctx, w.layer, tile)
-	if stored != nil {
-		target.overlayRaster(stored)
-	}
-	return err
-}
-
-// averageElevations ignores missing values, and returns Missing when all are.
-func averageElevations(elevationsM ...float32) float32 {
-	var sumM, count float32
-	for _, elevationM := range elevationsM {
-		if !IsMissing(elevationM) {
-			sumM += elevationM
-			count++
-		}
-	}
-	if count == 0 {
-		return Missing
-	}
-	return sumM / count
+	return task, nil
 }

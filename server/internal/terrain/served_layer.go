@@ -23,18 +23,31 @@ func updateServedLayer(ctx context.Context, store *store, footprints []Footprint
 		return err
 	}
 	task := progress.Start(output, "Merging terrain", len(tiles))
-	err = processTiles(ctx, tiles, task, func(ctx context.Context, tile maptile.Tile) error {
-		raster, err := blendLayers(ctx, readers, tile)
+	err = processConcurrently(ctx, tiles, task, func(ctx context.Context, tile maptile.Tile) error {
+		contentHash, err := buildServedTile(ctx, store, readers, tile)
 		if err != nil {
 			return err
 		}
-		return store.writeTile(ctx, servedLayer, tile, raster)
+		return store.indexTile(ctx, servedLayer, tile, contentHash)
 	})
 	if err != nil {
 		return err
 	}
 	task.Finish()
 	return nil
+}
+
+// buildServedTile returns the content hash of the blend, which for a single layer is that layer's tile.
+func buildServedTile(ctx context.Context, store *store, readers []*layerReader, tile maptile.Tile) (string, error) {
+	if len(readers) == 1 {
+		hashes, err := store.getContentHashes(ctx, tile)
+		return hashes[readers[0].layer], err
+	}
+	raster, err := blendLayers(ctx, readers, tile)
+	if err != nil {
+		return "", err
+	}
+	return writeRaster(ctx, store.objects, raster)
 }
 
 // openSourceLayers returns a reader of each source layer, the finest first.

@@ -10,10 +10,15 @@ import (
 
 // Source is an elevation model to import.
 type Source interface {
+	TileReader
 	// GetCellSizeM returns the distance between rows on the ground.
 	GetCellSizeM() float64
 	// ListFootprints returns the areas that the source covers.
 	ListFootprints() []Footprint
+}
+
+// TileReader is the part of Source that builds a tile.
+type TileReader interface {
 	// ReadTile resamples the source to GetTileRect(tile). It is called concurrently.
 	ReadTile(ctx context.Context, tile maptile.Tile) (*Raster, error)
 }

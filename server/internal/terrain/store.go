@@ -70,22 +70,14 @@ func (s *store) readEncodedTile(ctx context.Context, layer layer, tile maptile.T
 
 // readTile returns nil when the tile is not stored.
 func (s *store) readTile(ctx context.Context, layer layer, tile maptile.Tile) (*Raster, error) {
-	encoded, err := s.readEncodedTile(ctx, layer, tile)
-	if err != nil || encoded == nil {
+	hashes, err := s.getContentHashes(ctx, tile)
+	if err != nil {
 		return nil, err
 	}
-	raster, err := decodeTile(encoded, GetTileRect(tile))
-	if err != nil {
-		return nil, fmt.Errorf("decode terrain tile %s: %w", formatTile(tile), err)
-	}
-	return raster, nil
+	return readRaster(ctx, s.objects, tile, hashes[layer])
 }
 
-func (s *store) writeTile(ctx context.Context, layer layer, tile maptile.Tile, raster *Raster) error {
-	contentHash, err := s.writeObject(ctx, raster)
-	if err != nil {
-		return fmt.Errorf("store terrain tile %s: %w", formatTile(tile), err)
-	}
+func (s *store) indexTile(ctx context.Context, layer layer, tile maptile.Tile, contentHash string) error {
 	s.dbMutex.Lock()
 	defer s.dbMutex.Unlock()
 	row := terrainTile{Z: tile.Z, X: tile.X, Y: tile.Y, Layer: layer, ContentHash: contentHash}
@@ -95,18 +87,34 @@ func (s *store) writeTile(ctx context.Context, layer layer, tile maptile.Tile, r
 	return nil
 }
 
-// writeObject returns the content hash of raster. It skips encoding, the slowest step of an import,
-// when another layer or an earlier attempt stored the same pixels.
-func (s *store) writeObject(ctx context.Context, raster *Raster) (string, error) {
+// readRaster returns nil when contentHash is empty.
+func readRaster(ctx context.Context, objects *objectstore.Store, tile maptile.Tile, contentHash string) (*Raster, error) {
+	if contentHash == "" {
+		return nil, nil
+	}
+	encoded, err := objects.ReadObject(ctx, getObjectKey(contentHash))
+	if err != nil {
+		return nil, err
+	}
+	raster, err := decodeTile(encoded, GetTileRect(tile))
+	if err != nil {
+		return nil, fmt.Errorf("decode terrain tile %s: %w", formatTile(tile), err)
+	}
+	return raster, nil
+}
+
+// writeRaster returns the content hash of raster. It skips encoding, the slowest step of an import,
+// when another tile has the same pixels.
+func writeRaster(ctx context.Context, objects *objectstore.Store, raster *Raster) (string, error) {
 	picture := convertToTerrarium(raster)
 	contentHash := fmt.Sprintf("%x", sha256.Sum256(picture.Pix))
 	key := getObjectKey(contentHash)
-	if isStored, err := s.objects.HasObject(ctx, key); err != nil || isStored {
+	if isStored, err := objects.HasObject(ctx, key); err != nil || isStored {
 		return contentHash, err
 	}
 	encoded, err := encodeWebP(picture)
 	if err != nil {
-		return "", err
+		return "", fmt.Errorf("encode %s: %w", key, err)
 	}
-	return contentHash, s.objects.PutObject(ctx, key, "image/webp", bytes.NewReader(encoded))
+	return contentHash, objects.PutObject(ctx, key, "image/webp", bytes.NewReader(encoded))
 }

@@ -4,51 +4,77 @@ package demfile
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"os"
 	"runtime"
 	"slices"
 
+	"github.com/paulmach/orb"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"toposcope/server/internal/catalog"
 	"toposcope/server/internal/database"
 	"toposcope/server/internal/dataset"
+	"toposcope/server/internal/jobs"
 	"toposcope/server/internal/objectstore"
 	"toposcope/server/internal/progress"
 	"toposcope/server/internal/terrain"
 )
 
-// Import merges the files at paths with the stored terrain, and refreshes the values that the
-// catalogue derives from terrain, in one transaction.
-func Import(ctx context.Context, db *gorm.DB, objects *objectstore.Store, paths []string, attribution string, output io.Writer) error {
+// Importer stores elevation files.
+type Importer struct {
+	DB      *gorm.DB
+	Objects *objectstore.Store
+	// Queue reaches the workers, if any are running.
+	Queue *jobs.Queue
+	// Output receives progress.
+	Output io.Writer
+}
+
+// ImportFiles merges the files at paths with the stored terrain, and refreshes the values that the
+// catalogue derives from terrain, in one transaction. It reuses the tiles of an interrupted attempt.
+func (i Importer) ImportFiles(ctx context.Context, paths []string, attribution string) error {
 	directory, err := os.MkdirTemp("", "toposcope-terrain-")
 	if err != nil {
 		return err
 	}
 	defer os.RemoveAll(directory)
-	sources, err := openSources(ctx, workDirectory(directory), paths, output)
+	sources, err := openSources(ctx, workDirectory(directory), paths, i.Output)
 	if err != nil {
 		return err
 	}
-	return dataset.RunImport(ctx, db, func(tx *database.Tx) error {
-		areas, err := terrain.Import(ctx, tx, objects, sources, cmp.Or(attribution, findAttribution(paths)), output)
+	scheduler, err := i.newScheduler(workDirectory(directory), paths, sources)
+	if err != nil {
+		return err
+	}
+	attribution = cmp.Or(attribution, findAttribution(paths))
+	err = dataset.RunImport(ctx, i.DB, func(tx *database.Tx) error {
+		areas, err := terrain.ImportWithScheduler(ctx, tx, i.Objects, scheduler, sources, attribution, i.Output)
 		if err != nil {
 			return err
 		}
-		sampler := terrain.NewSampler(tx.DB, objects)
-		task := progress.Start(output, "Updating summits", len(areas))
-		for _, bounds := range areas {
-			if err := catalog.Refresh(ctx, tx, sampler, bounds); err != nil {
-				return err
-			}
-			task.Add(1)
-		}
-		task.Finish()
-		return nil
+		return i.refreshCatalog(ctx, tx, areas)
 	})
+	if err != nil {
+		return err
+	}
+	return errors.Join(catalog.VacuumTables(ctx, i.DB), i.Objects.DeleteObjectsWithPrefix(ctx, checkpointPrefix))
+}
+
+func (i Importer) refreshCatalog(ctx context.Context, tx *database.Tx, areas []orb.Bound) error {
+	sampler := terrain.NewSampler(tx.DB, i.Objects)
+	task := progress.Start(i.Output, "Updating summits", len(areas))
+	for _, bounds := range areas {
+		if err := catalog.Refresh(ctx, tx, sampler, bounds); err != nil {
+			return err
+		}
+		task.Add(1)
+	}
+	task.Finish()
+	return nil
 }
 
 func openSources(ctx context.Context, directory workDirectory, paths []string, output io.Writer) ([]terrain.Source, error) {

@@ -19,10 +19,16 @@ const (
 
 // mosaic is a terrain.Source of files on one grid, so interpolation reads across their borders.
 type mosaic struct {
+	mosaicReader
 	files     []rasterFile
 	directory workDirectory
-	path      string
-	extent    image.Rectangle
+}
+
+// mosaicReader is the part of a mosaic that a worker receives as JSON.
+type mosaicReader struct {
+	Path          string
+	Extent        image.Rectangle
+	MetresPerUnit float64
 }
 
 // groupByGrid keeps the order of files.
@@ -58,7 +64,8 @@ func buildMosaic(ctx context.Context, directory workDirectory, files []rasterFil
 	if err != nil {
 		return nil, err
 	}
-	result := &mosaic{files: files, directory: directory, path: path, extent: image.Rect(0, 0, info.Size[0], info.Size[1])}
+	reader := mosaicReader{Path: path, Extent: image.Rect(0, 0, info.Size[0], info.Size[1]), MetresPerUnit: files[0].metresPerUnit}
+	result := &mosaic{mosaicReader: reader, files: files, directory: directory}
 	return result, result.reduceResolution(ctx)
 }
 
@@ -67,10 +74,10 @@ func (m *mosaic) reduceResolution(ctx context.Context) error {
 	if factor < 2 {
 		return nil
 	}
-	fullPath := m.path
-	m.path = m.directory.newPath(".vrt")
-	m.extent.Max = m.extent.Max.Add(image.Pt(factor-1, factor-1)).Div(factor)
-	arguments := append(gdal.FormatOption("-outsize", m.extent.Dx(), m.extent.Dy()), "-q", "-r", "average", fullPath, m.path)
+	fullPath := m.Path
+	m.Path = m.directory.newPath(".vrt")
+	m.Extent.Max = m.Extent.Max.Add(image.Pt(factor-1, factor-1)).Div(factor)
+	arguments := append(gdal.FormatOption("-outsize", m.Extent.Dx(), m.Extent.Dy()), "-q", "-r", "average", fullPath, m.Path)
 	_, err := gdal.Run(ctx, "gdal_translate", arguments...)
 	return err
 }

@@ -26,13 +26,13 @@ const (
 
 // ReadTile interpolates in the mosaic's own grid. gdalwarp would flatten the outermost half cell,
 // which leaves a step between files of separate imports.
-func (m *mosaic) ReadTile(ctx context.Context, tile maptile.Tile) (*terrain.Raster, error) {
+func (m *mosaicReader) ReadTile(ctx context.Context, tile maptile.Tile) (*terrain.Raster, error) {
 	rect := terrain.GetTileRect(tile)
 	mesh, err := m.projectMesh(ctx, tile)
 	if err != nil {
 		return nil, err
 	}
-	window := mesh.getCellRect().Inset(-terrain.CubicMarginCells).Intersect(m.extent)
+	window := mesh.getCellRect().Inset(-terrain.CubicMarginCells).Intersect(m.Extent)
 	if window.Empty() {
 		return terrain.NewRaster(rect), nil
 	}
@@ -51,8 +51,8 @@ func (m *mosaic) ReadTile(ctx context.Context, tile maptile.Tile) (*terrain.Rast
 
 // readFilledCells reads a margin that holds the whole of any void that reaches into window, so
 // every tile fills a void alike.
-func (m *mosaic) readFilledCells(ctx context.Context, window image.Rectangle) (*terrain.Raster, error) {
-	cells, err := m.readCells(ctx, window.Inset(-maxVoidSpanCells).Intersect(m.extent))
+func (m *mosaicReader) readFilledCells(ctx context.Context, window image.Rectangle) (*terrain.Raster, error) {
+	cells, err := m.readCells(ctx, window.Inset(-maxVoidSpanCells).Intersect(m.Extent))
 	if err != nil {
 		return nil, err
 	}
@@ -60,15 +60,15 @@ func (m *mosaic) readFilledCells(ctx context.Context, window image.Rectangle) (*
 	return cells, nil
 }
 
-func (m *mosaic) readCells(ctx context.Context, window image.Rectangle) (*terrain.Raster, error) {
-	outputDirectory, err := os.MkdirTemp(string(m.directory), "")
+func (m *mosaicReader) readCells(ctx context.Context, window image.Rectangle) (*terrain.Raster, error) {
+	outputDirectory, err := os.MkdirTemp("", "toposcope-cells-")
 	if err != nil {
 		return nil, err
 	}
 	defer os.RemoveAll(outputDirectory)
 	outputPath := filepath.Join(outputDirectory, "cells.raw")
 	arguments := gdal.FormatOption("-srcwin", window.Min.X, window.Min.Y, window.Dx(), window.Dy())
-	if _, err := gdal.Run(ctx, "gdal_translate", append(arguments, "-q", "-of", "ENVI", m.path, outputPath)...); err != nil {
+	if _, err := gdal.Run(ctx, "gdal_translate", append(arguments, "-q", "-of", "ENVI", m.Path, outputPath)...); err != nil {
 		return nil, err
 	}
 	content, err := os.ReadFile(outputPath)
@@ -80,7 +80,7 @@ func (m *mosaic) readCells(ctx context.Context, window image.Rectangle) (*terrai
 		return nil, fmt.Errorf("decode cells %v: %w", window, err)
 	}
 	for index, value := range cells.ElevationsM {
-		cells.ElevationsM[index] = convertToElevation(value, m.files[0].metresPerUnit)
+		cells.ElevationsM[index] = convertToElevation(value, m.MetresPerUnit)
 	}
 	return cells, nil
 }
@@ -95,7 +95,7 @@ func convertToElevation(value float32, metresPerUnit float64) float32 {
 // mesh holds the cell positions of meshSize × meshSize evenly spaced pixel centres of a tile.
 type mesh []orb.Point
 
-func (m *mosaic) projectMesh(ctx context.Context, tile maptile.Tile) (mesh, error) {
+func (m *mosaicReader) projectMesh(ctx context.Context, tile maptile.Tile) (mesh, error) {
 	origin := terrain.GetTileRect(tile).Min
 	var points []orb.Point
 	for row := range meshSize {
@@ -104,7 +104,7 @@ func (m *mosaic) projectMesh(ctx context.Context, tile maptile.Tile) (mesh, erro
 			points = append(points, terrain.UnprojectPixel(x+0.5, y+0.5, tile.Z))
 		}
 	}
-	return gdal.ConvertLonLatToCells(ctx, m.path, points)
+	return gdal.ConvertLonLatToCells(ctx, m.Path, points)
 }
 
 func (m mesh) getCellRect() image.Rectangle {
