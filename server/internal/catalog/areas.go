@@ -29,29 +29,33 @@ const locateSQL = `
 		WHERE feature.geom && ` + boundsSQL + `
 		GROUP BY feature.id
 	), located AS (
-		SELECT id, enclosed.country_code, is_country_from_osm, enclosed.range_name, enclosed.protected_area
-		FROM %[1]s LEFT JOIN enclosed USING (id)
+		SELECT feature.*, is_country_from_osm, enclosed.country_code AS enclosing_country_code,
+			enclosed.range_name AS enclosing_range, enclosed.protected_area AS enclosing_protected_area
+		FROM %[1]s AS feature LEFT JOIN enclosed USING (id)
 		WHERE geom && ` + boundsSQL + `
 	)`
 
 const updatePeakAreasSQL = `
-	, resolved AS (
-		SELECT id, located.protected_area,
-			coalesce(source_range_name, located.range_name) AS range_name,
-			CASE WHEN is_country_from_osm THEN located.country_code
-				ELSE coalesce(source_country_code, located.country_code) END AS country_code
-		FROM located JOIN peaks USING (id)
+	, changed AS MATERIALIZED (
+		SELECT id, resolved.*
+		FROM located, LATERAL (
+			SELECT enclosing_protected_area AS protected_area,
+				coalesce(source_range_name, enclosing_range) AS range_name,
+				CASE WHEN is_country_from_osm THEN enclosing_country_code
+					ELSE coalesce(source_country_code, enclosing_country_code) END AS country_code
+		) AS resolved
+		WHERE (located.country_code, located.range_name, located.protected_area)
+			IS DISTINCT FROM (resolved.country_code, resolved.range_name, resolved.protected_area)
 	)
 	UPDATE peaks
-	SET country_code = resolved.country_code, range_name = resolved.range_name, protected_area = resolved.protected_area
-	FROM resolved
-	WHERE peaks.id = resolved.id AND (peaks.country_code, peaks.range_name, peaks.protected_area)
-		IS DISTINCT FROM (resolved.country_code, resolved.range_name, resolved.protected_area)`
+	SET country_code = changed.country_code, range_name = changed.range_name, protected_area = changed.protected_area
+	FROM changed
+	WHERE peaks.id = changed.id`
 
 const updateAreaNameSQL = `
-	UPDATE %[1]s SET area_name = coalesce(range_name, protected_area)
+	UPDATE %[1]s SET area_name = coalesce(enclosing_range, enclosing_protected_area)
 	FROM located
-	WHERE %[1]s.id = located.id AND area_name IS DISTINCT FROM coalesce(range_name, protected_area)`
+	WHERE %[1]s.id = located.id AND located.area_name IS DISTINCT FROM coalesce(enclosing_range, enclosing_protected_area)`
 
 // RefreshAreas assigns countries, ranges and protected areas to the features within bounds.
 func RefreshAreas(tx *database.Tx, bounds orb.Bound) error {

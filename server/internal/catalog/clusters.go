@@ -10,7 +10,8 @@ import (
 )
 
 const (
-	maxClusterZoom = 10
+	// maxClusterZoom equals the limit in the SQL function render_peak_tile.
+	maxClusterZoom = 8
 	// cellZoomOffset gives 8 × 8 cells per tile.
 	cellZoomOffset = 3
 )
@@ -22,8 +23,10 @@ const deleteClustersSQL = `
 const clusterPeaksSQL = `
 	INSERT INTO peak_clusters (zoom, cell_x, cell_y, peak_id, importance, peak_count)
 	SELECT @zoom, cell_x, cell_y, (array_agg(id ORDER BY importance DESC, id))[1], max(importance), count(*)
-	FROM peaks, floor(mercator[0] / @cellSize) AS cell_x, floor(mercator[1] / @cellSize) AS cell_y
-	WHERE mercator <@ box(point(@minX, @minY), point(@maxX + 1, @maxY + 1)) * point(@cellSize, 0)
+	FROM peaks, LATERAL (
+		SELECT floor(mercator[0] / @cellSize)::integer AS cell_x, floor(mercator[1] / @cellSize)::integer AS cell_y
+	) AS cell
+	WHERE geom && ` + boundsSQL + `
 		AND cell_x BETWEEN @minX AND @maxX AND cell_y BETWEEN @minY AND @maxY
 	GROUP BY cell_x, cell_y`
 
@@ -55,8 +58,9 @@ func refreshClusters(tx *database.Tx, bounds orb.Bound) error {
 func buildCellRangeArguments(bounds orb.Bound, zoom int) map[string]any {
 	cellZoom := maptile.Zoom(zoom + cellZoomOffset)
 	northWest, southEast := maptile.At(bounds.LeftTop(), cellZoom), maptile.At(bounds.RightBottom(), cellZoom)
-	return map[string]any{
-		"zoom": zoom, "cellSize": 1 / float64(int(1)<<cellZoom),
-		"minX": int(northWest.X), "minY": int(northWest.Y), "maxX": int(southEast.X), "maxY": int(southEast.Y),
-	}
+	arguments := buildBoundsArguments(northWest.Bound().Union(southEast.Bound()))
+	arguments["zoom"], arguments["cellSize"] = zoom, 1/float64(int(1)<<cellZoom)
+	arguments["minX"], arguments["minY"] = int(northWest.X), int(northWest.Y)
+	arguments["maxX"], arguments["maxY"] = int(southEast.X), int(southEast.Y)
+	return arguments
 }

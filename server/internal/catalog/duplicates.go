@@ -22,12 +22,14 @@ const (
 	maxOtherNameDistanceM   = 100
 )
 
+// The two equivalent join conditions let the planner start from the source with fewer summits.
 const listNeighborPairsSQL = `
 	SELECT duplicate.id, original.id, ST_DistanceSphere(duplicate.geom, original.geom),
 		array_to_string(duplicate.name || duplicate.alternate_names, E'\n'),
 		array_to_string(original.name || original.alternate_names, E'\n')
 	FROM peaks AS duplicate
 	JOIN peaks AS original ON original.geom && ST_Expand(duplicate.geom, @radiusDeg / cos(radians(duplicate.lat)), @radiusDeg)
+		AND duplicate.geom && ST_Expand(original.geom, @radiusDeg / cos(radians(original.lat)), @radiusDeg)
 	WHERE duplicate.geom && ` + boundsSQL + ` AND duplicate.id LIKE 'geonames-%' AND original.id LIKE 'osm-%'`
 
 // The original keeps its own values. It receives the names, and whatever it lacks.

@@ -35,18 +35,24 @@ func RefreshElevations(ctx context.Context, tx *database.Tx, terrain ElevationSa
 }
 
 func refreshElevationColumn(ctx context.Context, tx *database.Tx, terrain ElevationSampler, bounds orb.Bound, column elevationColumn) error {
-	var locations []location
-	query := fmt.Sprintf("SELECT id, ST_X(%[1]s) AS lon, ST_Y(%[1]s) AS lat FROM %[2]s WHERE geom && %[3]s",
-		column.pointSQL, column.table, boundsSQL)
-	if err := tx.Raw(query, buildBoundsArguments(bounds)).Scan(&locations).Error; err != nil || len(locations) == 0 {
-		return err
+	listChanges := func(block orb.Bound) ([]location, error) {
+		return listChangedElevations(ctx, tx, terrain, block, column)
+	}
+	updateSQL := fmt.Sprintf("UPDATE %[1]s SET %[2]s = value_m FROM computed WHERE computed.id = %[1]s.id", column.table, column.name)
+	return execWithValues(ctx, tx, column.table, bounds, listChanges, updateSQL)
+}
+
+func listChangedElevations(
+	ctx context.Context, tx *database.Tx, terrain ElevationSampler, block orb.Bound, column elevationColumn,
+) ([]location, error) {
+	locations, err := queryLocations(tx, fmt.Sprintf("SELECT id, ST_X(%[1]s), ST_Y(%[1]s), %s, %s FROM %s WHERE geom && %s",
+		column.pointSQL, column.name, column.fallbackSQL, column.table, boundsSQL), block)
+	if err != nil {
+		return nil, err
 	}
 	elevationsM, err := terrain.SampleElevations(ctx, listPoints(locations))
 	if err != nil {
-		return err
+		return nil, err
 	}
-	return updateFromValues(ctx, tx, locations, elevationsM, fmt.Sprintf(`
-		UPDATE %[1]s SET %[2]s = coalesce(value_m, %[3]s) FROM computed
-		WHERE computed.id = %[1]s.id AND %[2]s IS DISTINCT FROM coalesce(value_m, %[3]s)`,
-		column.table, column.name, column.fallbackSQL))
+	return selectChanges(locations, elevationsM), nil
 }

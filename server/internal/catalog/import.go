@@ -42,15 +42,24 @@ func VacuumTables(ctx context.Context, db *gorm.DB) error {
 
 // QueryBounds returns the bounds of the column geom of query, or nil when it has no rows.
 func QueryBounds(tx *database.Tx, query string, arguments ...any) (*orb.Bound, error) {
-	var extent struct{ West, South, East, North float64 }
-	result := tx.Raw(`
-		SELECT ST_XMin(box) AS west, ST_YMin(box) AS south, ST_XMax(box) AS east, ST_YMax(box) AS north
-		FROM (SELECT ST_Extent(geom) AS box FROM (`+query+`) AS features) AS extent
-		WHERE box IS NOT NULL`, arguments...).Scan(&extent)
-	if result.Error != nil || result.RowsAffected == 0 {
-		return nil, result.Error
+	extents, err := queryExtents(tx, "SELECT ST_Extent(geom) AS box FROM ("+query+") AS features", arguments...)
+	if err != nil || len(extents) == 0 {
+		return nil, err
 	}
-	return &orb.Bound{Min: orb.Point{extent.West, extent.South}, Max: orb.Point{extent.East, extent.North}}, nil
+	return &extents[0], nil
+}
+
+// queryExtents returns the values of the column box of query that are not null.
+func queryExtents(tx *database.Tx, query string, arguments ...any) ([]orb.Bound, error) {
+	var rows []struct{ West, South, East, North float64 }
+	err := tx.Raw(`
+		SELECT ST_XMin(box) AS west, ST_YMin(box) AS south, ST_XMax(box) AS east, ST_YMax(box) AS north
+		FROM (`+query+`) AS extents WHERE box IS NOT NULL`, arguments...).Scan(&rows).Error
+	extents := make([]orb.Bound, len(rows))
+	for index, row := range rows {
+		extents[index] = orb.Bound{Min: orb.Point{row.West, row.South}, Max: orb.Point{row.East, row.North}}
+	}
+	return extents, err
 }
 
 // StageRows creates the temporary table "staged" with the given columns of table, and copies into

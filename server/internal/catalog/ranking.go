@@ -3,6 +3,7 @@ package catalog
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/paulmach/orb"
 	orbgeo "github.com/paulmach/orb/geo"
@@ -17,27 +18,31 @@ import (
 // maxIsolationM bounds the search for a higher summit, and so the reach of an import.
 const maxIsolationM = 50_000
 
-// A summit without an elevation has no isolation.
 const updateImportanceSQL = `
 	WITH ranked AS MATERIALIZED (
-		SELECT id, new.isolation_m, compute_importance(
-			estimate_prominence(prominence_m, computed_prominence_m, new.isolation_m, elevation_m),
-			new.isolation_m, elevation_m
-		) AS importance
-		FROM computed JOIN peaks USING (id),
-			LATERAL (SELECT CASE WHEN elevation_m IS NOT NULL THEN value_m END AS isolation_m) AS new
+		SELECT id, new_isolation_m, new_importance
+		FROM peaks LEFT JOIN computed USING (id),
+			LATERAL (SELECT CASE WHEN elevation_m IS NOT NULL THEN coalesce(value_m, isolation_m) END AS new_isolation_m) AS isolated,
+			LATERAL (SELECT compute_importance(
+				estimate_prominence(prominence_m, computed_prominence_m, new_isolation_m, elevation_m),
+				new_isolation_m, elevation_m
+			) AS new_importance) AS scored
+		WHERE geom && ` + boundsSQL + ` AND (isolation_m, importance) IS DISTINCT FROM (new_isolation_m, new_importance)
 	)
-	UPDATE peaks SET isolation_m = ranked.isolation_m, importance = ranked.importance
-	FROM ranked
-	WHERE peaks.id = ranked.id
-		AND (peaks.isolation_m, peaks.importance) IS DISTINCT FROM (ranked.isolation_m, ranked.importance)`
+	UPDATE peaks SET isolation_m = new_isolation_m, importance = new_importance FROM ranked WHERE peaks.id = ranked.id`
+
+// A summit without an elevation has no isolation.
+const listHighestFirstSQL = `
+	SELECT id, lon, lat, isolation_m, NULL FROM %s
+	WHERE geom && ` + boundsSQL + ` AND elevation_m IS NOT NULL
+	ORDER BY elevation_m DESC, id COLLATE "C"`
 
 // RefreshRanking recomputes isolation, importance, clusters and search keys after the name,
 // elevation or prominence of features within bounds has changed.
 func RefreshRanking(ctx context.Context, tx *database.Tx, bounds orb.Bound) error {
 	// A summit outside bounds can have its nearest higher neighbour inside.
 	affectedBounds := orbgeo.BoundPad(bounds, maxIsolationM)
-	if err := refreshImportance(ctx, tx, affectedBounds); err != nil {
+	if err := ExecWithIsolations(ctx, tx, "peaks", affectedBounds, updateImportanceSQL, buildBoundsArguments(affectedBounds)); err != nil {
 		return fmt.Errorf("refresh importance: %w", err)
 	}
 	if err := refreshClusters(tx, affectedBounds); err != nil {
@@ -46,24 +51,25 @@ func RefreshRanking(ctx context.Context, tx *database.Tx, bounds orb.Bound) erro
 	return search.RefreshKeys(ctx, tx, affectedBounds)
 }
 
-func refreshImportance(ctx context.Context, tx *database.Tx, bounds orb.Bound) error {
-	var highestFirst []location
-	query := "SELECT id, lon, lat FROM peaks WHERE geom && " + boundsSQL + " ORDER BY elevation_m DESC NULLS LAST, id"
-	if err := tx.Raw(query, buildBoundsArguments(orbgeo.BoundPad(bounds, maxIsolationM))).Scan(&highestFirst).Error; err != nil {
-		return err
-	}
-	allIsolationsM, err := computeIsolations(listPoints(highestFirst))
+// ExecWithIsolations runs statement with the temporary table computed (id, value_m), which holds the
+// isolation of each summit of relation within bounds whose isolation_m is outdated. relation has the
+// columns id, lon, lat, geom, elevation_m and isolation_m.
+func ExecWithIsolations(ctx context.Context, tx *database.Tx, relation string, bounds orb.Bound, statement string, arguments ...any) error {
+	listChanges := func(block orb.Bound) ([]location, error) { return listChangedIsolations(tx, relation, block) }
+	return execWithValues(ctx, tx, relation, bounds, listChanges, statement, arguments...)
+}
+
+func listChangedIsolations(tx *database.Tx, relation string, block orb.Bound) ([]location, error) {
+	highestFirst, err := queryLocations(tx, fmt.Sprintf(listHighestFirstSQL, relation), orbgeo.BoundPad(block, maxIsolationM))
 	if err != nil {
-		return err
+		return nil, err
 	}
-	var peaks []location
-	var isolationsM []float64
-	for index, peak := range highestFirst {
-		if bounds.Contains(orb.Point{peak.Lon, peak.Lat}) {
-			peaks, isolationsM = append(peaks, peak), append(isolationsM, allIsolationsM[index])
-		}
+	isolationsM, err := computeIsolations(listPoints(highestFirst))
+	if err != nil {
+		return nil, err
 	}
-	return updateFromValues(ctx, tx, peaks, isolationsM, updateImportanceSQL)
+	isInMargin := func(peak location) bool { return !block.Contains(peak.point) }
+	return slices.DeleteFunc(selectChanges(highestFirst, isolationsM), isInMargin), nil
 }
 
 // computeIsolations returns the distance in metres from each point to the nearest one before it.

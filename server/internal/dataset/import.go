@@ -11,6 +11,10 @@ import (
 	"toposcope/server/internal/database"
 )
 
+// An import sorts and joins whole tables. The cost that PostGIS declares for its functions
+// would make PostgreSQL compile even the short statements.
+const configureImportSQL = "SET LOCAL work_mem = '64MB'; SET LOCAL jit = off"
+
 // RunImport runs an import in one transaction and increments the data version. Imports run one at
 // a time. Until it commits, and when it fails, the previous data stays served.
 func RunImport(ctx context.Context, db *gorm.DB, run func(tx *database.Tx) error) error {
@@ -18,6 +22,9 @@ func RunImport(ctx context.Context, db *gorm.DB, run func(tx *database.Tx) error
 		// The row lock makes other imports wait, and does not block readers.
 		if err := tx.Exec("UPDATE data_version SET version = version + 1").Error; err != nil {
 			return fmt.Errorf("increment data version: %w", err)
+		}
+		if err := tx.Exec(configureImportSQL).Error; err != nil {
+			return fmt.Errorf("configure import transaction: %w", err)
 		}
 		return run(tx)
 	})

@@ -19,20 +19,37 @@ import (
 // The source has no bounds, so the first view stays where terrain and trails are imported.
 var source = dataset.Source{Kind: "geonames", Attribution: "GeoNames (CC BY 4.0)"}
 
-// A summit that an earlier import merged is stored again, and catalog.Refresh decides anew.
-const upsertPeaksSQL = `
-	DELETE FROM peak_aliases USING staged WHERE alias_id = staged.id;
+// A summit that an earlier import merged is stored again, and catalog.Refresh decides anew. Geometry
+// sorts along a Hilbert curve, so neighbouring summits share a page.
+const prepareSummitsSQL = `
+	CREATE TEMPORARY TABLE summits ON COMMIT DROP AS
+	SELECT *, ST_Point(lon, lat, 4326) AS geom, NULL::double precision AS isolation_m,
+		select_elevation(source_elevation_m, source_terrain_elevation_m) AS elevation_m
+	FROM (SELECT DISTINCT ON (id COLLATE "C") * FROM staged) AS distinct_summits
+	ORDER BY geom;
+	CREATE INDEX ON summits USING gist (geom);
+	ANALYZE summits (id, geom, elevation_m);
 
-	INSERT INTO peaks (id, name, alternate_names, lat, lon, source_elevation_m, source_terrain_elevation_m, source_country_code)
-	SELECT DISTINCT ON (id)
-		id, name, alternate_names, lat, lon, source_elevation_m, source_terrain_elevation_m, nullif(source_country_code, '')
-	FROM staged
+	DELETE FROM peak_aliases USING summits WHERE alias_id = summits.id`
+
+// A new row has the derived values that follow from the dump alone. catalog.Refresh then rewrites
+// only the rows that other data changes.
+const upsertPeaksSQL = `
+	INSERT INTO peaks (
+		id, name, alternate_names, lat, lon, source_elevation_m, source_terrain_elevation_m, source_country_code,
+		terrain_elevation_m, country_code, isolation_m, importance
+	)
+	SELECT id, name, alternate_names, lat, lon, source_elevation_m, source_terrain_elevation_m, nullif(source_country_code, ''),
+		source_terrain_elevation_m, nullif(source_country_code, ''), value_m,
+		compute_importance(estimate_prominence(NULL, NULL, value_m, elevation_m), value_m, elevation_m)
+	FROM summits LEFT JOIN computed USING (id)
+	ORDER BY geom
 	ON CONFLICT (id) DO UPDATE SET
 		name = excluded.name, alternate_names = excluded.alternate_names, lat = excluded.lat, lon = excluded.lon,
 		source_elevation_m = excluded.source_elevation_m, source_terrain_elevation_m = excluded.source_terrain_elevation_m,
 		source_country_code = excluded.source_country_code`
 
-const countMergedSQL = "SELECT count(*) FROM staged JOIN peak_aliases ON alias_id = id"
+const countMergedSQL = "SELECT count(*) FROM summits JOIN peak_aliases ON alias_id = id"
 
 // Result counts the summits that an import read, and those of them that OSM also has.
 type Result struct {
@@ -75,11 +92,14 @@ func stageSummits(ctx context.Context, tx *database.Tx, paths []string, output i
 }
 
 func storeSummits(ctx context.Context, tx *database.Tx, terrain catalog.Terrain) error {
-	if err := tx.Exec(upsertPeaksSQL).Error; err != nil {
+	if err := tx.Exec(prepareSummitsSQL).Error; err != nil {
 		return err
 	}
-	bounds, err := catalog.QueryBounds(tx, "SELECT ST_Point(lon, lat) AS geom FROM staged")
+	bounds, err := catalog.QueryBounds(tx, "SELECT geom FROM summits")
 	if err != nil {
+		return err
+	}
+	if err := catalog.ExecWithIsolations(ctx, tx, "summits", *bounds, upsertPeaksSQL); err != nil {
 		return err
 	}
 	return catalog.Refresh(ctx, tx, terrain, *bounds)

@@ -7,9 +7,11 @@ import (
 	"math"
 
 	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/clip"
 	"github.com/paulmach/orb/maptile"
 
 	"toposcope/server/internal/database"
+	"toposcope/server/internal/geo"
 	"toposcope/server/internal/terrain"
 )
 
@@ -29,6 +31,36 @@ type Terrain interface {
 // UpdatePeaks sets computed_prominence_m of the peaks within bounds, whose terrain_elevation_m is
 // current. It is null where the key col can lie outside the largest window or the terrain.
 func UpdatePeaks(ctx context.Context, tx *database.Tx, model Terrain, bounds orb.Bound) error {
+	for _, area := range splitByTile(bounds) {
+		tile, err := model.FindDeepestTile(ctx, area.Center())
+		if err != nil {
+			return err
+		}
+		if tile.Z < minZoom {
+			continue
+		}
+		if err := updateArea(ctx, tx, model, area); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// splitByTile returns the part of bounds in each tile of minZoom, which limits the peaks in memory.
+func splitByTile(bounds orb.Bound) []orb.Bound {
+	var areas []orb.Bound
+	for _, part := range geo.NewBBox(bounds).SplitAtAntimeridian() {
+		northWest, southEast := maptile.At(part.LeftTop(), minZoom), maptile.At(part.RightBottom(), minZoom)
+		for y := northWest.Y; y <= southEast.Y; y++ {
+			for x := northWest.X; x <= southEast.X; x++ {
+				areas = append(areas, clip.Bound(part, maptile.New(x, y, minZoom).Bound()))
+			}
+		}
+	}
+	return areas
+}
+
+func updateArea(ctx context.Context, tx *database.Tx, model Terrain, bounds orb.Bound) error {
 	pending, err := listPeaks(ctx, tx, bounds)
 	if err != nil {
 		return err

@@ -14,17 +14,17 @@ const (
 	// With fewer matches than this, the query is also read as having a typing error.
 	minExactMatchCount = 5
 
-	// These limit the keys read per prefix from the index of all entries.
-	exactCandidateLimit = 2000
-	typoCandidateLimit  = 100
+	// These limit the keys read per prefix from an index of the whole world.
+	exactCandidateLimit = 300
+	typoCandidateLimit  = 50
 )
 
-// rankEntriesSQL ranks the candidates of three indexes: the first matches in key order, which
-// include the complete ones; the important entries of the whole world; and the nine cells around
-// the origin. A prefix that matches a tenth of all names therefore reads only a few thousand rows.
+// rankEntriesSQL ranks the candidates of three indexes. The first matches in key order include the
+// complete ones. Only when they reach the limit does it add the matches of the highest tiers, and
+// those in the nine cells around the origin. The rows read therefore depend little on the size of
+// the catalogue.
 //
-// The score adds the match (the key's weight, reduced by the share that the prefix leaves out), the
-// importance, and a proximity that halves at 50 km. U+10FFFF sorts after every other character.
+// The score adds a proximity that halves at 50 km. U+10FFFF sorts after every other character.
 const rankEntriesSQL = `
 	WITH prefixes AS MATERIALIZED (
 		SELECT prefix, prefix || chr(1114111) AS upper_bound
@@ -32,18 +32,27 @@ const rankEntriesSQL = `
 		WHERE starts_with((SELECT min(key) FROM search_keys WHERE key >= prefix), prefix)
 		LIMIT 100
 	), matches AS (
-		SELECT entry_id, importance, lat, lon, max(weight * (0.6 + 0.4 * length(prefix)::real / length(key))) AS match
+		SELECT entry_id, lat, lon, max(score_search_key(length(prefix), key, weight, importance)) AS score
 		FROM prefixes, LATERAL (
-			(SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
-				WHERE key >= prefix AND key < upper_bound ORDER BY key LIMIT @candidateLimit)
-			UNION ALL
-			SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
-				WHERE key >= prefix AND key < upper_bound AND importance >= 0.76
-			UNION ALL
-			SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
+			WITH first_keys AS (
+				SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
+				WHERE key >= prefix AND key < upper_bound ORDER BY key, importance DESC LIMIT @candidateLimit
+			), further_keys AS (
+				(SELECT keys.* FROM generate_series(64, 43, -1) AS tier, LATERAL (
+					SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
+					WHERE compute_search_tier(key, weight, importance) = tier AND compute_search_tier(key, weight, importance) >= 43
+						AND key >= prefix AND key < upper_bound
+					LIMIT @candidateLimit
+				) AS keys LIMIT @candidateLimit)
+				UNION ALL
+				SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
 				WHERE key >= prefix AND key < upper_bound AND cell_x IN @cellXs AND cell_y IN @cellYs
+			)
+			SELECT * FROM first_keys
+			UNION ALL
+			SELECT * FROM further_keys WHERE (SELECT count(*) FROM first_keys) = @candidateLimit
 		) AS candidates
-		GROUP BY entry_id, importance, lat, lon
+		GROUP BY entry_id, lat, lon
 	)
 	SELECT entry_id
 	FROM matches, LATERAL (
@@ -51,7 +60,7 @@ const rankEntriesSQL = `
 	) AS angle, LATERAL (
 		SELECT 6371 * sqrt(2 * abs(1 - cosine)) AS distance_km
 	) AS chord
-	ORDER BY match + 0.6 * importance + coalesce(0.3 / (1 + distance_km / 50), 0) DESC, entry_id
+	ORDER BY score + coalesce(0.3 / (1 + distance_km / 50), 0) DESC, entry_id
 	LIMIT @limit`
 
 // Query is a search request.
@@ -72,7 +81,7 @@ func FindEntryIDs(ctx context.Context, db *gorm.DB, query Query) ([]string, erro
 	if err != nil || len(entryIDs) >= min(minExactMatchCount, query.Limit) {
 		return entryIDs, err
 	}
-	correctedIDs, err := rankEntries(ctx, db, query, listTypoVariants(key), typoCandidateLimit)
+	correctedIDs, err := rankEntries(ctx, db, query, ListTypoVariants(key), typoCandidateLimit)
 	if err != nil {
 		return nil, err
 	}

@@ -25,7 +25,7 @@ var keyColumns = []string{"key", "entry_id", "weight", "importance", "lat", "lon
 const deleteKeysSQL = `DELETE FROM search_keys WHERE cell_x >= ? AND cell_x < ? AND cell_y >= ? AND cell_y < ?`
 
 const listEntriesSQL = `
-	SELECT id, name, to_json(alternate_names) AS alternate_names, importance, lat, lon
+	SELECT id, name, to_json(nullif(alternate_names, '{}')) AS alternate_names, importance, lat, lon
 	FROM catalog_entries
 	WHERE geom && ST_MakeEnvelope(@west, @south, @east, @north, 4326)
 		AND lon >= @west AND lon < @east AND lat >= @south AND lat < @north`
@@ -65,13 +65,25 @@ func refreshCells(ctx context.Context, tx *database.Tx, cells image.Rectangle) e
 	if err != nil || len(entries) == 0 {
 		return err
 	}
-	var rows [][]any
-	for _, entry := range entries {
-		cell := locateCell(orb.Point{entry.Lon, entry.Lat})
-		for key, weight := range buildKeys(entry.Name, entry.AlternateNames) {
-			rows = append(rows, []any{key, entry.ID, weight, entry.Importance, entry.Lat, entry.Lon, cell.X, cell.Y})
+	// COPY pulls the rows, so PostgreSQL indexes the first keys while later ones are built.
+	var pendingRows [][]any
+	_, err = tx.CopyFrom(ctx, "search_keys", keyColumns, pgx.CopyFromFunc(func() (row []any, err error) {
+		for len(pendingRows) == 0 && len(entries) > 0 {
+			pendingRows, entries = buildKeyRows(entries[0]), entries[1:]
 		}
-	}
-	_, err = tx.CopyFrom(ctx, "search_keys", keyColumns, pgx.CopyFromRows(rows))
+		if len(pendingRows) > 0 {
+			row, pendingRows = pendingRows[0], pendingRows[1:]
+		}
+		return row, nil
+	}))
 	return err
+}
+
+func buildKeyRows(entry entry) [][]any {
+	var rows [][]any
+	cell := locateCell(orb.Point{entry.Lon, entry.Lat})
+	for key, weight := range buildKeys(entry.Name, entry.AlternateNames) {
+		rows = append(rows, []any{key, entry.ID, weight, entry.Importance, entry.Lat, entry.Lon, cell.X, cell.Y})
+	}
+	return rows
 }

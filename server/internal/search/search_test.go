@@ -34,5 +34,5 @@ func TestBuildKeysTruncatesALongName(t *testing.T) {
 }
 
 func TestListTypoVariantsIsEmptyForThreeCharacters(t *testing.T) {
-	assert.Empty(t, listTypoVariants("piz"))
+	assert.Empty(t, ListTypoVariants("piz"))
 }

@@ -11,9 +11,9 @@ const minTypoKeyLength = 4
 // alphabets lists the folded letters of the scripts in which a missing or wrong letter is corrected.
 var alphabets = []string{"abcdefghijklmnopqrstuvwxyz", "абвгдежзиклмнопрстуфхцчшщъыьэюяієј", "αβγδεζηθικλμνξοπρστυφχψω"}
 
-// listTypoVariants returns the prefixes that one deletion, transposition, substitution or insertion
+// ListTypoVariants returns the prefixes that one deletion, transposition, substitution or insertion
 // makes of key.
-func listTypoVariants(key string) []string {
+func ListTypoVariants(key string) []string {
 	characters := strings.Split(key, "")
 	if len(characters) < minTypoKeyLength {
 		return nil
