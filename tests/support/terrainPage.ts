@@ -16,7 +16,8 @@ type PageMessage =
   | { type: "ready" }
   | { type: "request"; id: number; params: { kind: TileKind; address: TileAddress } }
   | { type: "response"; result: unknown }
-  | { type: "error"; message: string };
+  | { type: "error"; message: string }
+  | { type: "chunk"; text: string; isLast: boolean };
 
 /** The globals through which the functions that run in the page communicate. */
 declare const window: Window & {
@@ -45,9 +46,14 @@ export async function openTerrainPage(
 
 /** Runs in the page, and plays the app's side of the bridge. */
 function installHost(tileStore: TileStore): void {
+  const chunks: string[] = [];
   window.ReactNativeWebView = {
     async postMessage(text) {
       const message = JSON.parse(text) as PageMessage;
+      if (message.type === "chunk") {
+        chunks.push(message.text);
+        if (message.isLast) await window.ReactNativeWebView.postMessage(chunks.splice(0).join(""));
+      }
       if (message.type === "response") window.pendingCall.resolve(message.result);
       if (message.type === "error") window.pendingCall.reject(new Error(message.message));
       if (message.type !== "request") return;

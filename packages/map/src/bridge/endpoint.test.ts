@@ -41,6 +41,34 @@ describe("createEndpoint", () => {
     });
   });
 
+  it("rejects with the code of the error that the method threw", async () => {
+    const error = Object.assign(new Error("Network Error"), { code: "unreachable" });
+    const { client } = connectEndpoints({ getName: () => Promise.reject(error) });
+
+    await expect(client.request("getName")).rejects.toMatchObject({ code: "unreachable" });
+  });
+
+  it("transfers consecutive values of several megabytes in both directions", async () => {
+    const { client } = connectEndpoints({ echoText: (text: string) => text });
+    const texts = ['🏔"'.repeat(500_000), "a".repeat(2_000_000)];
+
+    const results = await Promise.all(texts.map((text) => client.request("echoText", text)));
+
+    expect(results).toEqual(texts);
+  });
+
+  it("posts no message of 1 MB or more", () => {
+    const byteCounts: number[] = [];
+    const endpoint: Endpoint<object, string> = createEndpoint({
+      methods: {},
+      postMessage: (text) => byteCounts.push(new TextEncoder().encode(text).length),
+    });
+
+    endpoint.emitEvent("山".repeat(1_000_000));
+
+    expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
+  });
+
   it("rejects a pending request when it closes", async () => {
     const { client } = connectEndpoints({ getName: () => new Promise(() => {}) });
 

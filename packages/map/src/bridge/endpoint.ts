@@ -1,5 +1,8 @@
 import type { BridgeMessage, MethodTable, SendRequest } from "./messages";
 
+/** A character takes at most three bytes, which keeps a WebView message below 1 MB. */
+const MAX_CHUNK_LENGTH = 300_000;
+
 export interface EndpointOptions<LocalMethods, Event> {
   methods: LocalMethods;
   postMessage: (text: string) => void;
@@ -31,6 +34,18 @@ interface PendingRequest {
   reject: (error: Error) => void;
 }
 
+/** Returns a short `text` unchanged, and a long one as "chunk" messages. */
+function splitMessage(text: string): string[] {
+  if (text.length <= MAX_CHUNK_LENGTH) return [text];
+
+  const chunks: BridgeMessage<never>[] = [];
+  for (let start = 0; start < text.length; start += MAX_CHUNK_LENGTH) {
+    const end = start + MAX_CHUNK_LENGTH;
+    chunks.push({ type: "chunk", text: text.slice(start, end), isLast: end >= text.length });
+  }
+  return chunks.map((chunk) => JSON.stringify(chunk));
+}
+
 export function createEndpoint<
   LocalMethods extends MethodTable<LocalMethods>,
   RemoteMethods extends MethodTable<RemoteMethods>,
@@ -38,11 +53,13 @@ export function createEndpoint<
 >(options: EndpointOptions<LocalMethods, Event>): Endpoint<RemoteMethods, Event> {
   const methods = new Map<string, unknown>(Object.entries(options.methods));
   const pendingRequests = new Map<number, PendingRequest>();
+  const receivedChunks: string[] = [];
   let nextRequestId = 0;
   let isClosed = false;
 
   function sendMessage(message: BridgeMessage<Event>): void {
-    if (!isClosed) options.postMessage(JSON.stringify(message));
+    if (isClosed) return;
+    for (const text of splitMessage(JSON.stringify(message))) options.postMessage(text);
   }
 
   function sendRequest(method: string, params: unknown): Promise<unknown> {
@@ -60,8 +77,9 @@ export function createEndpoint<
       if (typeof handler !== "function") throw new Error(`Unknown method "${method}".`);
       sendMessage({ type: "response", id, result: await Reflect.apply(handler, null, [params]) });
     } catch (thrown) {
-      const { name, message } = thrown instanceof Error ? thrown : new Error(String(thrown));
-      sendMessage({ type: "error", id, name, message });
+      const { name, message, code }: Error & { code?: unknown } =
+        thrown instanceof Error ? thrown : new Error(String(thrown));
+      sendMessage({ type: "error", id, name, message, code });
     }
   }
 
@@ -84,8 +102,11 @@ export function createEndpoint<
         return takePendingRequest(message.id)?.resolve(message.result);
       case "error":
         return takePendingRequest(message.id)?.reject(
-          Object.assign(new Error(message.message), { name: message.name }),
+          Object.assign(new Error(message.message), { name: message.name, code: message.code }),
         );
+      case "chunk":
+        receivedChunks.push(message.text);
+        if (message.isLast) receiveMessage(receivedChunks.splice(0).join(""));
     }
   }
 

@@ -4,12 +4,14 @@ export type BridgeMessage<Event> =
   | { type: "event"; event: Event }
   | { type: "request"; id: number; method: string; params: unknown }
   | { type: "response"; id: number; result: unknown }
-  | { type: "error"; id: number; name: string; message: string };
+  | { type: "error"; id: number; name: string; message: string; code?: unknown }
+  /** A part of a long message's text. The parts of one message are sent consecutively. */
+  | { type: "chunk"; text: string; isLast: boolean };
 
 /** The methods that one side serves. Each takes at most one JSON value and returns one. */
 export type MethodTable<Methods> = { [Name in keyof Methods]: (params: never) => unknown };
 
-/** Calls a method of the other side. A thrown error arrives with its `name` and `message`. */
+/** Calls a method of the other side. A thrown error keeps its `name`, `message` and `code`. */
 export type SendRequest<Methods extends MethodTable<Methods>> = <
   Name extends keyof Methods & string,
 >(
