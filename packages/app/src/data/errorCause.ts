@@ -4,17 +4,20 @@ import { SchemaVersionError } from "../db/schema";
 import { getApiErrorCode } from "./apiErrorCode";
 import { SignInRequiredError } from "./session";
 
-export type ErrorCause =
-  | "unreachable"
-  | "timeout"
-  | "notFound"
-  | "rateLimited"
-  | "signedOut"
-  | "premiumRequired"
-  | "server"
-  | "storageFull"
-  | "appOutdated"
-  | "unknown";
+const ERROR_CAUSES = [
+  "unreachable",
+  "timeout",
+  "notFound",
+  "rateLimited",
+  "signedOut",
+  "premiumRequired",
+  "server",
+  "storageFull",
+  "appOutdated",
+  "unknown",
+] as const;
+
+export type ErrorCause = (typeof ERROR_CAUSES)[number];
 
 /** Classifies a failure of the data layer by what the user can do about it. */
 export function getErrorCause(error: unknown): ErrorCause {
@@ -22,9 +25,15 @@ export function getErrorCause(error: unknown): ErrorCause {
   if (getApiErrorCode(error) === "premium_required") return "premiumRequired";
   if (isAxiosError(error)) return getRequestErrorCause(error);
   if (error instanceof SchemaVersionError) return "appOutdated";
+  if (!(error instanceof Error)) return "unknown";
   // expo-sqlite exposes SQLITE_FULL only through SQLite's own message.
-  if (error instanceof Error && error.message.includes("disk is full")) return "storageFull";
-  return "unknown";
+  if (error.message.includes("disk is full")) return "storageFull";
+  return ERROR_CAUSES.find((cause) => "code" in error && error.code === cause) ?? "unknown";
+}
+
+/** Rethrows with the cause in `code`, because an error loses its class across the page bridge. */
+export function rethrowWithCauseCode(error: unknown): never {
+  throw Object.assign(new Error(String(error)), { code: getErrorCause(error) });
 }
 
 function getRequestErrorCause({ code, response }: AxiosError): ErrorCause {

@@ -6,6 +6,7 @@ import {
 } from "@toposcope/map/bridge";
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 
+import { rethrowWithCauseCode } from "../data/errorCause";
 import { useAppData } from "../providers/AppDataContext";
 import { useServices } from "../providers/ServicesContext";
 import type { PageHostHandle } from "../services/pageHost";
@@ -46,8 +47,11 @@ export function usePage<Methods extends MethodTable<Methods>, Event = never>({
   useEffect(() => {
     if (hasFailed) return;
 
+    const tileMethods = createTileMethods((kind, address) =>
+      readTile(kind, address).catch(rethrowWithCauseCode),
+    );
     const endpoint = createEndpoint<object, Methods, Event>({
-      methods: { ...createTileMethods(readTile), ...appMethods },
+      methods: { ...tileMethods, ...appMethods },
       postMessage: (text) => hostRef.current?.postMessage(text),
       onReady: () => setPage({ request: endpoint.request }),
       onEvent: (event) => handleEvent(event),
