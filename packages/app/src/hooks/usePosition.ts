@@ -3,11 +3,12 @@ import { useEffect } from "react";
 import { useServices } from "../providers/ServicesContext";
 import type { Position } from "../services/locationService";
 import { usePositionStore } from "../stores/positionStore";
+import { subscribeToPosition } from "../stores/positionWatch";
 import { useIsScreenActive } from "./useIsScreenActive";
 import { usePermission } from "./usePermission";
 
 interface PositionResult {
-  /** Null without the location permission, and until the first fix. */
+  /** Null without the location permission, and until there is a current fix. */
   position: Position | null;
   /** Survives restarts, so it can be far out of date. */
   lastKnownPosition: Position | null;
@@ -17,14 +18,14 @@ interface PositionResult {
 
 /** Watches the position while the calling screen is active. Never asks for the permission. */
 export function usePosition(): PositionResult {
-  const { location } = useServices();
+  const { clock, location } = useServices();
   const { isGranted } = usePermission("location");
   const isScreenActive = useIsScreenActive();
-  const { position, lastKnownPosition, error, setPosition, setError } = usePositionStore();
+  const { position, lastKnownPosition, error } = usePositionStore();
 
   useEffect(() => {
-    if (isGranted && isScreenActive) return location.watchPosition(setPosition, setError);
-  }, [isGranted, isScreenActive, location, setError, setPosition]);
+    if (isGranted && isScreenActive) return subscribeToPosition(location, clock);
+  }, [clock, isGranted, isScreenActive, location]);
 
   if (!isGranted) return { position: null, lastKnownPosition, error: null };
   return { position, lastKnownPosition, error };

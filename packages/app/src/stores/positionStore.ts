@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import type { Position } from "../services/locationService";
 
 interface PositionState {
-  /** The latest fix since launch. Null before the first one and after an error. */
+  /** The current fix. Null before the first one, after an error, and after a long unwatched time. */
   position: Position | null;
   /** The latest fix of this or an earlier launch. */
   lastKnownPosition: Position | null;
