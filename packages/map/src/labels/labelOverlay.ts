@@ -1,3 +1,4 @@
+import { toMercator } from "@toposcope/shared/geo";
 import type { Map as MapLibreMap } from "maplibre-gl";
 
 import type { MapFeature, MapState, ScreenPoint } from "../mapProtocol";
@@ -47,7 +48,7 @@ export class LabelOverlay {
     map.on("zoomend", () => this.invalidateCandidates());
     map.on("render", () => {
       this.moveElements();
-      this.timerId ??= window.setTimeout(() => this.updatePlacement(), PLACEMENT_INTERVAL_MS);
+      this.schedulePlacement();
     });
   }
 
@@ -55,16 +56,24 @@ export class LabelOverlay {
     this.candidates = null;
   }
 
+  schedulePlacement(): void {
+    this.timerId ??= window.setTimeout(() => this.updatePlacement(), PLACEMENT_INTERVAL_MS);
+  }
+
   updatePlacement(): void {
     window.clearTimeout(this.timerId);
     this.timerId = undefined;
 
-    const { padding, coveredRects } = this.getState();
+    const { padding, coveredRects, markers } = this.getState();
+    const scene = this.getScene();
     this.candidates ??= this.listCandidates();
     this.placedLabels = placeLabels(this.candidates, {
-      scene: this.getScene(),
+      scene,
       frame: expandRect(getPaddedRect({ ...readViewport(this.map), padding }), -EDGE_MARGIN),
       coveredRects,
+      markerPoints: markers
+        .filter(({ style }) => style === "waypoint")
+        .flatMap((marker) => scene.projectPoint(toMercator(marker)) ?? []),
       measureLabel,
       visibleKeys: new Set(this.placedLabels.map(({ label }) => label.key)),
     });

@@ -12,6 +12,7 @@ const OPTIONS: PlacementOptions = {
   scene: FLAT_SCENE,
   frame: { x: 0, y: 0, width: 400, height: 800 },
   coveredRects: [],
+  markerPoints: [],
   measureLabel: () => ({ width: 100, height: 40, anchorY: 40 }),
   visibleKeys: new Set(),
 };
@@ -47,6 +48,18 @@ describe("placeLabels", () => {
     const coveredRects = [{ x: 240, y: 350, width: 48, height: 48 }];
 
     expect(listPlacedKeys([buildPeak("main", 200, 2)], { coveredRects })).toEqual([]);
+  });
+
+  it("omits a label under a waypoint marker", () => {
+    const markerPoints = [{ x: 260, y: 380 }];
+
+    expect(listPlacedKeys([buildPeak("main", 200, 2)], { markerPoints })).toEqual([]);
+  });
+
+  it("keeps the label of the summit that a waypoint marks", () => {
+    const markerPoints = [{ x: 201, y: 400 }];
+
+    expect(listPlacedKeys([buildPeak("main", 200, 2)], { markerPoints })).toEqual(["main"]);
   });
 
   it("gives the space of a label behind a ridge to the next one", () => {

@@ -25,6 +25,8 @@ export interface PlacementOptions {
   /** Labels lie wholly inside this rectangle. */
   frame: ScreenRect;
   coveredRects: ScreenRect[];
+  /** The centres of the waypoint markers. */
+  markerPoints: ScreenPoint[];
   measureLabel: (label: Label) => LabelMetrics;
   /** Labels that already show need less room, so that they do not flicker as the map moves. */
   visibleKeys: ReadonlySet<string>;
@@ -33,6 +35,9 @@ export interface PlacementOptions {
 const GAP = 14;
 const VISIBLE_LABEL_GAP = 8;
 const CONTROL_GAP = 4;
+/** Matches `.marker.waypoint` in page.css. */
+const MARKER_RADIUS = 14;
+const MAX_MARKED_ANCHOR_DISTANCE = 4;
 const MIN_REPEAT_DISTANCE = 260;
 const MIN_SCALE = 0.84;
 
@@ -88,6 +93,13 @@ function isRepeated({ label, pose }: PosedLabel, placedLabels: PlacedLabel[]): b
   );
 }
 
+/** A marker on a summit or hut replaces that label's symbol, and leaves its name readable. */
+function isUnderMarker({ label, pose }: PosedLabel, rect: ScreenRect, marker: ScreenPoint) {
+  const hasSymbol = label.style === "peak" || label.style === "hut";
+  if (hasSymbol && getDistance(pose, marker) <= MAX_MARKED_ANCHOR_DISTANCE) return false;
+  return containsPoint(expandRect(rect, MARKER_RADIUS), marker);
+}
+
 /** Adds every summit in view that has no label to the nearest peak that has one. */
 function countHiddenSummits(candidates: PosedLabel[], placedLabels: PlacedLabel[]): void {
   const peaks = placedLabels.filter(({ label }) => label.style === "peak");
@@ -102,9 +114,9 @@ function countHiddenSummits(candidates: PosedLabel[], placedLabels: PlacedLabel[
   }
 }
 
-/** Chooses the labels to show: whole, in sight, clear of controls and of each other. */
+/** Chooses the labels to show: whole, in sight, clear of controls, markers and each other. */
 export function placeLabels(labels: Label[], options: PlacementOptions): PlacedLabel[] {
-  const { scene, frame, measureLabel, visibleKeys } = options;
+  const { scene, frame, markerPoints, measureLabel, visibleKeys } = options;
   const coveredRects = options.coveredRects.map((rect) => expandRect(rect, CONTROL_GAP));
   const candidates = rankLabels(labels, options);
   const placedLabels: PlacedLabel[] = [];
@@ -116,6 +128,7 @@ export function placeLabels(labels: Label[], options: PlacementOptions): PlacedL
 
     if (!containsRect(frame, rect)) continue;
     if (coveredRects.some((coveredRect) => intersectsRect(coveredRect, rect))) continue;
+    if (markerPoints.some((marker) => isUnderMarker(candidate, rect, marker))) continue;
     if (placedLabels.some((placed) => intersectsRect(placed.rect, clearRect))) continue;
     if (label.baseline && isRepeated(candidate, placedLabels)) continue;
     if (!label.isSelected && scene.isBehindTerrain(label.anchor)) continue;

@@ -89,6 +89,7 @@ export class MapController {
       this.labels.invalidateCandidates();
       this.labels.updatePlacement();
     }
+    if (hasChanged("markers")) this.labels.schedulePlacement();
   }
 
   projectPoint(point: LatLon): ScreenPoint | null {
