@@ -30,3 +30,14 @@ test("layers on a small phone", async ({ page, phone }) => {
   await moveMapCamera(page, { zoom: 9.5 });
   await captureScreen(page, "layers-snow-depth", waitForMapIdle);
 });
+
+test("two legends on a small phone", async ({ page, phone }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await phone.launchApp({ stores: FLAT_MAP_STORES });
+  await page.getByTestId("map-layers").click();
+  await page.getByTestId("layers-steepness").click();
+  await page.getByTestId("layers-snowDepth").click();
+  await page.getByTestId("layers-close").click();
+  await moveMapCamera(page, { bearingDeg: 40 });
+  await captureScreen(page, "layers-two-legends", waitForMapIdle);
+});

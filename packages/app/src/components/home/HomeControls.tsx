@@ -2,6 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
+import { useMapLayers } from "../../stores/mapStore";
 import { spacing } from "../../theme";
 import { LayerLegends } from "../layers/LayerLegends";
 import { SteepnessFilterChip } from "../layers/SteepnessFilterChip";
@@ -22,6 +24,9 @@ interface HomeControlsProps {
 export function HomeControls({ bottomPadding, onOpenLayers }: HomeControlsProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { snowDepth, steepness } = useMapLayers();
+  // On the smallest phones, legends leave too little height for a column of buttons.
+  const hasButtonRow = useIsNarrowScreen() && (snowDepth || steepness);
   const hasButtons = bottomPadding === 0;
 
   return (
@@ -41,13 +46,15 @@ export function HomeControls({ bottomPadding, onOpenLayers }: HomeControlsProps)
               onPress={() => onOpenLayers("layers")}
               testID="map-layers"
             />
-            <ViewModeButton />
-            <CompassButton />
+            {!hasButtonRow && <ViewModeButton />}
+            {!hasButtonRow && <CompassButton />}
           </MapOverlay>
         )}
       </View>
       {hasButtons && (
         <MapOverlay style={styles.trailing}>
+          {hasButtonRow && <CompassButton />}
+          {hasButtonRow && <ViewModeButton />}
           <LocateButton />
         </MapOverlay>
       )}
@@ -83,5 +90,5 @@ const styles = StyleSheet.create({
   notices: { flex: 1, gap: spacing.xs },
   buttons: { gap: spacing.sm },
   actions: { flexDirection: "row", alignSelf: "flex-end", gap: spacing.md },
-  trailing: { alignSelf: "flex-end" },
+  trailing: { flexDirection: "row", alignSelf: "flex-end", gap: spacing.sm },
 });

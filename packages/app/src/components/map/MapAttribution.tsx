@@ -1,34 +1,50 @@
+import type { MapPadding } from "@toposcope/map/mapProtocol";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useCoverage } from "../../hooks/useCoverage";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { createStyles, sizes, spacing } from "../../theme";
 import { Button, Dialog, Text, Touchable } from "../ui";
 import { MapOverlay } from "./MapOverlay";
 
+/** In a lower strip of map, as above an expanded sheet, the credits would reach the status bar. */
+const MIN_UNCOVERED_HEIGHT = 24;
+
 /** One line of credits in the bottom left corner. A tap shows them in full. */
-export function MapAttribution({ bottom }: { bottom: number }) {
+export function MapAttribution({ padding: { top, bottom } }: { padding: MapPadding }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const attributions = useCoverage().data?.attributions ?? [];
+  const [{ height: uncoveredHeight }, handleLayout] = useLayoutSize();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
 
   if (attributions.length === 0) return null;
   return (
     <>
-      <Touchable
-        aria-label={t("map.credits")}
-        onPress={() => setIsOpen(true)}
-        style={[styles.target, { bottom }]}
-        testID="map-attribution"
-      >
-        <MapOverlay>
-          <Text variant="caption" numberOfLines={1} allowFontScaling={false} style={styles.text}>
-            {attributions.join(" · ")}
-          </Text>
-        </MapOverlay>
-      </Touchable>
+      <View onLayout={handleLayout} style={[styles.uncoveredArea, { top, bottom }]}>
+        {uncoveredHeight >= MIN_UNCOVERED_HEIGHT && (
+          <Touchable
+            aria-label={t("map.credits")}
+            onPress={() => setIsOpen(true)}
+            style={styles.target}
+            testID="map-attribution"
+          >
+            <MapOverlay>
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                allowFontScaling={false}
+                style={styles.text}
+              >
+                {attributions.join(" · ")}
+              </Text>
+            </MapOverlay>
+          </Touchable>
+        )}
+      </View>
       <Dialog
         isOpen={isOpen}
         title={t("map.credits")}
@@ -42,8 +58,10 @@ export function MapAttribution({ bottom }: { bottom: number }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  uncoveredArea: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
   target: {
     position: "absolute",
+    bottom: 0,
     left: spacing.md,
     maxWidth: "70%",
     height: sizes.touchTarget,

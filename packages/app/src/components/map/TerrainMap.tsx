@@ -146,7 +146,7 @@ export function TerrainMap(props: TerrainMapProps) {
       )}
       <MapContext value={connection}>
         <OverlayRegistryContext value={registry}>
-          <MapAttribution bottom={padding.bottom} />
+          <MapAttribution padding={padding} />
           <Is3dLockedContext value={is3dLocked && props.is3d !== false}>
             {props.children}
           </Is3dLockedContext>
