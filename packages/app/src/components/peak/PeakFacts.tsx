@@ -2,6 +2,7 @@ import type { Peak } from "@toposcope/shared/api";
 import { useTranslation } from "react-i18next";
 
 import type { ClimbedPeak } from "../../db/user/climbs";
+import { isAtLocation } from "../../hooks/useDistance";
 import { useFormat } from "../../hooks/useFormat";
 import { ChipRow } from "../details/ChipRow";
 import { formatDate } from "../details/detailText";
@@ -19,11 +20,13 @@ export function PeakFacts({ details, elevationM, distanceM, latestClimb }: PeakF
   const format = useFormat();
   const protectedArea = details?.protectedArea ?? null;
   const prominenceM = details?.prominenceM ?? null;
+  const isOnSummit = isAtLocation(distanceM);
 
   return (
     <>
-      {(protectedArea !== null || latestClimb) && (
+      {(isOnSummit || protectedArea !== null || latestClimb) && (
         <ChipRow>
+          {isOnSummit && <Chip tone="info" icon="navigate" label={t("details.here")} />}
           {protectedArea !== null && <Chip tone="success" icon="leaf" label={protectedArea} />}
           {latestClimb && (
             <Chip
@@ -49,7 +52,9 @@ export function PeakFacts({ details, elevationM, distanceM, latestClimb }: PeakF
             isApproximate={details.isProminenceApproximate}
           />
         )}
-        {distanceM !== null && <Stat {...format.distance(distanceM)} label={t("peak.distance")} />}
+        {distanceM !== null && !isOnSummit && (
+          <Stat {...format.distance(distanceM)} label={t("peak.distance")} />
+        )}
       </StatRow>
     </>
   );

@@ -1,6 +1,7 @@
 export const details = {
   elevation: "Elevation",
   distanceAway: "{{distance}} away",
+  here: "You are here",
   coordinates: "Coordinates",
   loadFailed: "The full details are not on this phone yet.",
   cachedAge: "Saved on this phone {{age}}",
