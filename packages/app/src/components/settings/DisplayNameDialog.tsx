@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useDisplayNameForm } from "../account/useDisplayNameForm";
-import { Button, ButtonRow, Dialog, TextField } from "../ui";
+import { Dialog, DialogActions, TextField } from "../ui";
 
 interface DisplayNameDialogProps {
   initialName: string;
@@ -20,20 +20,12 @@ export function DisplayNameDialog({ initialName, onClose }: DisplayNameDialogPro
       dismissesOnBackdropPress={false}
     >
       <TextField {...fieldProps} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("common.cancel")}
-          onPress={onClose}
-          testID="dialog-cancel"
-        />
-        <Button
-          label={t("common.save")}
-          isLoading={isPending}
-          onPress={submitName}
-          testID="dialog-confirm"
-        />
-      </ButtonRow>
+      <DialogActions
+        confirmLabel={t("common.save")}
+        isPending={isPending}
+        onConfirm={submitName}
+        onCancel={onClose}
+      />
     </Dialog>
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Button } from "./Button";
-import { ButtonRow } from "./ButtonRow";
 import { Dialog } from "./Dialog";
+import { DialogActions } from "./DialogActions";
 import { ErrorBanner } from "./ErrorBanner";
 
 interface ConfirmDialogProps {
@@ -33,22 +32,14 @@ export function ConfirmDialog({
   return (
     <Dialog onDismiss={isPending ? undefined : onCancel} {...dialogProps}>
       {error && <ErrorBanner error={error} />}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("common.cancel")}
-          disabled={isPending}
-          onPress={onCancel}
-          testID="dialog-cancel"
-        />
-        <Button
-          variant={isDestructive ? "danger" : "primary"}
-          label={confirmLabel}
-          isLoading={isPending}
-          onPress={onConfirm}
-          testID="dialog-confirm"
-        />
-      </ButtonRow>
+      <DialogActions
+        confirmLabel={confirmLabel}
+        isDestructive={isDestructive}
+        isPending={isPending}
+        isCancelDisabled={isPending}
+        onConfirm={onConfirm}
+        onCancel={onCancel}
+      />
     </Dialog>
   );
 }

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "./Button";
-import { ButtonRow } from "./ButtonRow";
 import { Dialog } from "./Dialog";
+import { DialogActions } from "./DialogActions";
 import { ErrorBanner } from "./ErrorBanner";
 import { TextField } from "./TextField";
 
@@ -48,7 +47,8 @@ function RenameForm({
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const name = text.trim();
-  const isTooLong = name.length > maxLength;
+  // Counts code points, as the length constraints in user.db do.
+  const isTooLong = [...name].length > maxLength;
 
   function submitName() {
     setHasSubmitted(true);
@@ -75,20 +75,12 @@ function RenameForm({
         testID="dialog-name"
       />
       {error && <ErrorBanner error={error} />}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t("common.cancel")}
-          onPress={onCancel}
-          testID="dialog-cancel"
-        />
-        <Button
-          label={t("common.save")}
-          isLoading={isPending}
-          onPress={submitName}
-          testID="dialog-confirm"
-        />
-      </ButtonRow>
+      <DialogActions
+        confirmLabel={t("common.save")}
+        isPending={isPending}
+        onConfirm={submitName}
+        onCancel={onCancel}
+      />
     </>
   );
 }

@@ -5,6 +5,7 @@ export { Card } from "./Card";
 export { Chip, type ChipTone } from "./Chip";
 export { ConfirmDialog } from "./ConfirmDialog";
 export { Dialog } from "./Dialog";
+export { DialogActions } from "./DialogActions";
 export { Divider } from "./Divider";
 export { EmptyState } from "./EmptyState";
 export { ErrorBanner } from "./ErrorBanner";
