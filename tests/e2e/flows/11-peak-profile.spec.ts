@@ -19,6 +19,19 @@ test("a marked climb keeps its date after a restart", async ({ page, phone }) =>
   await expect(page.getByTestId("peak-climbed")).toContainText("Climbed 14 Jul 2027");
 });
 
+test("an earlier climb is stored with the chosen date", async ({ page, phone }) => {
+  const clockOffsetMs = Date.parse("2027-07-14T12:00:00Z") - Date.now();
+  await phone.launchApp({ simulator: { clockOffsetMs } });
+  await openBySearch(page, SUMMIT_NAME);
+
+  await page.getByTestId("peak-add-earlier-climb").press("Enter");
+  await page.getByRole("button", { name: "Previous year" }).click();
+  await page.getByRole("button", { name: "Next month" }).click();
+  await page.getByTestId("dialog-confirm").click();
+
+  await expect(page.getByTestId("peak-climbed")).toContainText("Climbed 13 Aug 2026");
+});
+
 test("undo removes a marked climb", async ({ page, phone }) => {
   await phone.launchApp();
   await openBySearch(page, SUMMIT_NAME);

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -5,11 +6,19 @@ import type { ClimbedPeak } from "../../db/user/climbs";
 import { useClimbActions } from "../../hooks/useClimbs";
 import { formatDate } from "../details/detailText";
 import { IconButton, ListRow, SectionHeading } from "../ui";
+import { ClimbDateDialog } from "./ClimbDateDialog";
+import type { PeakSummary } from "./peakSummary";
+import { createUnverifiedClimb } from "./unverifiedClimb";
 
-export function ClimbList({ climbs }: { climbs: ClimbedPeak[] }) {
+export function ClimbList({ peak, climbs }: { peak: PeakSummary; climbs: ClimbedPeak[] }) {
   const { t } = useTranslation();
-  const { removeClimb } = useClimbActions();
-  if (climbs.length === 0) return null;
+  const { addClimb, removeClimb } = useClimbActions();
+  const [isChoosingDate, setIsChoosingDate] = useState(false);
+
+  function addEarlierClimb(climbedAt: Date) {
+    setIsChoosingDate(false);
+    addClimb(createUnverifiedClimb(peak, climbedAt));
+  }
 
   return (
     <View>
@@ -33,6 +42,19 @@ export function ClimbList({ climbs }: { climbs: ClimbedPeak[] }) {
           testID="peak-climb"
         />
       ))}
+      <ListRow
+        icon="calendar-outline"
+        title={t("peak.climbs.addEarlier")}
+        onPress={() => setIsChoosingDate(true)}
+        testID="peak-add-earlier-climb"
+      />
+      {isChoosingDate && (
+        <ClimbDateDialog
+          climbedDates={climbs.map(({ date }) => date)}
+          onSave={addEarlierClimb}
+          onCancel={() => setIsChoosingDate(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import dayjs from "dayjs";
-import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
 
 import type { ClimbedPeak } from "../../db/user/climbs";
@@ -8,21 +7,7 @@ import { useNow } from "../../hooks/useNow";
 import { useServices } from "../../providers/ServicesContext";
 import { Button } from "../ui";
 import type { PeakSummary } from "./peakSummary";
-
-function createUnverifiedClimb(peak: PeakSummary, now: Date): ClimbedPeak {
-  return {
-    id: randomUUID(),
-    peakId: peak.id,
-    peakName: peak.name,
-    elevationM: peak.elevationM ?? null,
-    lat: peak.lat,
-    lon: peak.lon,
-    date: dayjs(now).format("YYYY-MM-DD"),
-    climbedAt: now.toISOString(),
-    activityId: null,
-    verified: false,
-  };
-}
+import { createUnverifiedClimb } from "./unverifiedClimb";
 
 /** Marks the peak as climbed today, or removes that mark. A verified climb stays. */
 export function MarkClimbedButton({ peak, climbs }: { peak: PeakSummary; climbs: ClimbedPeak[] }) {

@@ -34,7 +34,6 @@ function formatRegion({ range, countryCode }: Peak): string {
 
 export function PeakSheet({ peak, isAboveMap = false, ...callbacks }: PeakSheetProps) {
   const { t } = useTranslation();
-  const distanceM = useDistanceM(peak);
   const query = usePeak(peak.id);
   const { data: climbs = [] } = usePeakClimbs(peak.id);
   const is3d = useMapStore((state) => state.is3d);
@@ -44,6 +43,7 @@ export function PeakSheet({ peak, isAboveMap = false, ...callbacks }: PeakSheetP
   const elevationM = details?.elevationM ?? peak.elevationM ?? null;
   // A tapped label's coordinates are quantized to its map tile.
   const summit = { id, name, elevationM, lat: details?.lat ?? lat, lon: details?.lon ?? lon };
+  const distanceM = useDistanceM(summit);
   const region = details ? formatRegion(details) : "";
 
   function showIn3d() {
@@ -82,7 +82,7 @@ export function PeakSheet({ peak, isAboveMap = false, ...callbacks }: PeakSheetP
       {details?.articleExtract ? (
         <ArticleSection extract={details.articleExtract} source={details.articleSource} />
       ) : null}
-      <ClimbList climbs={climbs} />
+      <ClimbList peak={summit} climbs={climbs} />
     </DetailSheet>
   );
 }

@@ -15,6 +15,7 @@ export const peak = {
   climbs: {
     title: "Your climbs",
     mark: "Mark climbed",
+    addEarlier: "Add an earlier climb",
     climbedToday: "Climbed",
     climbedOn: "Climbed {{date}}",
     verified: "Verified by your track",
@@ -23,5 +24,11 @@ export const peak = {
     added: "{{name}} marked as climbed",
     removed: "Climb removed",
     saveFailed: "Not saved. {{reason}}",
+  },
+  climbDate: {
+    title: "When did you climb it?",
+    previous: { year: "Previous year", month: "Previous month", day: "Previous day" },
+    next: { year: "Next year", month: "Next month", day: "Next day" },
+    duplicate: "Already marked on this day",
   },
 } as const;
