@@ -1,7 +1,7 @@
 const preset = require("jest-expo/jest-preset");
 
 /** Packages that ship only ES modules, in addition to those that the preset transforms. */
-const ES_MODULE_PACKAGES = "@shopify|d3-|flatbush|flatqueue|internmap|jose";
+const ES_MODULE_PACKAGES = "@shopify|d3-|flatbush|flatqueue|internmap|jose|pbf";
 
 module.exports = {
   preset: "jest-expo",

@@ -1,20 +1,14 @@
 import { buildTrack } from "@toposcope/shared/testing";
 
 import { expect, test } from "../fixtures";
-import { FLAT_MAP_STORES } from "../helpers/map";
-import {
-  buildGpx,
-  expandActivitySheet,
-  exportGpx,
-  omitMapTiles,
-  pickActivityFile,
-} from "../helpers/tracking";
+import { skipMapRendering } from "../helpers/mapPage";
+import { buildGpx, expandActivitySheet, exportGpx, pickActivityFile } from "../helpers/tracking";
 
 const WALK = buildTrack([{ distanceM: 4000, durationS: 3660 }], { intervalS: 10 });
 
 test("an imported activity is replayed, renamed and deleted", async ({ page, phone }) => {
-  await omitMapTiles(page);
-  await phone.launchApp({ path: "/activities", stores: FLAT_MAP_STORES });
+  await skipMapRendering(page);
+  await phone.launchApp({ path: "/activities" });
 
   await pickActivityFile(page, buildGpx("Valley walk", WALK));
   await page.getByTestId("activities-import-confirm").click();

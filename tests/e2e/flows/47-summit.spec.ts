@@ -2,8 +2,8 @@ import { searchCatalog } from "@toposcope/shared/api";
 import { offsetPoint } from "@toposcope/shared/testing";
 
 import { expect, test } from "../fixtures";
-import { FLAT_MAP_STORES } from "../helpers/map";
-import { omitMapTiles, recordTrack } from "../helpers/tracking";
+import { skipMapRendering } from "../helpers/mapPage";
+import { recordTrack } from "../helpers/tracking";
 
 test("a summit crossed offline is verified on reconnection", async ({ api, page, phone }) => {
   const { data: results } = await searchCatalog({ client: api, query: { q: "Großer Valdurn" } });
@@ -11,10 +11,9 @@ test("a summit crossed offline is verified on reconnection", async ({ api, page,
     ...offsetPoint(results[0]!, [eastM, 20]),
     ele: 3490,
   }));
-  await omitMapTiles(page);
+  await skipMapRendering(page);
   await phone.launchApp({
     path: "/track",
-    stores: FLAT_MAP_STORES,
     simulator: { isOnline: false },
   });
 

@@ -8,7 +8,7 @@ import { TRACK_START } from "@toposcope/shared/testing";
 import type { Fix } from "@toposcope/shared/tracking";
 
 import type { Phone } from "../fixtures";
-import { FLAT_MAP_STORES } from "./map";
+import { skipMapRendering } from "./mapPage";
 
 const WALKING_SPEED_MPS = 1.25;
 
@@ -19,11 +19,6 @@ export function getBackgroundState(page: Page): Promise<BackgroundState> {
 /** Null lets the clock run again. */
 export function setFixedTime(page: Page, timeMs: number | null): Promise<void> {
   return page.evaluate((fixedTimeMs) => window.toposcopeSimulator.update({ fixedTimeMs }), timeMs);
-}
-
-/** Answers terrain and map tile requests with "no data", for a flow that does not look at the map. */
-export async function omitMapTiles(page: Page): Promise<void> {
-  await page.route("**/tiles/{terrain,map,peaks}/**", (route) => route.fulfill({ status: 204 }));
 }
 
 /** Presses Start on the Track screen, with the clock fixed at `timeMs`. */
@@ -77,8 +72,8 @@ export async function recordTrack(page: Page, points: (LatLon & { ele: number })
 
 /** Launches at the Track screen with an empty map, and starts recording at TRACK_START's time. */
 export async function launchRecording(page: Page, phone: Phone): Promise<void> {
-  await omitMapTiles(page);
-  await phone.launchApp({ path: "/track", stores: FLAT_MAP_STORES });
+  await skipMapRendering(page);
+  await phone.launchApp({ path: "/track" });
   await startRecording(page, TRACK_START.t);
 }
 

@@ -7,13 +7,14 @@ import type { TrackFix } from "@toposcope/shared/tracking";
 import { runInspect } from "../../support/runProgram";
 import { expect, test } from "../fixtures";
 import { FLAT_MAP_STORES, waitForMapIdle } from "../helpers/map";
+import { skipMapRendering } from "../helpers/mapPage";
+import { importRoute } from "../helpers/routes";
 import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 import {
   buildGpx,
   deliverFixes,
   expandActivitySheet,
   finishRecording,
-  omitMapTiles,
   pickActivityFile,
   sendFixes,
   startRecording,
@@ -80,6 +81,32 @@ test("a recorded ascent", async ({ api, page, phone }) => {
   await captureScreen(page, "summits");
 });
 
+test("following a route", async ({ api, page, phone }) => {
+  const ascent = await planAscent(api);
+  await phone.launchApp({
+    path: "/activities",
+    stores: FLAT_MAP_STORES,
+    simulator: { position: ascent[0] },
+  });
+  await importRoute(page, buildGpx("Großer Valdurn", ascent));
+  await page.getByTestId("route-start").click();
+  await page.getByTestId("track-start").waitFor();
+  await captureMap(page, "track-route-selected");
+  await page.getByTestId("track-choose-route").click();
+  await captureMap(page, "track-route-picker");
+  await page.getByTestId("track-routes").getByText("Großer Valdurn").click();
+
+  await startRecording(page, TRACK_START.t);
+  await deliverFixes(page, ascent.slice(0, 301));
+  await captureMap(page, "track-navigation");
+
+  const detour = { azimuthDeg: 180, distanceM: 300, durationS: 300 };
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await deliverFixes(page, buildTrack([detour], { start: ascent[300], intervalS: 10 }));
+  await expect(page.getByText("You are off route")).toBeVisible();
+  await captureMap(page, "track-off-route");
+});
+
 test("recording states on a small phone", async ({ api, page, phone }) => {
   const ascent = (await planAscent(api)).slice(0, 60);
   const rest = buildTrack([{ durationS: 300 }], { start: ascent.at(-1), intervalS: 10 });
@@ -131,7 +158,7 @@ test("recording states on a small phone", async ({ api, page, phone }) => {
 });
 
 test("empty lists, banner and import", async ({ page, phone }) => {
-  await omitMapTiles(page);
+  await skipMapRendering(page);
   await phone.launchApp({ path: "/activities", stores: FLAT_MAP_STORES });
   await expect(page.getByTestId("activities-empty")).toBeVisible();
   await captureScreen(page, "activities-empty");

@@ -59,6 +59,12 @@ it("keeps updating while every fix is dropped as inaccurate", async () => {
   expect(getLongestGapS()).toBeLessThanOrEqual(30);
 });
 
+it("gives no instruction from an outdated fix", async () => {
+  await harness.deliverFixes([{ ...TRACK_START, t: TRACK_START.t + 60_000, acc: 90 }]);
+
+  expect(updates.at(-1)).toMatchObject({ stateLabel: "Waiting for GPS", instruction: null });
+});
+
 it("updates four times a minute with a fix every second", async () => {
   updates = [];
 

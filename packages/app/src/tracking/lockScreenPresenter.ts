@@ -17,7 +17,7 @@ import type {
 } from "../services/lockScreenService";
 import { formatInstruction } from "./guidanceText";
 import type { RecorderSnapshot } from "./recorder";
-import { getRecordingGuidance, getRecordingStatus, type Recording } from "./recording";
+import { getRecordingGuidance, getRecordingStatus, hasSignal, type Recording } from "./recording";
 
 /** Half of the longest permitted gap, because an update has to wait for the next fix. */
 const UPDATE_INTERVAL_MS = 15_000;
@@ -82,7 +82,7 @@ function describeStatus(
 ): LockScreenStatus {
   const status = getRecordingStatus(recording, nowMs);
   const totals = getLiveTotals(recording.state.statistics, nowMs);
-  const guidance = getRecordingGuidance(recording);
+  const guidance = hasSignal(status) ? getRecordingGuidance(recording) : null;
   const instruction = guidance && formatInstruction(guidance, unitSystem);
   const stateLabel = i18n.t(`tracking.status.${status}`);
   const distance = formatPreciseDistance(totals.distanceM, unitSystem).text;

@@ -48,6 +48,14 @@ describe("while recording", () => {
     expect(harness.backgroundLocation.storedFixes).toEqual([]);
   });
 
+  it("keeps the fixes that follow one dated a day ahead", async () => {
+    await harness.processFix(toDeviceFix({ ...TRACK_START, t: TRACK_START.t + 86_400_000 }));
+
+    await harness.deliverFixes([TRACK_START]);
+
+    expect(await listSavedFixes()).toEqual([TRACK_START]);
+  });
+
   it("rejects a second start", async () => {
     await expect(harness.startRecording()).rejects.toThrow("Activity activity-1 is not finished");
   });

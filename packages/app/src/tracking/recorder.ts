@@ -24,6 +24,8 @@ import type { Clock } from "../services/clock";
 import type { Recording } from "./recording";
 
 const STORED_FIX_PAGE_SIZE = 500;
+/** A fix from further in the future would make all that follow it look counted. */
+const MAX_CLOCK_SKEW_MS = 10 * 60_000;
 
 export interface RecorderSnapshot {
   /** False until the unfinished activity, if any, has been read. */
@@ -127,13 +129,13 @@ export class Recorder {
     });
   }
 
-  /** Resolves to the activity's ID. A recovered activity, possibly days old, ends at its last fix. */
+  /** Resolves to the activity's ID. A paused or recovered activity ends at its last fix. */
   finish(): Promise<string> {
     return this.runCommand(async () => {
       const { database, clock } = this.options;
-      const { activityId, state } = await this.stopAndMergeFixes();
-      const { isRecovered } = this.store.getState();
-      const endedAt = isRecovered && state.lastFix ? new Date(state.lastFix.t) : clock.now();
+      const { activityId, isPaused, state } = await this.stopAndMergeFixes();
+      const isInterrupted = isPaused || this.store.getState().isRecovered;
+      const endedAt = isInterrupted && state.lastFix ? new Date(state.lastFix.t) : clock.now();
       const { totals } = pauseRecordingState(state, endedAt.getTime()).statistics;
       const fixes = await listFixes(database, activityId);
       await finishActivity(database, activityId, { totals, fixes, endedAt });
@@ -214,7 +216,9 @@ export class Recorder {
   private async appendFixes(fixes: DeviceFix[]): Promise<void> {
     if (!this.isRunning()) return;
     const recording = this.requireRecording();
-    const { state, trackFixes } = applyFixes(recording.state, fixes, recording.route);
+    const maxTimeMs = this.options.clock.now().getTime() + MAX_CLOCK_SKEW_MS;
+    const pastFixes = fixes.filter(({ t }) => t <= maxTimeMs);
+    const { state, trackFixes } = applyFixes(recording.state, pastFixes, recording.route);
     if (state === recording.state) return;
 
     const source = fixes.some(({ isMock }) => isMock) ? "mock" : recording.source;

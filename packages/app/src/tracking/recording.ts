@@ -16,6 +16,11 @@ export function getRecordingStatus({ isPaused, state }: Recording, nowMs: number
   return state.statistics.segment?.isAutoPaused ? "autoPaused" : "recording";
 }
 
+/** True when the last fix is the current position. */
+export function hasSignal(status: RecordingStatus): boolean {
+  return status === "recording" || status === "autoPaused";
+}
+
 /** Null without a route, and until the first fix. */
 export function getRecordingGuidance({ route, state }: Recording): Guidance | null {
   if (!route || !state.routeProgress || !state.lastFix) return null;

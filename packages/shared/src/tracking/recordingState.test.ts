@@ -44,6 +44,10 @@ it("drops a cached fix from before the start", () => {
   expect(recordFixes([{ ...TRACK_START, t: TRACK_START.t - 1 }]).trackFixes).toEqual([]);
 });
 
+it.each(["lat", "lon", "t"])("drops only the fix whose %s is NaN", (field) => {
+  expect(recordFixes([{ ...TRACK_START, [field]: NaN }, ...WALK]).trackFixes).toEqual(WALK);
+});
+
 it("orders fixes by time and drops duplicates", () => {
   expect(recordFixes([...WALK, ...WALK].reverse()).trackFixes).toEqual(WALK);
 });

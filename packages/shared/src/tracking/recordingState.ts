@@ -53,8 +53,10 @@ export function applyFixes(
 ): { state: RecordingState; trackFixes: TrackFix[] } {
   const trackFixes: TrackFix[] = [];
   let state = initialState;
+  // A fix that cannot be stored would fail every later write together with it.
+  const validFixes = fixes.filter(({ lat, lon, t }) => [lat, lon, t].every(Number.isFinite));
 
-  for (const { lat, lon, ele, t, acc } of [...fixes].sort((first, second) => first.t - second.t)) {
+  for (const { lat, lon, ele, t, acc } of validFixes.sort((first, second) => first.t - second.t)) {
     if (t <= state.processedUntilMs) continue;
     const result = filterFix(state.filter, { lat, lon, ele, t, acc }, state.statistics.type);
     state = { ...state, processedUntilMs: t, filter: result.filter };

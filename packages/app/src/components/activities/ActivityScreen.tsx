@@ -25,9 +25,9 @@ import { ActivityHeader } from "./ActivityHeader";
 import { ReplayMap } from "./ReplayMap";
 
 const CHART_HEIGHT = 112;
-/** Shows the heading, the totals, the chart and the actions. */
-const COLLAPSED_SHEET_HEIGHT = 396;
-const MAX_COLLAPSED_SHEET_RATIO = 0.5;
+/** The collapsed sheet ends beneath the chart or, where that hides half the map, above it. */
+const SHEET_HEIGHT_WITH_CHART = 346;
+const SHEET_HEIGHT_WITHOUT_CHART = SHEET_HEIGHT_WITH_CHART - CHART_HEIGHT - spacing.lg;
 
 export function ActivityScreen({ activityId }: { activityId: string }) {
   const { t } = useTranslation();
@@ -61,7 +61,10 @@ function ActivityView({ activity }: { activity: Activity }) {
   const window = useWindowDimensions();
   const { data: samples, error, isPending, refetch } = useTrackSamples(activity);
   const replay = useReplay(activity.distanceM);
-  const sheetHeight = Math.min(COLLAPSED_SHEET_HEIGHT, window.height * MAX_COLLAPSED_SHEET_RATIO);
+  const isChartShown = window.height > 2 * SHEET_HEIGHT_WITH_CHART;
+  const sheetHeight =
+    (isChartShown ? SHEET_HEIGHT_WITH_CHART : SHEET_HEIGHT_WITHOUT_CHART) +
+    Math.max(insets.bottom, spacing.lg);
 
   return (
     <View style={styles.screen} testID="activity-screen">

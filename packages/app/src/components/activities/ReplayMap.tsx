@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Replay } from "../../hooks/activities/useReplay";
 import { sizes, spacing } from "../../theme";
-import { MapOverlay, useMap } from "../map";
+import { MapOverlay, MapStatusBanner, useMap } from "../map";
 import { ReplayBar } from "./ReplayBar";
 import { TrackMap } from "./TrackMap";
 
@@ -46,6 +46,9 @@ export function ReplayMap({ samples, replay, bottomPadding }: ReplayMapProps) {
           <ReplayBar samples={samples} replay={replay} />
         </MapOverlay>
       )}
+      <MapOverlay style={[styles.status, { bottom: bottomPadding + spacing.xl }]}>
+        <MapStatusBanner />
+      </MapOverlay>
     </TrackMap>
   );
 }
@@ -71,5 +74,6 @@ function FollowCamera({ target }: { target: LatLon }) {
 }
 
 const styles = StyleSheet.create({
+  status: { position: "absolute", left: spacing.lg, right: spacing.lg },
   bar: { position: "absolute", left: spacing.lg + sizes.mapButton + spacing.sm, right: spacing.lg },
 });

@@ -4,11 +4,12 @@ import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useLiveStatistics } from "../../hooks/tracking/useLiveStatistics";
 import { useFormat } from "../../hooks/useFormat";
 import { useServices } from "../../providers/ServicesContext";
 import { createStyles, radii, shadows, spacing, type ColorName } from "../../theme";
 import { formatInstruction } from "../../tracking/guidanceText";
-import { getRecordingGuidance, type Recording } from "../../tracking/recording";
+import { getRecordingGuidance, hasSignal, type Recording } from "../../tracking/recording";
 import { useMapSnapshot } from "../map";
 import { Icon, Text } from "../ui";
 
@@ -19,7 +20,8 @@ export function GuidanceCard({ recording }: { recording: Recording }) {
   const format = useFormat();
   const { clock } = useServices();
   const guidance = getRecordingGuidance(recording);
-  if (!guidance) return null;
+  const { status } = useLiveStatistics(recording);
+  if (!guidance || !hasSignal(status)) return null;
 
   function formatArrival({ remainingDurationS }: OnRouteGuidance): string {
     const arrival = dayjs(clock.now()).add(remainingDurationS, "second");
@@ -47,7 +49,9 @@ export function GuidanceCard({ recording }: { recording: Recording }) {
       case "onRoute": {
         const distance = format.distance(current.remainingDistanceM).text;
         const ascent = format.elevation(current.remainingAscentM).text;
-        const remaining = t("tracking.guidance.remaining", { distance, ascent });
+        const remaining = current.waypoint.isLast
+          ? t("tracking.guidance.remainingAscent", { ascent })
+          : t("tracking.guidance.remaining", { distance, ascent });
         return [instruction, remaining, formatArrival(current)];
       }
     }

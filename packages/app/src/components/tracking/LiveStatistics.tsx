@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useLiveStatistics } from "../../hooks/tracking/useLiveStatistics";
 import { useFormat } from "../../hooks/useFormat";
 import { spacing } from "../../theme";
-import type { Recording } from "../../tracking/recording";
+import { hasSignal, type Recording } from "../../tracking/recording";
 import { Chip, Stat, StatRow, Text } from "../ui";
 import { STATUS_STYLES } from "./trackingIcons";
 
@@ -15,13 +15,12 @@ export function LiveStatistics({ recording }: { recording: Recording }) {
   const format = useFormat();
   const { status, totals } = useLiveStatistics(recording);
   const { lastFix, statistics } = recording.state;
-  const hasSignal = status === "recording" || status === "autoPaused";
   const elevationM = lastFix?.ele ?? null;
   const details = [
     totals.runCount > 0
       ? t("tracking.runCount", { count: totals.runCount })
       : t(`tracking.types.${statistics.type}`),
-    hasSignal &&
+    hasSignal(status) &&
       lastFix &&
       t("tracking.accuracy", { accuracy: format.elevation(lastFix.acc).text }),
   ];

@@ -1,8 +1,6 @@
-import type { MapLine } from "@toposcope/map/mapProtocol";
 import { getDistanceM, type LatLon } from "@toposcope/shared/geo";
-import { toLatLon } from "@toposcope/shared/route";
 import { toLines } from "@toposcope/shared/tracking";
-import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,10 +8,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRoute } from "../../hooks/routes/useRoutes";
 import { useLiveTrack } from "../../hooks/tracking/useLiveTrack";
 import { useLayoutSize } from "../../hooks/useLayoutSize";
+import { useServices } from "../../providers/ServicesContext";
 import { useMapStore } from "../../stores/mapStore";
 import { useTrackSetupStore } from "../../stores/trackSetupStore";
 import { spacing } from "../../theme";
-import type { Recording } from "../../tracking/recording";
+import { getRecordingStatus, hasSignal, type Recording } from "../../tracking/recording";
 import {
   CompassButton,
   MapOverlay,
@@ -22,10 +21,12 @@ import {
   WORLD_CAMERA,
   type TerrainMapHandle,
 } from "../map";
+import { frameRoute } from "../routes/routeCamera";
+import { useRouteView } from "../routes/useRouteView";
 import { MapButton } from "../ui";
 import { toTrackLine } from "./trackLine";
 
-const FOLLOW_CAMERA = { zoom: 13.6, pitchDeg: 55 };
+const FOLLOW_CAMERA = { zoom: 13.6, pitchDeg: 40 };
 /** Moving the camera redraws the whole map, which is too costly to do for every fix. */
 const RECENTER_DISTANCE_M = 25;
 
@@ -37,30 +38,36 @@ interface RecordingMapProps {
   children: ReactNode;
 }
 
-function useRecordingLines(recording: Recording | null) {
+function useRecordingLines(
+  recording: Recording | null,
+  mapRef: RefObject<TerrainMapHandle | null>,
+) {
   const selectedRouteId = useTrackSetupStore((state) => state.routeId);
   const route = useRoute(recording ? recording.routeId : selectedRouteId).data;
   const { completedLines, tail } = useLiveTrack(recording);
-  const routePoints = useMemo(() => route?.geometry.map(toLatLon), [route]);
-  const lines = useMemo(() => {
-    const routeLines: MapLine[] = routePoints ? [{ style: "route", points: routePoints }] : [];
-    return [...routeLines, ...completedLines.map(toTrackLine)];
-  }, [completedLines, routePoints]);
+  const routeLines = useRouteView(route ?? null, mapRef).lines;
+  const lines = useMemo(
+    () => [...routeLines, ...completedLines.map(toTrackLine)],
+    [completedLines, routeLines],
+  );
   const liveLines = useMemo(() => toLines(tail).map(toTrackLine), [tail]);
 
-  return { routePoints, lines, liveLines };
+  return { route, lines, liveLines };
 }
 
 /** Follows the position until the user moves the map. Before the start, it shows the whole route. */
 export function RecordingMap({ recording, position, bottomPadding, children }: RecordingMapProps) {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<TerrainMapHandle>(null);
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const [isFollowing, setIsFollowing] = useState(true);
-  const { routePoints, lines, liveLines } = useRecordingLines(recording);
-  const overviewPoints = recording ? undefined : routePoints;
-  const point = (recording?.isPaused === false && recording.state.lastFix) || position;
+  const { route, lines, liveLines } = useRecordingLines(recording, mapRef);
+  const previewedRoute = recording ? null : route;
+  const hasCurrentFix =
+    recording && hasSignal(getRecordingStatus(recording, clock.now().getTime()));
+  const point = hasCurrentFix ? recording.state.lastFix : position;
   const center = useMemo(() => point && { lat: point.lat, lon: point.lon }, [point]);
   const camera = useMapStore.getState().camera ?? WORLD_CAMERA;
 
@@ -72,11 +79,11 @@ export function RecordingMap({ recording, position, bottomPadding, children }: R
     else if (getDistanceM(mapCenter, center) > RECENTER_DISTANCE_M) map.easeTo({ center });
   }, [center, isFollowing]);
 
-  useEffect(() => setIsFollowing(!overviewPoints), [overviewPoints]);
+  useEffect(() => setIsFollowing(!previewedRoute), [previewedRoute]);
 
   useEffect(() => {
-    if (overviewPoints) mapRef.current?.fitPoints(overviewPoints);
-  }, [bottomPadding, overviewPoints]);
+    if (previewedRoute && mapRef.current) frameRoute(mapRef.current, previewedRoute);
+  }, [bottomPadding, previewedRoute]);
 
   return (
     <TerrainMap
@@ -88,7 +95,7 @@ export function RecordingMap({ recording, position, bottomPadding, children }: R
       liveLines={liveLines}
       onCameraChange={(_view, { isGesture }) => isGesture && setIsFollowing(false)}
     >
-      <MapOverlay style={[styles.buttons, { bottom: bottomPadding + spacing.xl }]}>
+      <MapOverlay style={[styles.buttons, { bottom: bottomPadding + spacing.screen }]}>
         <CompassButton />
         <ViewModeButton />
         <MapButton
@@ -116,5 +123,5 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   cards: { gap: spacing.sm },
-  buttons: { position: "absolute", right: spacing.lg, gap: spacing.sm },
+  buttons: { position: "absolute", right: spacing.lg, flexDirection: "row", gap: spacing.sm },
 });

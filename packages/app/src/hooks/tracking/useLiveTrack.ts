@@ -13,15 +13,15 @@ export function useLiveTrack(recording: Recording | null): LiveTrack {
   const activityId = recording?.activityId;
   const [loaded, setLoaded] = useState({ activityId, track: EMPTY_LIVE_TRACK });
   const track = loaded.activityId === activityId ? loaded.track : EMPTY_LIVE_TRACK;
-  const hasUnreadFixes = track.fixCount < (recording?.state.fixCount ?? 0);
+  const fixCount = recording?.state.fixCount ?? 0;
 
   useEffect(() => {
-    if (!activityId || !hasUnreadFixes || !isScreenActive) return;
+    if (!activityId || track.fixCount >= fixCount || !isScreenActive) return;
     listFixes(userDatabase, activityId, { firstIndex: track.fixCount }).then(
       (fixes) => setLoaded({ activityId, track: extendLiveTrack(track, fixes) }),
       (error) => console.warn(`Failed to read the fixes of activity ${activityId}`, error),
     );
-  }, [activityId, hasUnreadFixes, isScreenActive, track, userDatabase]);
+  }, [activityId, fixCount, isScreenActive, track, userDatabase]);
 
   return track;
 }

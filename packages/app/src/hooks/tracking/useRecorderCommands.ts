@@ -8,6 +8,7 @@ import { useServices } from "../../providers/ServicesContext";
 import { useTrackSetupStore } from "../../stores/trackSetupStore";
 import { getDefaultActivityName } from "../../tracking/activityName";
 import { ACTIVITIES_QUERY_KEY } from "../activities/useActivities";
+import { CLIMBS_QUERY_KEY } from "../useClimbs";
 import { usePermission } from "../usePermission";
 import { useTracking } from "./useTracking";
 
@@ -62,5 +63,10 @@ export function useFinishRecording() {
 
 export function useDiscardRecording() {
   const { recorder } = useTracking();
-  return useMutation({ mutationFn: () => recorder.discard() });
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: () => recorder.discard(),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: CLIMBS_QUERY_KEY }),
+  });
 }

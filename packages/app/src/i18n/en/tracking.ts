@@ -52,6 +52,7 @@ export const tracking = {
     beforeSunset: "{{duration}} before sunset",
     afterSunset: "After sunset",
     remaining: "{{distance}} and {{ascent}} up to go",
+    remainingAscent: "{{ascent}} up to go",
   },
   locationRequired: {
     title: "Tracking needs your location",
@@ -62,15 +63,13 @@ export const tracking = {
   notices: {
     allow: "Allow",
     location: "Toposcope may no longer use your location, so nothing is being recorded.",
-    backgroundLocation:
-      "Recording stops when the app is closed. Allow location all the time to keep it going.",
-    notifications: "Notifications are off, so you get no lock-screen updates or off-route alerts.",
+    backgroundLocation: "Recording stops when the app is closed, unless you always allow location.",
+    notifications: "Lock-screen updates and alerts need notifications.",
     locationOff: "Location is switched off on this phone. Switch it on to record your track.",
     lowStorage: "Your phone is almost full. Free some storage before a long outing.",
     storageFull: {
       title: "Your phone is full",
-      message:
-        "Free some storage and keep Toposcope running. Your track catches up as soon as there is room.",
+      message: "Free some storage without closing Toposcope, and your track catches up.",
     },
   },
   finish: {

@@ -9,7 +9,7 @@ export function toDeviceFix({ uuid, timestamp, coords, mock }: RecordedLocation)
   const point = { lat: coords.latitude, lon: coords.longitude };
   const { altitude, altitude_accuracy: altitudeAccuracyM = 0 } = coords;
   // A negative accuracy marks an unavailable altitude.
-  const hasAltitude = altitude !== undefined && altitudeAccuracyM >= 0;
+  const hasAltitude = typeof altitude === "number" && altitudeAccuracyM >= 0;
 
   return {
     ...point,
