@@ -1,10 +1,8 @@
 import { usePermission } from "../../hooks/usePermission";
-import { useServices } from "../../providers/ServicesContext";
 import type { PermissionKind } from "../../services/permissionService";
 
 /** Like `usePermission`, but background location first obtains the location permission that it needs. */
 export function usePermissionPrompt(kind: PermissionKind) {
-  const { permissions } = useServices();
   const permission = usePermission(kind);
   const location = usePermission("location");
   const lacksLocation = kind === "backgroundLocation" && !location.isGranted;
@@ -17,6 +15,6 @@ export function usePermissionPrompt(kind: PermissionKind) {
   return {
     state: lacksLocation ? location.state : permission.state,
     request,
-    openSettings: () => void permissions.openSettings(),
+    openSettings: permission.openSettings,
   };
 }

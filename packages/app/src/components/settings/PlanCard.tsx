@@ -2,12 +2,13 @@ import { getGracePeriodEnd } from "@toposcope/shared/entitlement";
 import dayjs from "dayjs";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Linking, Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { isPurchaseOwnedElsewhere } from "../../data/entitlementSync";
 import { useEntitlement } from "../../hooks/useEntitlement";
 import { useAccountEntitlementCheck } from "../../hooks/useEntitlementChecks";
 import { spacing } from "../../theme";
+import { openLink } from "../details/openLink";
 import { SummitIllustration } from "../illustrations/SummitIllustration";
 import { useLimitTexts } from "../paywall/useLimitTexts";
 import { Banner, Button, Card, Text } from "../ui";
@@ -41,7 +42,7 @@ export function PlanCard() {
             size="small"
             variant="secondary"
             label={t("settings.plan.manage")}
-            onPress={() => void Linking.openURL(SUBSCRIPTIONS_URL)}
+            onPress={() => openLink({ url: SUBSCRIPTIONS_URL })}
           />
         ) : (
           <Button

@@ -2,8 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
 import { useAppData } from "../../providers/AppDataContext";
-import { showSnackbar } from "../../stores/snackbarStore";
-import { useErrorText } from "../useErrorText";
+import { useErrorSnackbar } from "../useErrorSnackbar";
 import { useUser } from "../useUser";
 
 /** The signed-in user's items. Signed out, the items that the next sign-in will receive. */
@@ -22,10 +21,10 @@ export function useManualSync() {
 
 export function useDismissItem() {
   const { challengeSync } = useAppData();
-  const getErrorText = useErrorText();
+  const showError = useErrorSnackbar();
 
   return useMutation({
     mutationFn: (id: string) => challengeSync.dismissItem(id),
-    onError: (error) => showSnackbar({ message: getErrorText(error).message }),
+    onError: showError,
   }).mutate;
 }
