@@ -1,9 +1,9 @@
 // The end-to-end tests and `inspect` import this file, so it must not depend on React Native.
 import type { PlanId, Receipt } from "@toposcope/shared/api";
+import { DAY_MS } from "@toposcope/shared/units";
 
 export const TRIAL_DAYS = 7;
 const PERIOD_DAYS = { monthly: 30, yearly: 365 };
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface FakePurchase {
   /** The server lets only one account have each ID. */

@@ -1,13 +1,12 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { SettingsCard } from "@toposcope/app/src/components/settings/SettingsCard";
+import { DAY_MS } from "@toposcope/shared/units";
 
 import { buildPurchases, getTestPlan } from "../billing/fakePurchases";
 import { simulatedClock } from "../simulator/simulatedClock";
 import type { SimulatorPatch } from "../simulator/simulatorState";
 import { updateSimulator, useSimulatorStore } from "../simulator/simulatorStore";
 import { ChoiceRow } from "./ChoiceRow";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function StoreControls() {
   const queryClient = useQueryClient();

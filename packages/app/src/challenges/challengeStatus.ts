@@ -1,9 +1,7 @@
 import type { Challenge, ChallengePeak, CountedClimb } from "@toposcope/shared/api";
+import { DAY_MS, HOUR_MS } from "@toposcope/shared/units";
 
 import type { QueueItem } from "./queue";
-
-const HOUR_MS = 60 * 60_000;
-const DAY_MS = 24 * HOUR_MS;
 
 export interface RemainingTime {
   unit: "day" | "hour";

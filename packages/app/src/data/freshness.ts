@@ -1,7 +1,6 @@
-import type { StoredResponse } from "../db/map/responses";
+import { HOUR_MS, MINUTE_MS } from "@toposcope/shared/units";
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+import type { StoredResponse } from "../db/map/responses";
 
 /** Tiles change only when the operator imports data. */
 const TILE_MAX_AGE_MS = 24 * HOUR_MS;

@@ -1,8 +1,7 @@
 import type { Direction, LocalDate, ServiceTime, Timetable, TimetableService } from "../api";
+import { MINUTE_MS } from "../units";
 import { addDays, getLocalDateTime, getLocalNoon } from "./localTime";
 import { isInCalendar } from "./season";
-
-const MINUTE_MS = 60_000;
 
 export interface ScheduledTime {
   instant: Date;

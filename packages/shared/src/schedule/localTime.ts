@@ -1,6 +1,5 @@
 import type { LocalDate } from "../api";
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from "../units";
 
 // Constructing a formatter is slow on Hermes.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();

@@ -1,5 +1,9 @@
 import { createQuantity, type Quantity } from "./quantity";
 
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
 /** Rounds to minutes: "45 min", "3:10 h". */
 export function formatDuration(durationS: number): Quantity {
   const minutes = Math.round(durationS / 60);

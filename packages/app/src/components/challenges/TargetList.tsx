@@ -7,6 +7,7 @@ import { usePendingText } from "../../hooks/challenges/usePendingText";
 import { useFormat } from "../../hooks/useFormat";
 import { showOnMap } from "../../stores/selectionStore";
 import { radii, spacing, useTheme, type ColorName } from "../../theme";
+import { joinFacts } from "../details/detailText";
 import { Icon, ListRow, SectionHeading, Text, type IconName } from "../ui";
 
 interface TileStyle {
@@ -56,7 +57,7 @@ function TargetRow({ target, now }: { target: Target; now: Date }) {
   return (
     <ListRow
       title={peak.name}
-      subtitle={[elevationText, statusText].filter(Boolean).join(" · ")}
+      subtitle={joinFacts([elevationText, statusText])}
       leading={
         <View aria-hidden style={[styles.tile, { backgroundColor: colors[background] }]}>
           {icon ? (

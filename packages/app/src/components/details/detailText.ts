@@ -17,7 +17,7 @@ export function joinFacts(facts: (string | false | null | undefined)[]): string 
   return facts.filter(Boolean).join(" · ");
 }
 
-export function formatDate(date: LocalDate): string {
+export function formatDate(date: LocalDate | Date): string {
   return dayjs(date).format("D MMM YYYY");
 }
 

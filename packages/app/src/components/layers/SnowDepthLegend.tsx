@@ -2,12 +2,12 @@ import { SNOW_DEPTH_STOPS } from "@toposcope/map/mapProtocol";
 import { getSnowDepth } from "@toposcope/shared/api";
 import { SNOW_TILE_ZOOM } from "@toposcope/shared/forecast";
 import { formatTileKey, getTileAt } from "@toposcope/shared/tiles";
-import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useCachedQuery } from "../../hooks/useCachedQuery";
 import { useFormat } from "../../hooks/useFormat";
+import { formatDate } from "../details/detailText";
 import { useMapSnapshot } from "../map";
 import { Skeleton, Text } from "../ui";
 import { LegendScale, MAX_LEGEND_FONT_SCALE } from "./LegendScale";
@@ -37,7 +37,7 @@ export function SnowDepthLegend() {
           <Skeleton width={72} />
         ) : (
           <Text variant="caption" color="caption" maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}>
-            {snow ? dayjs(snow.date).format("D MMM YYYY") : t("layers.snowDepth.unavailable")}
+            {snow ? formatDate(snow.date) : t("layers.snowDepth.unavailable")}
           </Text>
         )}
       </View>

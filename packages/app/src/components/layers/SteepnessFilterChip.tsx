@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { useFormat } from "../../hooks/useFormat";
 import { useMapLayers, useMapStore } from "../../stores/mapStore";
+import { joinFacts } from "../details/detailText";
 import { Chip } from "../ui";
 import { formatSectorRanges } from "./aspectSectors";
 
@@ -28,7 +29,7 @@ export function SteepnessFilterChip({ onPress }: { onPress?: () => void }) {
     <Chip
       tone="floating"
       icon="funnel"
-      label={[aspects, formatElevationRange(filter)].filter(Boolean).join(" · ")}
+      label={joinFacts([aspects, formatElevationRange(filter)])}
       onPress={onPress}
       style={styles.chip}
       testID="map-filter-chip"

@@ -1,5 +1,4 @@
 import { getGracePeriodEnd } from "@toposcope/shared/entitlement";
-import dayjs from "dayjs";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
@@ -8,12 +7,12 @@ import { isPurchaseOwnedElsewhere } from "../../data/entitlementSync";
 import { useEntitlement } from "../../hooks/useEntitlement";
 import { useAccountEntitlementCheck } from "../../hooks/useEntitlementChecks";
 import { spacing } from "../../theme";
+import { formatDate } from "../details/detailText";
 import { openLink } from "../details/openLink";
 import { SummitIllustration } from "../illustrations/SummitIllustration";
 import { useLimitTexts } from "../paywall/useLimitTexts";
 import { Banner, Button, Card, Text } from "../ui";
 
-const DATE_FORMAT = "D MMM YYYY";
 const SUBSCRIPTIONS_URL =
   Platform.OS === "android"
     ? "https://play.google.com/store/account/subscriptions"
@@ -69,10 +68,10 @@ function usePlanDescription(): string {
   if (expiresAt === null)
     return t(ownsLifetime ? "settings.plan.lifetime" : "settings.plan.free", limitTexts);
   if (isRenewalUnconfirmed) {
-    const date = dayjs(getGracePeriodEnd(expiresAt)).format(DATE_FORMAT);
+    const date = formatDate(getGracePeriodEnd(expiresAt));
     return t("settings.plan.unconfirmed", { date });
   }
-  const date = dayjs(expiresAt).format(DATE_FORMAT);
+  const date = formatDate(new Date(expiresAt));
   return t(trial ? "settings.plan.trial" : "settings.plan.premium", { date });
 }
 
