@@ -1,4 +1,5 @@
 import { normalizeAzimuth } from "@toposcope/shared/geo";
+import { clamp } from "@toposcope/shared/math";
 
 import { updateSimulator, useSimulatorStore } from "../simulator/simulatorStore";
 import { getTruePose } from "./simulatedOrientation";
@@ -20,7 +21,7 @@ function turnPhone(stepDeg: number): void {
   updateSimulator({
     pose: {
       azimuthDeg: isRolling ? azimuthDeg : normalizeAzimuth(azimuthDeg + sidewaysDeg),
-      pitchDeg: Math.max(-MAX_PITCH_DEG, Math.min(MAX_PITCH_DEG, pitchDeg + upwardDeg)),
+      pitchDeg: clamp(pitchDeg + upwardDeg, -MAX_PITCH_DEG, MAX_PITCH_DEG),
       rollDeg: isRolling ? rollDeg + sidewaysDeg : rollDeg,
     },
   });

@@ -1,3 +1,5 @@
+import { clamp } from "@toposcope/shared/math";
+
 import type { ScreenPoint, ScreenRect } from "../mapProtocol";
 import type { ProjectedPoint } from "../view/projection";
 import { containsPoint, containsRect, expandRect, intersectsRect } from "../view/screenRect";
@@ -53,7 +55,7 @@ export function getLabelPose({ anchor, baseline }: Label, scene: Scene): LabelPo
   const point = scene.projectPoint(anchor);
   if (!point) return null;
 
-  const scale = Math.max(MIN_SCALE, Math.min(1, point.relativeDepth ** -0.25));
+  const scale = clamp(point.relativeDepth ** -0.25, MIN_SCALE, 1);
   const [start, end] = baseline?.map(scene.projectPoint) ?? [];
   const angleRad = start && end ? Math.atan((end.y - start.y) / (end.x - start.x)) : 0;
   return { ...point, scale, angleRad };

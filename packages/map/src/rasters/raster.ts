@@ -1,3 +1,4 @@
+import { clamp, lerp } from "@toposcope/shared/math";
 import type { RgbaImage } from "@toposcope/shared/terrain";
 import type { TileAddress } from "@toposcope/shared/tiles";
 
@@ -20,11 +21,6 @@ export function createSolidImage(color: Rgb, opacity: number): RgbaImage {
   return image;
 }
 
-export function computeSmoothstep(low: number, high: number, value: number): number {
-  const fraction = Math.max(0, Math.min(1, (value - low) / (high - low)));
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
 /** Interpolates a square grid bilinearly, and extends its edge values outward. */
 export function sampleClamped(
   values: Float32Array,
@@ -32,15 +28,14 @@ export function sampleClamped(
   column: number,
   row: number,
 ): number {
-  const x = Math.max(0, Math.min(size - 1, column));
-  const y = Math.max(0, Math.min(size - 1, row));
+  const x = clamp(column, 0, size - 1);
+  const y = clamp(row, 0, size - 1);
   const left = Math.min(size - 2, x | 0);
   const top = Math.min(size - 2, y | 0);
   const index = top * size + left;
-  const north = values[index]! + (values[index + 1]! - values[index]!) * (x - left);
-  const southWest = values[index + size]!;
-  const south = southWest + (values[index + size + 1]! - southWest) * (x - left);
-  return north + (south - north) * (y - top);
+  const north = lerp(values[index]!, values[index + 1]!, x - left);
+  const south = lerp(values[index + size]!, values[index + size + 1]!, x - left);
+  return lerp(north, south, y - top);
 }
 
 export function getAncestor({ z, x, y }: TileAddress, ancestorZoom: number): TileAddress {

@@ -1,17 +1,18 @@
+import { clamp, smoothstep } from "@toposcope/shared/math";
 import { getCellSizeM, TERRAIN_TILE_SIZE, type RgbaImage } from "@toposcope/shared/terrain";
 import { getTileBbox, type TileAddress } from "@toposcope/shared/tiles";
 
 import { createColorRamp, parseColor } from "../style/color";
 import type { Palette } from "../style/palette";
-import { computeSmoothstep, createImage } from "./raster";
+import { createImage } from "./raster";
 import type { SurfaceTile } from "./surface";
 
 const SIZE = TERRAIN_TILE_SIZE;
 
 /** Returns the share of bare rock. Vegetation holds on steeper ground at low elevation. */
 function getCliffFraction(elevationM: number, gradient: number): number {
-  const minGradient = 1 - 0.65 * computeSmoothstep(1200, 2400, elevationM);
-  return computeSmoothstep(minGradient, minGradient + 0.4, gradient);
+  const minGradient = 1 - 0.65 * smoothstep(1200, 2400, elevationM);
+  return smoothstep(minGradient, minGradient + 0.4, gradient);
 }
 
 /** Tints the ground by elevation, with bare rock on steep faces and haze beyond the terrain. */
@@ -30,8 +31,7 @@ export function paintRelief(
   for (let row = 0; row < SIZE; row++) {
     for (let column = 0; column < SIZE; column++) {
       // A border pixel takes the gradient of its inner neighbour.
-      const center =
-        Math.max(1, Math.min(SIZE - 2, row)) * SIZE + Math.max(1, Math.min(SIZE - 2, column));
+      const center = clamp(row, 1, SIZE - 2) * SIZE + clamp(column, 1, SIZE - 2);
       const eastRiseM = elevationsM[center + 1]! - elevationsM[center - 1]!;
       const southRiseM = elevationsM[center + SIZE]! - elevationsM[center - SIZE]!;
       const gradient = Math.sqrt(eastRiseM ** 2 + southRiseM ** 2) / (2 * cellSizeM);

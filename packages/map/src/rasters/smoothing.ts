@@ -1,3 +1,4 @@
+import { clamp } from "@toposcope/shared/math";
 import { getDeepestTerrainZoom, TERRAIN_TILE_SIZE } from "@toposcope/shared/terrain";
 import { getTileBbox, type TileAddress } from "@toposcope/shared/tiles";
 
@@ -15,8 +16,7 @@ function smoothRows(values: Float32Array, radius: number): Float32Array {
       const offset = Math.min(radius, column, SIZE - 1 - column);
       const index = row * SIZE + column;
       const changeM = (values[index - offset]! - 2 * values[index]! + values[index + offset]!) / 3;
-      smoothed[column * SIZE + row] =
-        values[index]! + Math.max(-MAX_CHANGE_M, Math.min(MAX_CHANGE_M, changeM));
+      smoothed[column * SIZE + row] = values[index]! + clamp(changeM, -MAX_CHANGE_M, MAX_CHANGE_M);
     }
   }
   return smoothed;

@@ -1,12 +1,12 @@
 import type { SnowDepth } from "@toposcope/shared/api";
 import { SNOW_TILE_ZOOM } from "@toposcope/shared/forecast";
+import { smoothstep } from "@toposcope/shared/math";
 import type { RgbaImage } from "@toposcope/shared/terrain";
 import type { TileAddress } from "@toposcope/shared/tiles";
 
 import { MIN_SNOW_DEPTH_ZOOM, NO_DATA_COLOR, SNOW_DEPTH_STOPS } from "../mapProtocol";
 import { createColorRamp, parseColor } from "../style/color";
 import {
-  computeSmoothstep,
   createImage,
   createSolidImage,
   getAncestor,
@@ -56,7 +56,7 @@ export async function paintSnowDepth(
         setPixel(image, index, NO_DATA_RGB, NO_DATA_OPACITY);
         continue;
       }
-      const opacity = OPACITY * computeSmoothstep(0, FULL_OPACITY_DEPTH_CM, depthCm);
+      const opacity = OPACITY * smoothstep(0, FULL_OPACITY_DEPTH_CM, depthCm);
       setPixel(image, index, getDepthColor(depthCm), opacity);
     }
   }

@@ -1,3 +1,4 @@
+import { smoothstep } from "@toposcope/shared/math";
 import {
   createAsyncCache,
   getTileWindow,
@@ -7,7 +8,7 @@ import {
 } from "@toposcope/shared/terrain";
 import { formatTileKey, type TileAddress } from "@toposcope/shared/tiles";
 
-import { computeSmoothstep, getAncestor, magnifyGrid } from "./raster";
+import { getAncestor, magnifyGrid } from "./raster";
 
 /** The ground that the map draws: real terrain, continued smoothly where terrain is missing. */
 export interface SurfaceTile {
@@ -71,7 +72,7 @@ function blendIntoBase(grid: ElevationGrid, baseElevationsM: Float32Array): Surf
       if (distancePx >= FADE_WIDTH_PX) continue;
 
       const index = row * TERRAIN_TILE_SIZE + column;
-      const weight = 1 - computeSmoothstep(0, blendWidthPx, distancePx);
+      const weight = 1 - smoothstep(0, blendWidthPx, distancePx);
       elevationsM[index] =
         weight * grid.elevationsM[gridIndex]! + (1 - weight) * elevationsM[index]!;
       haze[index] = 1 - (1 - distancePx / FADE_WIDTH_PX) ** 2;

@@ -1,3 +1,5 @@
+import { clamp } from "@toposcope/shared/math";
+
 export type Rgb = [red: number, green: number, blue: number];
 
 /** Ascending values, each with a `#rrggbb` colour. */
@@ -29,5 +31,5 @@ function interpolateStops(stops: ColorStops, value: number): Rgb {
 export function createColorRamp(stops: ColorStops): (value: number) => Rgb {
   const maxValue = stops[stops.length - 1]![0];
   const colors = Array.from({ length: maxValue + 1 }, (_, value) => interpolateStops(stops, value));
-  return (value) => colors[Math.max(0, Math.min(maxValue, value | 0))]!;
+  return (value) => colors[clamp(value | 0, 0, maxValue)]!;
 }

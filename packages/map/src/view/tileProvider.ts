@@ -1,4 +1,5 @@
 import type { LatLon } from "@toposcope/shared/geo";
+import { clamp } from "@toposcope/shared/math";
 import {
   createElevationLoader,
   getDeepestTerrainZoom,
@@ -73,7 +74,7 @@ export function createTileProvider(
   }
 
   async function loadElevationM(point: LatLon, zoom: number) {
-    const z = Math.max(0, Math.min(Math.floor(zoom) - 1, getDeepestTerrainZoom(point.lat)));
+    const z = clamp(Math.floor(zoom) - 1, 0, getDeepestTerrainZoom(point.lat));
     const address = getTileAt(point, z);
     const elevationsM = await elevationLoader.loadTile(address).catch(() => null);
     if (!elevationsM) return null;

@@ -1,3 +1,4 @@
+import { clamp } from "../math";
 import { toDegrees, toRadians } from "./angle";
 import type { LatLon } from "./sphere";
 
@@ -10,7 +11,7 @@ export interface MercatorPoint {
 const MAX_MERCATOR_LAT = 85.051128;
 
 export function toMercator({ lat, lon }: LatLon): MercatorPoint {
-  const latRad = toRadians(Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat)));
+  const latRad = toRadians(clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT));
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI) };
 }
 
