@@ -9,7 +9,7 @@ export const QUEUE_STORAGE_KEY = "toposcope.challengeQueue";
 
 export interface QueueItem extends UnsyncedClimb {
   activityId: string;
-  /** Null while the phone does not know the challenge of the climb's month. */
+  /** Null while the stored challenge list has no challenge for the climb's month. */
   challengeId: string | null;
   refusal: Refusal | null;
 }

@@ -7,7 +7,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 export type Season = "summer" | "winter";
 export type LayerName = Exclude<keyof MapLayers, "winter">;
 
-export const SUMMER_LAYERS: MapLayers = {
+const SUMMER_LAYERS: MapLayers = {
   trails: true,
   pistes: false,
   touring: false,

@@ -1,4 +1,4 @@
 import type { MapFeature } from "@toposcope/map/mapProtocol";
 
-/** What a map label, a Finder label or a search result knows of a peak. */
+/** The fields of a peak that a map label, a Finder label and a search result all have. */
 export type PeakSummary = Omit<MapFeature, "kind">;

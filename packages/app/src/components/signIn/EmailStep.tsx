@@ -7,7 +7,7 @@ import { Button, TextField } from "../ui";
 import { SignInStep } from "./SignInStep";
 import { useCodeRequest } from "./useCodeRequest";
 
-/** Catches typing slips. The server decides what is an address. */
+/** Rejects obvious typing errors only. The server validates the address. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 interface EmailStepProps {

@@ -9,7 +9,7 @@ import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export type ButtonVariant = "primary" | "secondary" | "floating" | "danger" | "text";
+type ButtonVariant = "primary" | "secondary" | "floating" | "danger" | "text";
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
   primary: { foreground: "onPrimary", background: "primary" },

@@ -1,5 +1,5 @@
 export { Banner } from "./Banner";
-export { Button, type Action, type ButtonVariant } from "./Button";
+export { Button, type Action } from "./Button";
 export { ButtonRow } from "./ButtonRow";
 export { Card } from "./Card";
 export { Chip, type ChipTone } from "./Chip";
