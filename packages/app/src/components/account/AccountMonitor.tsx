@@ -7,7 +7,7 @@ import { useStore } from "zustand";
 import {
   useAccountEntitlementCheck,
   useStoreEntitlementCheck,
-} from "../../hooks/useEntitlementChecks";
+} from "../../hooks/entitlement/useEntitlementChecks";
 import { useUser } from "../../hooks/useUser";
 import { useAppData } from "../../providers/AppDataContext";
 import { ConfirmDialog } from "../ui";

@@ -1,8 +1,8 @@
 import type { MapFeature } from "@toposcope/map/mapProtocol";
 import { useTranslation } from "react-i18next";
 
-import { useCableCar } from "../../hooks/useCableCar";
-import { useDistanceText } from "../../hooks/useDistance";
+import { useCableCar } from "../../hooks/details/useCableCar";
+import { useDistanceText } from "../../hooks/details/useDistance";
 import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";
 import { DetailStatus } from "../details/DetailStatus";
 import { formatSeason, joinFacts } from "../details/detailText";

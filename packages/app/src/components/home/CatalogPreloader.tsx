@@ -1,4 +1,4 @@
-import { useCatalogPreload } from "../../hooks/useCatalogPreload";
+import { useCatalogPreload } from "../../hooks/search/useCatalogPreload";
 import { usePosition } from "../../hooks/usePosition";
 import { useSettledMapCenter } from "./useSettledMapCenter";
 

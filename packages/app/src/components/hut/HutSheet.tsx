@@ -1,9 +1,9 @@
 import type { MapFeature } from "@toposcope/map/mapProtocol";
 import { useTranslation } from "react-i18next";
 
-import { useDistanceText } from "../../hooks/useDistance";
+import { useDistanceText } from "../../hooks/details/useDistance";
+import { useHut } from "../../hooks/details/useHut";
 import { useFormat } from "../../hooks/useFormat";
-import { useHut } from "../../hooks/useHut";
 import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";
 import { DetailStatus } from "../details/DetailStatus";
 import { joinFacts } from "../details/detailText";

@@ -2,10 +2,10 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { usePermissionPrompt } from "../../hooks/usePermissionPrompt";
 import { spacing } from "../../theme";
 import { Banner, Button, type IconName } from "../ui";
 import type { ExplainedPermission } from "./explainedPermissions";
-import { usePermissionPrompt } from "./usePermissionPrompt";
 
 const ICONS: Record<ExplainedPermission, IconName> = {
   camera: "camera",

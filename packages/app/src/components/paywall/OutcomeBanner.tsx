@@ -2,10 +2,10 @@ import { isFeatureUnlimited, type LimitedFeature } from "@toposcope/shared/entit
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useEntitlement } from "../../hooks/useEntitlement";
+import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
+import type { StoreOutcome } from "../../hooks/entitlement/usePurchase";
 import { spacing } from "../../theme";
 import { Banner } from "../ui";
-import type { StoreOutcome } from "./usePurchase";
 
 const TONES = {
   alreadyOwned: "success",

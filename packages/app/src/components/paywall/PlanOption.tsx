@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useEntitlement } from "../../hooks/useEntitlement";
+import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
 import type { Plan } from "../../services/billing";
 import { createStyles, radii, spacing } from "../../theme";
 import { Chip, Icon, Text, Touchable } from "../ui";

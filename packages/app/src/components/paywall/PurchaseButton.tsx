@@ -2,7 +2,7 @@ import { isFeatureUnlimited, type LimitedFeature } from "@toposcope/shared/entit
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useEntitlement } from "../../hooks/useEntitlement";
+import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
 import type { Plan } from "../../services/billing";
 import { spacing } from "../../theme";
 import { Button, Text } from "../ui";

@@ -1,8 +1,8 @@
 import { FREE_VIEW_RADIUS_M, isActionAllowed } from "@toposcope/shared/entitlement";
 import { getDistanceM, type LatLon } from "@toposcope/shared/geo";
 
+import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
 import { useCoverage } from "../../hooks/useCoverage";
-import { useEntitlement } from "../../hooks/useEntitlement";
 import { usePositionStore } from "../../stores/positionStore";
 
 /** Whether the plan limits a map at `mapCenter` to 2D. Without any position, the first view counts as one. */

@@ -2,7 +2,7 @@ import type { Peak } from "@toposcope/shared/api";
 import { useTranslation } from "react-i18next";
 
 import type { ClimbedPeak } from "../../db/user/climbs";
-import { isAtLocation } from "../../hooks/useDistance";
+import { isAtLocation } from "../../hooks/details/useDistance";
 import { useFormat } from "../../hooks/useFormat";
 import { ChipRow } from "../details/ChipRow";
 import { formatDate } from "../details/detailText";

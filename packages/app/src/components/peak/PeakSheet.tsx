@@ -2,9 +2,9 @@ import type { Peak } from "@toposcope/shared/api";
 import countryNames from "countries-list/minimal/countries.en.min.json";
 import { useTranslation } from "react-i18next";
 
+import { useDistanceM } from "../../hooks/details/useDistance";
+import { usePeak } from "../../hooks/details/usePeak";
 import { usePeakClimbs } from "../../hooks/useClimbs";
-import { useDistanceM } from "../../hooks/useDistance";
-import { usePeak } from "../../hooks/usePeak";
 import { useMapStore } from "../../stores/mapStore";
 import { showOnMap } from "../../stores/selectionStore";
 import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";

@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { usePhotoUri } from "../../hooks/usePhotoUri";
+import { usePhotoUri } from "../../hooks/details/usePhotoUri";
 import { createStyles, spacing } from "../../theme";
 import { Icon, Skeleton, Text } from "../ui";
 

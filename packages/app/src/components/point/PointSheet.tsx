@@ -1,7 +1,7 @@
 import type { LatLon } from "@toposcope/shared/geo";
 import { useTranslation } from "react-i18next";
 
-import { useDistanceText } from "../../hooks/useDistance";
+import { useDistanceText } from "../../hooks/details/useDistance";
 import { useFormat } from "../../hooks/useFormat";
 import { useTerrainSample } from "../../hooks/useTerrainSample";
 import { radii } from "../../theme";

@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
-import { MAX_QUERY_LENGTH } from "../../hooks/useSearch";
+import { MAX_QUERY_LENGTH } from "../../hooks/search/useSearch";
 import { createStyles, fonts, radii, sizes, spacing, typography, useTheme } from "../../theme";
 import { IconButton } from "../ui";
 

@@ -1,8 +1,8 @@
 import type { LatLon } from "@toposcope/shared/geo";
 import { useTranslation } from "react-i18next";
 
+import { useSearch } from "../../hooks/search/useSearch";
 import { useErrorText } from "../../hooks/useErrorText";
-import { useSearch } from "../../hooks/useSearch";
 import { Banner, EmptyState, ListSkeleton } from "../ui";
 import { EntrySection, type EntryListProps } from "./EntrySection";
 

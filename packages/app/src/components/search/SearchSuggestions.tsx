@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { SUGGESTION_RADIUS_M } from "../../db/map/searchQueries";
-import { useNearbyEntries } from "../../hooks/useSearch";
+import { useNearbyEntries } from "../../hooks/search/useSearch";
 import { useRecentSearchStore } from "../../stores/recentSearchStore";
 import { showSnackbar } from "../../stores/snackbarStore";
 import { sizes, spacing } from "../../theme";

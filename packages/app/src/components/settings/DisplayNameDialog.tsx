@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useDisplayNameForm } from "../account/useDisplayNameForm";
+import { useDisplayNameForm } from "../../hooks/account/useDisplayNameForm";
 import { Dialog, DialogActions, TextField } from "../ui";
 
 interface DisplayNameDialogProps {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
+import { usePermissionPrompt } from "../../hooks/usePermissionPrompt";
 import {
   EXPLAINED_PERMISSIONS,
   type ExplainedPermission,
 } from "../onboarding/explainedPermissions";
-import { usePermissionPrompt } from "../onboarding/usePermissionPrompt";
 import { Icon, ListRow, type IconName } from "../ui";
 import { SettingsCard } from "./SettingsCard";
 

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { isPurchaseOwnedElsewhere } from "../../data/entitlementSync";
-import { useEntitlement } from "../../hooks/useEntitlement";
-import { useAccountEntitlementCheck } from "../../hooks/useEntitlementChecks";
+import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
+import { useAccountEntitlementCheck } from "../../hooks/entitlement/useEntitlementChecks";
 import { spacing } from "../../theme";
 import { formatDate } from "../details/detailText";
 import { openLink } from "../details/openLink";

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
+import { CODE_LENGTH } from "../../account/signInCode";
 import { createStyles, radii, spacing, useTheme } from "../../theme";
 import { Spinner, Text } from "../ui";
-import { CODE_LENGTH } from "./signInCode";
 
 interface CodeFieldProps {
   code: string;

@@ -3,15 +3,15 @@ import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useCodeEntry } from "../../hooks/account/useCodeEntry";
+import { useCodeRequest } from "../../hooks/account/useCodeRequest";
 import { useBackButton } from "../../hooks/useBackButton";
+import { useCountdown } from "../../hooks/useCountdown";
 import { showSnackbar } from "../../stores/snackbarStore";
 import { spacing } from "../../theme";
 import { Banner, Button, ErrorBanner, Text } from "../ui";
 import { CodeField } from "./CodeField";
 import { SignInStep } from "./SignInStep";
-import { useCodeEntry } from "./useCodeEntry";
-import { useCodeRequest } from "./useCodeRequest";
-import { useCountdown } from "./useCountdown";
 
 const RESEND_DELAY_S = 30;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { useDisplayNameForm } from "../../hooks/account/useDisplayNameForm";
 import { useUser } from "../../hooks/useUser";
-import { useDisplayNameForm } from "../account/useDisplayNameForm";
 import { Button, TextField } from "../ui";
 import { SignInStep } from "./SignInStep";
 

@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useCodeRequest } from "../../hooks/account/useCodeRequest";
 import { LegalLinks } from "../legal/LegalLinks";
 import { Button, TextField } from "../ui";
 import { SignInStep } from "./SignInStep";
-import { useCodeRequest } from "./useCodeRequest";
 
 /** Rejects obvious typing errors only. The server validates the address. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;

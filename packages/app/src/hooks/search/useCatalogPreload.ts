@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import type { LatLon } from "@toposcope/shared/geo";
 
-import { listSurroundingCatalogTiles, preloadCatalogTiles } from "../data/catalogPreload";
-import { useAppData } from "../providers/AppDataContext";
+import { listSurroundingCatalogTiles, preloadCatalogTiles } from "../../data/catalogPreload";
+import { useAppData } from "../../providers/AppDataContext";
 
 /** Makes the surroundings of `center` searchable offline. A failure is retried on reconnection. */
 export function useCatalogPreload(center: LatLon | null): { isLoading: boolean } {

@@ -2,9 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { verifySignInCode, type SignInResult } from "@toposcope/shared/api";
 import { useState } from "react";
 
+import { CODE_LENGTH, extractCode, MAX_ATTEMPT_COUNT } from "../../account/signInCode";
 import { getApiErrorCode } from "../../data/apiErrorCode";
 import { useAppData } from "../../providers/AppDataContext";
-import { CODE_LENGTH, extractCode, MAX_ATTEMPT_COUNT } from "./signInCode";
 
 type EntryStatus = "typing" | "checking" | "wrong" | "expired" | "locked" | "failed";
 

@@ -1,5 +1,5 @@
-import { usePermission } from "../../hooks/usePermission";
-import type { PermissionKind } from "../../services/permissionService";
+import type { PermissionKind } from "../services/permissionService";
+import { usePermission } from "./usePermission";
 
 /** Like `usePermission`, but background location first obtains the location permission that it needs. */
 export function usePermissionPrompt(kind: PermissionKind) {

@@ -1,10 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { recordStoreEntitlement, syncAccountEntitlement } from "../data/entitlementSync";
-import { useAppData } from "../providers/AppDataContext";
-import { useServices } from "../providers/ServicesContext";
-import { useEntitlementStore } from "../stores/entitlementStore";
-import { useUser } from "./useUser";
+import { recordStoreEntitlement, syncAccountEntitlement } from "../../data/entitlementSync";
+import { useAppData } from "../../providers/AppDataContext";
+import { useServices } from "../../providers/ServicesContext";
+import { useEntitlementStore } from "../../stores/entitlementStore";
+import { useUser } from "../useUser";
 
 const CHECK_INTERVAL_MS = 60 * 60 * 1000;
 

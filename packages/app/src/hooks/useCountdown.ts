@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useServices } from "../../providers/ServicesContext";
+import { useServices } from "../providers/ServicesContext";
 
 /** Counts whole seconds down from mounting. It reads the clock, so time in the mail app counts. */
 export function useCountdown(durationS: number) {

@@ -3,14 +3,14 @@ import { updateAccount } from "@toposcope/shared/api";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getApiErrorCode } from "../../data/apiErrorCode";
-import { useErrorText } from "../../hooks/useErrorText";
-import { useAppData } from "../../providers/AppDataContext";
 import {
   getDisplayNameLength,
   MAX_DISPLAY_NAME_LENGTH,
   MIN_DISPLAY_NAME_LENGTH,
-} from "./displayName";
+} from "../../account/displayName";
+import { getApiErrorCode } from "../../data/apiErrorCode";
+import { useAppData } from "../../providers/AppDataContext";
+import { useErrorText } from "../useErrorText";
 
 const LIMITS = { minLength: MIN_DISPLAY_NAME_LENGTH, maxLength: MAX_DISPLAY_NAME_LENGTH };
 

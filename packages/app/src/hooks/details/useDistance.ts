@@ -1,8 +1,8 @@
 import { getDistanceM, type LatLon } from "@toposcope/shared/geo";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "./useFormat";
-import { usePosition } from "./usePosition";
+import { useFormat } from "../useFormat";
+import { usePosition } from "../usePosition";
 
 /** A shorter distance is within the error of a fix. */
 const ARRIVAL_RADIUS_M = 20;

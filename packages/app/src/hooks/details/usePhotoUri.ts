@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { Photo } from "@toposcope/shared/api";
 import { fromByteArray } from "base64-js";
 
-import { useAppData } from "../providers/AppDataContext";
+import { useAppData } from "../../providers/AppDataContext";
 
 /** Reads a photo through map.db, so that it also shows offline, and returns a `data:` URI. */
 export function usePhotoUri({ url }: Photo) {

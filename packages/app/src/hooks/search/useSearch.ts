@@ -3,8 +3,8 @@ import { searchCatalog, type CatalogEntry } from "@toposcope/shared/api";
 import type { LatLon } from "@toposcope/shared/geo";
 import { useDebounce } from "use-debounce";
 
-import { listNearbyEntries, searchStoredEntries } from "../db/map/searchQueries";
-import { useAppData } from "../providers/AppDataContext";
+import { listNearbyEntries, searchStoredEntries } from "../../db/map/searchQueries";
+import { useAppData } from "../../providers/AppDataContext";
 import { useCatalogPreload } from "./useCatalogPreload";
 
 /** The API's limit of the `q` parameter. */

@@ -4,8 +4,8 @@ import { isAxiosError } from "axios";
 import { useTranslation } from "react-i18next";
 
 import { getApiErrorCode } from "../../data/apiErrorCode";
-import { useErrorText } from "../../hooks/useErrorText";
 import { useAppData } from "../../providers/AppDataContext";
+import { useErrorText } from "../useErrorText";
 
 /** Has the server mail a sign-in code, and words a failure. */
 export function useCodeRequest(onSent: (email: string) => void) {
