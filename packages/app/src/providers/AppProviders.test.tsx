@@ -72,6 +72,26 @@ describe("usePermission", () => {
     await waitFor(() => expect(result.current.state).toBe("granted"));
   });
 
+  it("returns undetermined when the check fails", async () => {
+    const getState = () => Promise.reject(new Error("No activity"));
+    const warn = jest.spyOn(console, "warn").mockImplementation();
+    const result = await renderHookWithServices(() => usePermission("camera"), {
+      permissions: { ...buildPermissions({}), getState },
+    });
+
+    await waitFor(() => expect(result.current.state).toBe("undetermined"));
+    warn.mockRestore();
+  });
+
+  it("resolves a failed request to undetermined", async () => {
+    const request = () => Promise.reject(new Error("No activity"));
+    const result = await renderHookWithServices(() => usePermission("notifications"), {
+      permissions: { ...buildPermissions({ notifications: "undetermined" }), request },
+    });
+
+    await expect(result.current.request()).resolves.toBe("undetermined");
+  });
+
   it("opens the system settings for a blocked permission", async () => {
     const permissions = { ...buildPermissions({ camera: "blocked" }), openSettings: jest.fn() };
     const result = await renderHookWithServices(() => usePermission("camera"), { permissions });
