@@ -61,6 +61,19 @@ test("peak above the map", async ({ api, page, phone }) => {
 test.describe("sheets without the map", () => {
   test.beforeEach(({ page }) => skipMapRendering(page));
 
+  test("earlier climb on a small phone", async ({ api, page, phone }) => {
+    const [peak] = await listAreaEntries(api, "peak");
+    await page.setViewportSize(SMALL_VIEWPORT);
+    await phone.launchApp();
+    await openBySearch(page, peak!.name);
+    await expandSheet(page);
+    await captureScreen(page, "details-peak-expanded-small", waitForSheet);
+
+    await page.getByTestId("peak-add-earlier-climb").click();
+    await page.getByRole("button", { name: "Previous month" }).click();
+    await captureScreen(page, "details-peak-climb-date");
+  });
+
   test("peak", async ({ api, page, phone }) => {
     const [peak] = await listAreaEntries(api, "peak");
     await phone.launchApp();
