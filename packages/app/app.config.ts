@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { createRunOncePlugin, withEntitlementsPlist } from "expo/config-plugins";
 
 const PURPOSE_TEXTS = {
   backgroundLocation:
@@ -29,10 +30,24 @@ interface AppVariant {
   allowsLocalCleartext: boolean;
 }
 
+/** expo-notifications and expo-widgets always add this entitlement. Every notification is local. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
+}
+
+/**
+ * Expo applies the plugin of expo-dev-client whenever it resolves, and npm hoists it from dev/.
+ * This empty plugin of the same name runs instead.
+ */
+const skipDevClientPlugin = createRunOncePlugin<void>((config) => config, "expo-dev-client");
+
 export function createAppConfig(variant: AppVariant): ExpoConfig {
   const { name, applicationId, assetDirectory, allowsLocalCleartext } = variant;
 
-  return {
+  return removePushEntitlement({
     name,
     slug: "toposcope",
     scheme: "toposcope",
@@ -108,12 +123,14 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
         { license: process.env.BACKGROUND_GEOLOCATION_ANDROID_LICENSE },
       ],
     ],
-  };
+  });
 }
 
-export default createAppConfig({
-  name: "Toposcope",
-  applicationId: "app.toposcope",
-  assetDirectory: "./assets",
-  allowsLocalCleartext: false,
-});
+export default skipDevClientPlugin(
+  createAppConfig({
+    name: "Toposcope",
+    applicationId: "app.toposcope",
+    assetDirectory: "./assets",
+    allowsLocalCleartext: false,
+  }),
+);
