@@ -12,12 +12,15 @@ import (
 	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/redis/go-redis/v9"
+
+	"toposcope/server/internal/redisdb"
 )
 
 var (
 	// connectionErrors are what the clients return for a connection that ended or stalled in use.
 	connectionErrors = []error{
-		io.EOF, io.ErrUnexpectedEOF, context.DeadlineExceeded, driver.ErrBadConn, pgconn.ErrConnClosed, redis.ErrPoolTimeout,
+		io.EOF, io.ErrUnexpectedEOF, context.DeadlineExceeded, driver.ErrBadConn, pgconn.ErrConnClosed,
+		redis.ErrPoolTimeout, redisdb.ErrUnavailable,
 	}
 	// too_many_connections, admin_shutdown, crash_shutdown and cannot_connect_now.
 	outageSQLStates = []string{"53300", "57P01", "57P02", "57P03"}

@@ -40,7 +40,7 @@ func (q *Queue) EnqueueTask(ctx context.Context, taskType string, payload any, o
 	task := asynq.NewTask(taskType, encoded, asynq.Queue(q.name), asynq.MaxRetry(defaultMaxRetryCount))
 	_, err = q.client.EnqueueContext(ctx, task, options...)
 	if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
-		return fmt.Errorf("enqueue task %q: %w", taskType, err)
+		return fmt.Errorf("enqueue task %q: %w: %w", taskType, redisdb.ErrUnavailable, err)
 	}
 	return nil
 }

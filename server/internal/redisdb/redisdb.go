@@ -11,6 +11,9 @@ import (
 	"github.com/redis/go-redis/v9"
 )
 
+// ErrUnavailable marks the failures of a library that keeps only the text of a Redis error.
+var ErrUnavailable = errors.New("cannot use Redis")
+
 // Client is a Redis connection pool with the namespace of this installation.
 type Client struct {
 	*redis.Client
