@@ -1,7 +1,7 @@
 version: "2"
 
 run:
-  build-tags: [reference]
+  build-tags: [faults, reference]
 
 linters:
   default: standard
