@@ -9,6 +9,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/unicode"
@@ -53,6 +54,10 @@ func ReadRows(source io.Reader, schema Schema) ([]Row, error) {
 	}
 	if len(text) > MaxSizeBytes {
 		return nil, fmt.Errorf("file exceeds the limit of %d MiB", MaxSizeBytes>>20)
+	}
+	// The decoder does not validate the text after a UTF-8 byte order mark.
+	if !utf8.Valid(text) || slices.Contains(text, 0) {
+		return nil, errors.New("read file as UTF-8 CSV: it has invalid UTF-8 or a NUL character")
 	}
 	lines := lineEndingReplacer.Replace(string(text))
 	for _, delimiter := range delimiters {

@@ -119,8 +119,11 @@ func (r *feedReader) validateReferences() error {
 }
 
 func (r *feedReader) buildFeed() (Feed, error) {
-	for _, trip := range r.trips {
+	for tripID, trip := range r.trips {
 		slices.SortFunc(trip.StopTimes, func(a, b StopTime) int { return a.sequence - b.sequence })
+		if err := trip.validateFrequencies(); err != nil {
+			return Feed{}, fmt.Errorf("trip_id %q: %w", tripID, err)
+		}
 	}
 	for _, route := range r.feed.Routes {
 		route.Trips = slices.DeleteFunc(route.Trips, func(trip *Trip) bool { return len(trip.StopTimes) < 2 })

@@ -8,6 +8,8 @@ import (
 	"toposcope/server/internal/schedule"
 )
 
+const maxHeadwayS = 24 * 60 * 60
+
 // frequency repeats a trip. Its times refer to the trip's first stop.
 type frequency struct {
 	startMinute int
@@ -30,11 +32,25 @@ func (r *feedReader) readFrequency(row record) error {
 		return fmt.Errorf("end_time: %w", err)
 	}
 	headwayS, err := strconv.Atoi(row.getField("headway_secs"))
-	if err != nil || headwayS <= 0 {
-		return fmt.Errorf("invalid headway_secs %q: expected a positive integer", row.getField("headway_secs"))
+	if err != nil || headwayS <= 0 || headwayS > maxHeadwayS {
+		return fmt.Errorf("invalid headway_secs %q: expected an integer from 1 to %d", row.getField("headway_secs"), maxHeadwayS)
 	}
 	isExact := row.getField("exact_times") == "1"
 	trip.frequencies = append(trip.frequencies, frequency{startMinute, endMinute, headwayS, isExact})
+	return nil
+}
+
+// validateFrequencies rejects a period that the travel time to a stop moves out of the service day.
+func (t *Trip) validateFrequencies() error {
+	for _, period := range t.frequencies {
+		for _, stopTime := range t.StopTimes {
+			offsetMinutes := stopTime.departureMinute - t.StopTimes[0].departureMinute
+			isValid := schedule.IsServiceTime(period.startMinute+offsetMinutes) && schedule.IsServiceTime(period.endMinute+offsetMinutes)
+			if stopTime.isDeparture && !isValid {
+				return fmt.Errorf("its frequency reaches stop_sequence %d outside 00:00 to 47:59", stopTime.sequence)
+			}
+		}
+	}
 	return nil
 }
 

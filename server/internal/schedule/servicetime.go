@@ -53,6 +53,11 @@ func ParseServiceTimes(text string) ([]string, error) {
 	return slices.Compact(times), nil
 }
 
+// IsServiceTime reports whether minutes is in the range that ParseServiceTime returns.
+func IsServiceTime(minutes int) bool {
+	return minutes >= 0 && minutes/60 <= maxServiceHour
+}
+
 // FormatServiceTime formats minutes after the start of the service date as HH:MM.
 func FormatServiceTime(minutes int) string {
 	return fmt.Sprintf("%02d:%02d", minutes/60, minutes%60)
