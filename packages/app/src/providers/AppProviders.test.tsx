@@ -93,7 +93,10 @@ describe("usePermission", () => {
   });
 
   it("opens the system settings for a blocked permission", async () => {
-    const permissions = { ...buildPermissions({ camera: "blocked" }), openSettings: jest.fn() };
+    const permissions = {
+      ...buildPermissions({ camera: "blocked" }),
+      openSettings: jest.fn(() => Promise.resolve()),
+    };
     const result = await renderHookWithServices(() => usePermission("camera"), { permissions });
 
     result.current.requestOrOpenSettings();
