@@ -1,4 +1,5 @@
 import { toRadians } from "../geo";
+import { advanceHysteresis, createHysteresis } from "../tracking/hysteresis";
 import { STEEP_GRADIENT } from "./estimatedTime";
 import type { ElevationSample } from "./route";
 
@@ -41,17 +42,13 @@ export function countAscent(profile: ProfilePoint[]): ElevationChange {
 /** Finds the highest and lowest points from which the profile turns by more than the hysteresis. */
 function findTurningIndexes(points: KnownPoint[]): number[] {
   const turningIndexes: number[] = [];
-  let direction = 0;
+  let hysteresis = createHysteresis(points[0]!.elevationM);
   let extremeIndex = 0;
   points.forEach((point, index) => {
-    const riseM = point.elevationM - points[extremeIndex]!.elevationM;
-    if (riseM * direction > 0) {
-      extremeIndex = index;
-    } else if (Math.abs(riseM) >= getHysteresisM(point)) {
-      turningIndexes.push(extremeIndex);
-      direction = Math.sign(riseM);
-      extremeIndex = index;
-    }
+    const next = advanceHysteresis(hysteresis, point.elevationM, getHysteresisM(point));
+    if (next.direction !== hysteresis.direction) turningIndexes.push(extremeIndex);
+    if (next.extremeM !== hysteresis.extremeM) extremeIndex = index;
+    hysteresis = next;
   });
   return turningIndexes;
 }

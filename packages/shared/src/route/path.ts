@@ -1,4 +1,5 @@
-import { getDistanceM, normalizeSignedAngle, type LatLon } from "../geo";
+import { getDistanceM, type LatLon } from "../geo";
+import { interpolatePosition } from "../tracking/fix";
 import type { SacGrade } from "./route";
 import { findSampleIndex } from "./samples";
 
@@ -38,9 +39,10 @@ export function interpolatePath(path: MeasuredPoint[], distanceM: number): Measu
   const start = path[index - 1] ?? end;
   const offset = (distanceM - start.distanceM) / (end.distanceM - start.distanceM || 1);
   const fraction = Math.max(0, Math.min(1, offset));
+  const { lat, lon } = interpolatePosition(start, end, fraction);
   return {
-    lat: start.lat + fraction * (end.lat - start.lat),
-    lon: normalizeSignedAngle(start.lon + fraction * normalizeSignedAngle(end.lon - start.lon)),
+    lat,
+    lon,
     elevationM:
       start.elevationM === null || end.elevationM === null
         ? null

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "../../theme";
 import { LayerSheet, type LayerPanel } from "../layers/LayerSheet";
+import { SteepnessFilterChip } from "../layers/SteepnessFilterChip";
 import { MapOverlay, ViewModeButton } from "../map";
 import { MapButton } from "../ui";
 
@@ -42,7 +43,10 @@ export function RouteMapControls({
           onPress={router.back}
           testID={`route-${exit}`}
         />
-        <MapOverlay style={styles.notices}>{notices}</MapOverlay>
+        <MapOverlay style={styles.notices}>
+          {notices}
+          <SteepnessFilterChip onPress={() => setLayerPanel("filter")} />
+        </MapOverlay>
         {trailing}
       </View>
       <View style={styles.row}>

@@ -2,7 +2,7 @@ import { buildRoute } from "../../../testing/buildRoute";
 import { openNodeDatabase } from "../../../testing/nodeDatabase";
 import type { Database } from "../database";
 import { openMigratedDatabase } from "../schema";
-import { countRoutes, deleteRoute, getRoute, listRoutes, renameRoute, saveRoute } from "./routes";
+import { deleteRoute, getRoute, listRoutes, renameRoute, saveRoute } from "./routes";
 import { USER_SCHEMA } from "./userSchema";
 
 const LATER_TIME = "2027-02-01T08:00:00.000Z";
@@ -62,5 +62,5 @@ it.each([0, 61])("refuses a name of %i characters", async (length) => {
 it("deletes a route", async () => {
   await deleteRoute(database, "route-1");
 
-  expect(await countRoutes(database)).toBe(0);
+  expect(await listRoutes(database)).toEqual([]);
 });

@@ -57,11 +57,6 @@ export async function listRoutes(database: SqlExecutor): Promise<RouteSummary[]>
   return rows.map((row) => ({ ...row, outline: JSON.parse(row.outline) as Outline }));
 }
 
-export async function countRoutes(database: SqlExecutor): Promise<number> {
-  const row = await database.getFirst<{ count: number }>("SELECT count(*) AS count FROM routes");
-  return row?.count ?? 0;
-}
-
 export async function renameRoute(
   database: SqlExecutor,
   { id, name, updatedAt }: Pick<Route, "id" | "name" | "updatedAt">,

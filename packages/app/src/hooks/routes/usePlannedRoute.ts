@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { MIN_WAYPOINT_COUNT, type RouteRequest } from "@toposcope/shared/route";
+import { MIN_WAYPOINT_COUNT, type PlannedRoute, type RouteRequest } from "@toposcope/shared/route";
 import type { TerrainService } from "@toposcope/shared/terrainService";
 
 import { useTerrainService } from "../../providers/TerrainProvider";
@@ -17,7 +17,7 @@ export function usePlannedRoute({ waypoints, profile }: RouteRequest) {
     queryFn: () => planRequest(terrainService, { waypoints, profile }),
     placeholderData: keepPreviousData,
     structuralSharing: false,
-    staleTime: ({ state }) => (state.data?.result?.isOptimal === false ? 0 : Infinity),
+    staleTime: ({ state }) => (isIncomplete(state.data?.result) ? 0 : Infinity),
     gcTime: RESULT_RETENTION_MS,
   });
 
@@ -31,6 +31,11 @@ export function usePlannedRoute({ waypoints, profile }: RouteRequest) {
     error,
     retry: () => void refetch(),
   };
+}
+
+/** A route that lacked trails or terrain is planned again on reconnection. */
+function isIncomplete(result: PlannedRoute | null | undefined): boolean {
+  return result ? !result.isOptimal || result.plan.unknownSlopeM > 0 : false;
 }
 
 async function planRequest(service: TerrainService, request: RouteRequest) {
