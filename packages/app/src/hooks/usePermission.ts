@@ -11,7 +11,8 @@ export interface Permission {
   isGranted: boolean;
   /** Shows the system prompt and resolves to the resulting state. Never rejects. */
   request: () => Promise<PermissionState>;
-  openSettings: () => void;
+  /** Never rejects. */
+  openSettings: () => Promise<void>;
   /** For an "Allow" button: opens the system settings when the permission is blocked. */
   requestOrOpenSettings: () => void;
 }
@@ -40,13 +41,16 @@ export function usePermission(kind: PermissionKind): Permission {
     return nextState;
   }, [kind, permissions, queryClient, showError]);
 
-  const openSettings = useCallback(
-    () => void permissions.openSettings().catch(showError),
-    [permissions, showError],
-  );
+  const openSettings = useCallback(async () => {
+    try {
+      await permissions.openSettings();
+    } catch (error) {
+      showError(error);
+    }
+  }, [permissions, showError]);
 
   const requestOrOpenSettings = useCallback(
-    () => (state === "blocked" ? openSettings() : void request()),
+    () => void (state === "blocked" ? openSettings() : request()),
     [openSettings, request, state],
   );
 

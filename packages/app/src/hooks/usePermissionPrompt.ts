@@ -15,6 +15,6 @@ export function usePermissionPrompt(kind: PermissionKind) {
   return {
     state: lacksLocation ? location.state : permission.state,
     request,
-    openSettings: permission.openSettings,
+    openSettings: () => void permission.openSettings(),
   };
 }

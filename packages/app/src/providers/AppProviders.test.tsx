@@ -89,7 +89,7 @@ describe("usePermission", () => {
       permissions: { ...buildPermissions({ notifications: "undetermined" }), request },
     });
 
-    await expect(result.current.request()).resolves.toBe("undetermined");
+    await act(() => expect(result.current.request()).resolves.toBe("undetermined"));
   });
 
   it("opens the system settings for a blocked permission", async () => {
