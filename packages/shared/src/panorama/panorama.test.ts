@@ -36,6 +36,9 @@ const source = createSyntheticSource({
     { ...buildPeak("far", 90, 20_000, 4000), importance: 0.9 },
     buildPeak("below-ridge", 90, 10_000, 950),
     buildPeak("above-ridge", 90, 10_000, 1020),
+    // The sight line over the near summit passes 200 m behind it at about 515 m.
+    buildPeak("behind-shoulder", 90, 5200, 503),
+    buildPeak("far-below-shoulder", 90, 5200, 480),
     buildPeak("no-elevation", 90, 19_000, null),
     // Sight lines over the sea pass 315 m above it at 80 km; without refraction, 371 m.
     buildPeak("below-horizon", 0, 80_000, 305),
@@ -73,6 +76,14 @@ describe("peaks", () => {
       expect(findPeak(id)).toBeUndefined();
     },
   );
+
+  it("includes a peak whose own shoulder hides less than 20 m of it", () => {
+    expect(findPeak("behind-shoulder")).toBeDefined();
+  });
+
+  it("excludes a peak whose own shoulder hides more than 20 m of it", () => {
+    expect(findPeak("far-below-shoulder")).toBeUndefined();
+  });
 
   it("lists the most important first", () => {
     expect(panorama.peaks[0]).toMatchObject({ id: "far", azimuthDeg: 90, distanceM: 20_000 });

@@ -8,7 +8,7 @@ import {
   sampleSurface,
   toAltitudeDeg,
 } from "./ray";
-import { createRayTracer, type RayTrace, type RayTracerOptions } from "./rayTracer";
+import { createRayTracer, type Crest, type RayTrace, type RayTracerOptions } from "./rayTracer";
 import type { Scene } from "./scene";
 import { MAX_TANGENT_DELTA } from "./sweep";
 import { HORIZON_STEP_DEG, PANORAMA_RADIUS_M, type VisiblePeak } from "./types";
@@ -24,6 +24,10 @@ const EXHAUSTIVE_TRACE: RayTracerOptions = {
 const CREST_TOLERANCE_M = 4;
 /** A swept crest beyond this fraction of a peak's distance can be the peak itself. */
 const SUMMIT_CREST_FRACTION = 0.98;
+/** Terrain this close to a peak is the mountain's own shoulder. */
+const SHOULDER_RADIUS_M = 300;
+/** A mountain is named when its shoulder hides no more than this height of its top. */
+const MAX_SHOULDER_OCCLUSION_M = 20;
 
 /** Returns the peaks in line of sight, most important first. */
 export function findVisiblePeaks(
@@ -48,10 +52,10 @@ export function findVisiblePeaks(
     const maxDistanceM = distanceM - IGNORED_END_DISTANCE_M;
     // The sweep rules out most peaks without a trace of their own.
     const nearestTrace = sweep[Math.round(azimuthDeg / HORIZON_STEP_DEG) % sweep.length]!;
-    if (isClearlyHidden(nearestTrace, tangent, maxDistanceM)) return null;
+    if (isClearlyHidden(nearestTrace, tangent, distanceM - SHOULDER_RADIUS_M)) return null;
     const { crests, gap } = traceRay(ray, maxDistanceM);
     const horizonTangent = crests[crests.length - 1]?.tangent ?? -Infinity;
-    if (gap || tangent < horizonTangent) return null;
+    if (gap || crests.some((crest) => isHiddenByCrest(crest, tangent, distanceM))) return null;
 
     // A summit that the model places behind a ridge is drawn on that ridge.
     const drawnTangent = Math.max(getTangent(scene, surfaceElevationM, distanceM), horizonTangent);
@@ -70,6 +74,11 @@ export function findVisiblePeaks(
     .map(toVisiblePeak)
     .filter((peak) => peak !== null)
     .sort((a, b) => b.importance - a.importance);
+}
+
+function isHiddenByCrest(crest: Crest, tangent: number, distanceM: number): boolean {
+  const isShoulder = distanceM - crest.distanceM <= Math.min(SHOULDER_RADIUS_M, distanceM / 2);
+  return (crest.tangent - tangent) * distanceM > (isShoulder ? MAX_SHOULDER_OCCLUSION_M : 0);
 }
 
 function isClearlyHidden({ crests }: RayTrace, tangent: number, maxDistanceM: number): boolean {
