@@ -1,5 +1,6 @@
 import { Command } from "commander";
 
+import { alignCommand } from "./commands/align";
 import { flyoverCommand } from "./commands/flyover";
 import { gpxCommand } from "./commands/gpx";
 import { panoramaCommand } from "./commands/panorama";
@@ -10,6 +11,7 @@ import { trackCommand } from "./commands/track";
 import { selectOfflineFile } from "./session";
 
 const COMMANDS = [
+  alignCommand,
   flyoverCommand,
   gpxCommand,
   panoramaCommand,

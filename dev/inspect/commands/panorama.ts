@@ -2,7 +2,8 @@ import { Command } from "commander";
 
 import { parseLatitude, parseLongitude } from "../arguments";
 import { printJson } from "../json";
-import { API_URL, runInSession } from "../session";
+import { requirePanorama } from "../requirePanorama";
+import { runInSession } from "../session";
 
 export const panoramaCommand = new Command("panorama")
   .description("list every peak that is visible from a position")
@@ -11,21 +12,9 @@ export const panoramaCommand = new Command("panorama")
   .action(printVisiblePeaks);
 
 async function printVisiblePeaks(lat: number, lon: number): Promise<void> {
-  const { eyeElevationM, gaps, isCatalogComplete, peaks } = await runInSession(
-    ({ terrainService }) => terrainService.computePanorama({ lat, lon }),
+  const { peaks } = await runInSession(({ terrainService }) =>
+    requirePanorama(terrainService, { lat, lon }),
   );
-
-  const isTerrainLoaded = gaps.every((gap) => gap.cause !== "notLoaded");
-  if (eyeElevationM === null) {
-    throw new Error(
-      isTerrainLoaded
-        ? `The server has no terrain at ${lat}, ${lon}.`
-        : `Cannot load the terrain at ${lat}, ${lon}: check that the server runs at API_URL ${API_URL}.`,
-    );
-  }
-  if (!isTerrainLoaded || !isCatalogComplete) {
-    console.error("warning: some tiles could not be loaded, so peaks may be missing.");
-  }
   printJson({
     peaks: peaks.map(({ id, name, azimuthDeg, distanceM }) => ({
       id,

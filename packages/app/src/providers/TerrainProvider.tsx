@@ -20,6 +20,7 @@ function createRemoteService(client: PageClient<TerrainService>): TerrainService
   return {
     computePanorama: client.bindMethod("computePanorama"),
     renderPanoramaImage: client.bindMethod("renderPanoramaImage"),
+    alignSkyline: client.bindMethod("alignSkyline"),
     renderAerialView: client.bindMethod("renderAerialView"),
     sampleTerrain: client.bindMethod("sampleTerrain"),
     planRoute: client.bindMethod("planRoute"),

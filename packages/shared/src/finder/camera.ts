@@ -106,3 +106,7 @@ export function unprojectFromScreen(point: Point, pose: Pose, lens: Lens): Direc
     altitudeDeg: toDegrees(Math.atan2(up, Math.hypot(right, ahead))),
   };
 }
+
+export function getHorizontalFovDeg(size: Size, focalLength35mm: number): number {
+  return 2 * toDegrees(Math.atan2(size.width / 2, getFocalPx(size, focalLength35mm)));
+}

@@ -1,4 +1,5 @@
 export * from "./camera";
+export * from "./dragCalibration";
 export * from "./labelLayout";
 export { getMaxLabelLengthPx, type LabelSide } from "./labelRow";
 export { MAX_LABEL_COUNT, selectLabelledPeaks } from "./labelSelection";

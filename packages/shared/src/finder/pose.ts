@@ -1,4 +1,4 @@
-import { normalizeAzimuth, toDegrees, toRadians } from "../geo";
+import { normalizeAzimuth, normalizeSignedAngle, toDegrees, toRadians } from "../geo";
 import {
   createRotation,
   getRotationAngleDeg,
@@ -93,4 +93,37 @@ export function getHeadingDeg(pose: Pose): number {
   const forward = 2 * Math.cos(pitchRad) + Math.cos(rollRad);
   const sideways = -Math.sin(pitchRad) * Math.sin(rollRad);
   return normalizeAzimuth(pose.azimuthDeg + toDegrees(Math.atan2(sideways, forward)));
+}
+
+/** Returns the clockwise rotation, 0°, 90°, 180° or 270°, that puts a frame's sky on top. */
+export function getUprightRotationDeg({ rollDeg }: Pose): number {
+  return normalizeAzimuth(Math.round(rollDeg / 90) * 90);
+}
+
+/** Returns the largest change of azimuth, pitch or roll. */
+export function getPoseChangeDeg(from: Pose, to: Pose): number {
+  return Math.max(
+    Math.abs(normalizeSignedAngle(to.azimuthDeg - from.azimuthDeg)),
+    Math.abs(to.pitchDeg - from.pitchDeg),
+    Math.abs(normalizeSignedAngle(to.rollDeg - from.rollDeg)),
+  );
+}
+
+/** `calibration` holds the angles that are added to the sensor's. */
+export function applyCalibration(sensorPose: Pose, calibration: Pose): Pose {
+  "worklet";
+  return {
+    azimuthDeg: normalizeAzimuth(sensorPose.azimuthDeg + calibration.azimuthDeg),
+    pitchDeg: sensorPose.pitchDeg + calibration.pitchDeg,
+    rollDeg: sensorPose.rollDeg + calibration.rollDeg,
+  };
+}
+
+/** The inverse of `applyCalibration`. */
+export function getCalibration(sensorPose: Pose, truePose: Pose): Pose {
+  return {
+    azimuthDeg: normalizeSignedAngle(truePose.azimuthDeg - sensorPose.azimuthDeg),
+    pitchDeg: truePose.pitchDeg - sensorPose.pitchDeg,
+    rollDeg: normalizeSignedAngle(truePose.rollDeg - sensorPose.rollDeg),
+  };
 }

@@ -53,7 +53,7 @@ export function buildRidgePath(sections: RidgePoint[][], pose: Pose, lens: Lens)
   for (const points of sections) {
     const halfWidthDeg = (points[points.length - 1]![0] - points[0]![0]) / 2;
     const bearingDeg = normalizeSignedAngle(points[0]![0] + halfWidthDeg - pose.azimuthDeg);
-    if (Math.abs(bearingDeg) > halfSpanDeg + halfWidthDeg) continue;
+    if (Math.abs(bearingDeg) > halfSpanDeg + Math.abs(halfWidthDeg)) continue;
 
     let command = "M";
     for (const [azimuthDeg, altitudeDeg] of points) {

@@ -1,5 +1,6 @@
 import { listGaps } from "./gaps";
 import { listImageBounds } from "./image/imageLayout";
+import { limitPanoramaSize } from "./messageLimit";
 import type { PeakCatalog } from "./peakCatalog";
 import { roundAngle, toAltitudeDeg } from "./ray";
 import type { RayTrace } from "./rayTracer";
@@ -14,7 +15,7 @@ export function computePanorama(scene: Scene, catalog: PeakCatalog): Panorama {
 
   const sweep = sweepHorizon(scene);
   const horizonAltitudesDeg = sweep.map(getHorizonAltitudeDeg);
-  return {
+  return limitPanoramaSize({
     viewpoint: scene.viewpoint,
     eyeElevationM: scene.eyeElevationM,
     peaks: findVisiblePeaks(scene, catalog.peaks, sweep),
@@ -23,7 +24,20 @@ export function computePanorama(scene: Scene, catalog: PeakCatalog): Panorama {
     horizonAltitudesDeg,
     gaps: listGaps(scene, sweep),
     imageBounds: listImageBounds(horizonAltitudesDeg),
-  };
+  });
+}
+
+/** Returns `Panorama.horizonAltitudesDeg` for the ridges within each of `visibilitiesM`. */
+export function computeHorizons(scene: Scene, visibilitiesM: number[]): number[][] {
+  const sweep = Number.isNaN(scene.eyeElevationM) ? [] : sweepHorizon(scene);
+  return visibilitiesM.map((visibilityM) =>
+    sweep.map((trace) => {
+      const crests = trace.crests.filter(
+        (crest, index) => index === 0 || crest.distanceM <= visibilityM,
+      );
+      return getHorizonAltitudeDeg({ ...trace, crests });
+    }),
+  );
 }
 
 function getHorizonAltitudeDeg({ crests }: RayTrace): number {

@@ -74,6 +74,8 @@ export interface Panorama {
 
 export interface PanoramaImageRequest {
   viewpoint: LatLon;
-  /** An element of `Panorama.imageBounds`. */
+  /** An element of `Panorama.imageBounds`, or of `subdivideBounds` for the same `magnification`. */
   bounds: AngularBounds;
+  /** Multiplies the resolution. Defaults to 1. */
+  magnification?: number;
 }

@@ -1,7 +1,10 @@
+import { toByteArray } from "base64-js";
+
 import type { FlyoverPath } from "../api";
 import { planFlyover, type FlyoverSource } from "../flyover";
 import type { LatLon } from "../geo";
 import {
+  computeHorizons,
   computePanorama,
   loadPeakCatalog,
   loadScene,
@@ -26,6 +29,12 @@ import {
 } from "../route";
 import { Router } from "../routing";
 import {
+  ALIGNMENT_VISIBILITIES_M,
+  alignSkyline,
+  type Alignment,
+  type FrameGeometry,
+} from "../skyline";
+import {
   createElevationLoader,
   sampleTerrain,
   type ElevationLoader,
@@ -35,11 +44,18 @@ import {
 } from "../terrain";
 import type { TileReader } from "../tiles";
 
+export interface AlignmentRequest extends FrameGeometry {
+  viewpoint: LatLon;
+  /** A JPEG or PNG file without EXIF rotation. */
+  imageBase64: string;
+}
+
 /** The computations that run in the terrain page. Each takes and returns one JSON value. */
 export type TerrainService = {
   /** Tiles that cannot be loaded are reported in the result, and retried by the next call. */
   computePanorama: (viewpoint: LatLon) => Promise<Panorama>;
   renderPanoramaImage: (request: PanoramaImageRequest) => Promise<PanoramaImage>;
+  alignSkyline: (request: AlignmentRequest) => Promise<Alignment>;
   /** Resolves to null where the server has no terrain. */
   renderAerialView: (summits: Summit[]) => Promise<AerialView | null>;
   /** A sample is null where the server has no terrain. Rejects when a tile cannot be loaded. */
@@ -92,8 +108,14 @@ export function createTerrainService({
       ]);
       return computePanorama(scene, catalog);
     },
-    async renderPanoramaImage({ viewpoint, bounds }) {
-      return { bounds, uri: await encodeImage(renderImage(await getScene(viewpoint), bounds)) };
+    async renderPanoramaImage({ viewpoint, bounds, magnification }) {
+      const image = renderImage(await getScene(viewpoint), bounds, magnification);
+      return { bounds, uri: await encodeImage(image) };
+    },
+    async alignSkyline({ viewpoint, imageBase64, ...geometry }) {
+      const image = await decodeImage(toByteArray(imageBase64));
+      const horizons = computeHorizons(await getScene(viewpoint), ALIGNMENT_VISIBILITIES_M);
+      return alignSkyline(image, geometry, horizons);
     },
     renderAerialView: (summits) => renderAerialView(loader, summits, encodeImage),
     sampleTerrain: (points) => sampleTerrain(loader, points),

@@ -1,3 +1,4 @@
 export * from "./syntheticNetwork";
+export * from "./syntheticPhoto";
 export * from "./syntheticTerrain";
 export * from "./syntheticTrack";

@@ -11,7 +11,6 @@ import {
 import type { Scene } from "../scene";
 import { PANORAMA_RADIUS_M } from "../types";
 import { sampleGroundTexture } from "./groundTexture";
-import { PIXELS_PER_DEGREE } from "./imageLayout";
 import type { ColumnView } from "./shader";
 
 const FIRST_DISTANCE_M = 3;
@@ -41,11 +40,16 @@ export interface DepthColumn {
 }
 
 /** Returns a function that casts one column of an image whose top edge is at `maxAltitudeDeg`. */
-export function createColumnCaster(scene: Scene, maxAltitudeDeg: number, height: number) {
+export function createColumnCaster(
+  scene: Scene,
+  maxAltitudeDeg: number,
+  height: number,
+  pxPerDeg: number,
+) {
   const rowTangents = Float64Array.from({ length: height }, (_, row) =>
-    Math.tan(toRadians(maxAltitudeDeg - (row + 0.5) / PIXELS_PER_DEGREE)),
+    Math.tan(toRadians(maxAltitudeDeg - (row + 0.5) / pxPerDeg)),
   );
-  const toY = (tangent: number) => (maxAltitudeDeg - toAltitudeDeg(tangent)) * PIXELS_PER_DEGREE;
+  const toY = (tangent: number) => (maxAltitudeDeg - toAltitudeDeg(tangent)) * pxPerDeg;
 
   return (view: ColumnView): DepthColumn => {
     const distancesM = new Float32Array(height);

@@ -34,3 +34,22 @@ export function listImageBounds(horizonAltitudesDeg: number[]): AngularBounds[] 
   }
   return imageBounds;
 }
+
+/** Divides an image into those that cover it at `magnification`, each of about the same size in pixels. */
+export function subdivideBounds(bounds: AngularBounds, magnification: number): AngularBounds[] {
+  const leftDeg = bounds.startAzimuthDeg + OVERLAP_DEG;
+  const topDeg = bounds.maxAltitudeDeg - OVERLAP_DEG;
+  const widthDeg = SECTOR_WIDTH_DEG / magnification;
+  const heightDeg = (topDeg - bounds.minAltitudeDeg - OVERLAP_DEG) / magnification;
+  const overlapDeg = OVERLAP_DEG / magnification;
+  return Array.from({ length: magnification ** 2 }, (_, index) => {
+    const column = index % magnification;
+    const row = Math.floor(index / magnification);
+    return {
+      startAzimuthDeg: leftDeg + column * widthDeg - overlapDeg,
+      endAzimuthDeg: leftDeg + (column + 1) * widthDeg + overlapDeg,
+      minAltitudeDeg: topDeg - (row + 1) * heightDeg - overlapDeg,
+      maxAltitudeDeg: topDeg - row * heightDeg + overlapDeg,
+    };
+  });
+}

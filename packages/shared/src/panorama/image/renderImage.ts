@@ -15,15 +15,16 @@ const OUTLINE_WIDTH_PX = 1.4;
 const FADE_START = 0.85;
 
 /** Draws the shaded terrain within `bounds`. The sky stays transparent. */
-export function renderImage(scene: Scene, bounds: AngularBounds): RgbaImage {
-  const width = Math.round((bounds.endAzimuthDeg - bounds.startAzimuthDeg) * PIXELS_PER_DEGREE);
-  const height = Math.round((bounds.maxAltitudeDeg - bounds.minAltitudeDeg) * PIXELS_PER_DEGREE);
+export function renderImage(scene: Scene, bounds: AngularBounds, magnification = 1): RgbaImage {
+  const pxPerDeg = PIXELS_PER_DEGREE * magnification;
+  const width = Math.round((bounds.endAzimuthDeg - bounds.startAzimuthDeg) * pxPerDeg);
+  const height = Math.round((bounds.maxAltitudeDeg - bounds.minAltitudeDeg) * pxPerDeg);
   const image = { width, height, data: new Uint8ClampedArray(width * height * 4) };
   if (Number.isNaN(scene.eyeElevationM)) return image;
 
-  const castColumn = createColumnCaster(scene, bounds.maxAltitudeDeg, height);
+  const castColumn = createColumnCaster(scene, bounds.maxAltitudeDeg, height, pxPerDeg);
   for (let x = 0; x < width; x++) {
-    const azimuthDeg = bounds.startAzimuthDeg + (x + 0.5) / PIXELS_PER_DEGREE;
+    const azimuthDeg = bounds.startAzimuthDeg + (x + 0.5) / pxPerDeg;
     const ray = createRay(scene.viewpoint, azimuthDeg);
     const view = createColumnView(scene, ray, azimuthDeg);
     const column = castColumn(view);
