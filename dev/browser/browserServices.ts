@@ -10,6 +10,7 @@ import { attachSimulatorToWindow, useSimulatorStore } from "../simulator/simulat
 import { attachArrowKeys } from "./arrowKeys";
 import { browserDownloads } from "./browserDownloads";
 import { browserFiles } from "./browserFiles";
+import { captureBrowserView } from "./browserViewCapture";
 import { SimulatedCameraFeed } from "./camera/SimulatedCameraFeed";
 import { IframePageHost } from "./IframePageHost";
 import {
@@ -37,6 +38,7 @@ export function createBrowserServices(): Services {
     backgroundLocation: simulatedBackgroundLocation,
     billing: new FakeBilling(simulatedClock),
     CameraFeed: SimulatedCameraFeed,
+    captureView: captureBrowserView,
     clock: simulatedClock,
     connectivity: simulatedConnectivity,
     deleteDatabase: deleteDatabaseAsync,

@@ -17,6 +17,7 @@ function getSensedPose(state: SimulatorState): Pose {
   return {
     ...truePose,
     azimuthDeg: normalizeAzimuth(truePose.azimuthDeg + state.pose.compassErrorDeg),
+    pitchDeg: truePose.pitchDeg + state.pose.pitchErrorDeg,
   };
 }
 

@@ -19,6 +19,8 @@ export interface SimulatedPose {
   compassAccuracy: "good" | "poor";
   /** The azimuth that the compass reports, minus the true one. */
   compassErrorDeg: number;
+  /** The pitch that the sensors report, minus the true one. */
+  pitchErrorDeg: number;
   /** Read when the Finder first opens. */
   hasCompass: boolean;
 }
@@ -36,6 +38,8 @@ export interface SimulatorState {
   freeStorageBytes: number;
   /** "searching" delivers no fix; "disabled" reports that location services are off. */
   gps: "available" | "searching" | "disabled";
+  /** Hides the terrain from the camera. */
+  isFoggy: boolean;
   /** While false, every API request fails. */
   isOnline: boolean;
   /** While true, the app sees `purchases` only after a restore, as on a new phone. */
@@ -61,6 +65,7 @@ export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
   fixedTimeMs: null,
   freeStorageBytes: 41e9,
   gps: "available",
+  isFoggy: false,
   isOnline: true,
   needsRestore: false,
   permissionAnswers: {
@@ -81,6 +86,7 @@ export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
     rollDeg: 0,
     compassAccuracy: "good",
     compassErrorDeg: 0,
+    pitchErrorDeg: 0,
     hasCompass: true,
   },
   position: null,

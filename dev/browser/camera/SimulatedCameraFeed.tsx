@@ -2,22 +2,25 @@ import { usePanorama } from "@toposcope/app/src/hooks/finder/usePanorama";
 import { usePanoramaImages } from "@toposcope/app/src/hooks/finder/usePanoramaImages";
 import { useViewpoint } from "@toposcope/app/src/hooks/finder/useViewpoint";
 import { useLayoutSize } from "@toposcope/app/src/hooks/useLayoutSize";
-import type { CameraFeedProps } from "@toposcope/app/src/services/cameraFeed";
+import { useWaitUntil } from "@toposcope/app/src/hooks/useWaitUntil";
+import type { CameraFeedProps, CameraFrame } from "@toposcope/app/src/services/cameraFeed";
 import { getFocalPx, type Lens } from "@toposcope/shared/finder";
 import type { PanoramaImage } from "@toposcope/shared/panorama";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/shallow";
 
 import { useSimulatorStore } from "../../simulator/simulatorStore";
 import { getSimulatedPosition } from "../simulatedLocation";
 import { getTruePose } from "../simulatedOrientation";
-import { drawCameraFrame, type DecodedImage } from "./drawCameraFrame";
+import { drawCameraFrame, drawFog, type DecodedImage } from "./drawCameraFrame";
 
 /** Differs from the app's default, so that labels align only when the measurement is applied. */
 const FOCAL_LENGTH_35MM = 24;
 const AZIMUTH_STEP_DEG = 15;
 const IMAGE_RANGE_DEG = 45;
+/** Sectors arrive nearest first, and this many cover the screen at any roll. */
+const MIN_SECTOR_COUNT = 6;
 
 const decodedImages = new WeakMap<PanoramaImage, DecodedImage>();
 
@@ -48,14 +51,32 @@ function useSurroundings(onError: (error: Error) => void): DecodedImage[] {
   return decoded;
 }
 
+function encodeFrame(source: HTMLCanvasElement, height: number): CameraFrame {
+  const width = Math.round((height * source.width) / source.height);
+  const canvas = Object.assign(document.createElement("canvas"), { width, height });
+  canvas.getContext("2d")?.drawImage(source, 0, 0, width, height);
+  return { width, height, jpegBase64: canvas.toDataURL("image/jpeg").split(",")[1]! };
+}
+
 /** Shows the product's own terrain rendering from the simulated phone's true position and pose. */
-export function SimulatedCameraFeed({ onFocalLength, onError }: CameraFeedProps) {
+export function SimulatedCameraFeed({ ref, onFocalLength, onError }: CameraFeedProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [size, handleLayout] = useLayoutSize();
   const images = useSurroundings(onError);
   const pose = useSimulatorStore(useShallow(getTruePose));
   const width = Math.round(size.width * window.devicePixelRatio);
   const height = Math.round(size.height * window.devicePixelRatio);
+  const isFoggy = useSimulatorStore((state) => state.isFoggy);
+  const sectorCount = new Set(images.map(({ bounds }) => bounds.startAzimuthDeg)).size;
+  const waitUntilReady = useWaitUntil(sectorCount >= MIN_SECTOR_COUNT);
+
+  useImperativeHandle(ref, () => ({
+    async captureFrame({ heightPx }) {
+      await waitUntilReady();
+      if (!canvasRef.current) throw new Error("The camera was unmounted before the capture");
+      return encodeFrame(canvasRef.current, heightPx);
+    },
+  }));
 
   useEffect(() => {
     onFocalLength?.(FOCAL_LENGTH_35MM);
@@ -66,8 +87,9 @@ export function SimulatedCameraFeed({ onFocalLength, onError }: CameraFeedProps)
     if (!context) return;
     const focalPx = getFocalPx({ width, height }, FOCAL_LENGTH_35MM);
     const lens: Lens = { width, height, focalPx, projection: "perspective" };
-    drawCameraFrame(context, images, pose, lens);
-  }, [height, images, pose, width]);
+    if (isFoggy) drawFog(context, lens);
+    else drawCameraFrame(context, images, pose, lens);
+  }, [height, images, isFoggy, pose, width]);
 
   return (
     <View onLayout={handleLayout} style={StyleSheet.absoluteFill} testID="simulated-camera">
@@ -76,7 +98,7 @@ export function SimulatedCameraFeed({ onFocalLength, onError }: CameraFeedProps)
         width={width}
         height={height}
         style={size}
-        data-sector-count={new Set(images.map(({ bounds }) => bounds.startAzimuthDeg)).size}
+        data-sector-count={sectorCount}
       />
     </View>
   );

@@ -82,3 +82,9 @@ export function drawCameraFrame(
   drawSky(context, pose, lens);
   for (const image of images) drawTerrain(context, image, pose, lens);
 }
+
+export function drawFog(context: CanvasRenderingContext2D, lens: Lens): void {
+  context.resetTransform();
+  context.fillStyle = "#aab3bd";
+  context.fillRect(0, 0, lens.width, lens.height);
+}

@@ -21,6 +21,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     backgroundLocation: new FakeBackgroundLocation(),
     billing: unavailableBilling,
     CameraFeed: () => null,
+    captureView: () => Promise.resolve("file:///capture.jpg"),
     clock: { now: () => new Date("2027-01-15T12:00:00Z") },
     connectivity: buildConnectivity(true),
     deleteDatabase: () => Promise.resolve(),

@@ -38,7 +38,8 @@ async function setCalibration(page: Page, calibrationDeg: number): Promise<void>
 
 test("labels a known summit within 3° after calibration", async ({ page, phone, summit }) => {
   const pose = { azimuthDeg: summit.azimuthDeg, compassErrorDeg: 9 };
-  await phone.launchApp({ path: "/finder", simulator: { pose } });
+  // Fog keeps the automatic alignment from correcting the error.
+  await phone.launchApp({ path: "/finder", simulator: { pose, isFoggy: true } });
   await expect.poll(() => measureLabelErrorDeg(page, summit.id)).toBeCloseTo(9, 0);
 
   await setCalibration(page, -9);

@@ -1,31 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "../fixtures";
-import { dragPanorama } from "../helpers/finder";
+import { dragPanorama, waitForCameraPicture, waitForPanorama } from "../helpers/finder";
 import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
-
-/** Sectors arrive nearest first, and this many cover the screen at any roll. */
-const MIN_SECTOR_COUNT = 6;
-
-async function waitForCameraPicture(page: Page): Promise<void> {
-  const canvas = page.getByTestId("simulated-camera").locator("canvas");
-  await expect
-    .poll(async () => Number(await canvas.getAttribute("data-sector-count")))
-    .toBeGreaterThanOrEqual(MIN_SECTOR_COUNT);
-}
-
-async function waitForPanorama(page: Page): Promise<void> {
-  const images = page.getByTestId("finder-panorama").locator("img");
-  const isScreenCovered = () =>
-    images.evaluateAll((elements) => {
-      const boxes = elements.map((element) => element.getBoundingClientRect());
-      return boxes.some(({ left }) => left <= 0) && boxes.some(({ right }) => right >= innerWidth);
-    });
-  await expect.poll(isScreenCovered).toBe(true);
-  await images.evaluateAll((elements: HTMLImageElement[]) =>
-    Promise.all(elements.map((image) => image.decode())),
-  );
-}
 
 async function captureState(page: Page, text: string, name: string): Promise<void> {
   await expect(page.getByText(text)).toBeVisible();
@@ -67,7 +44,7 @@ test("small screen in imperial units", async ({ page, phone }) => {
     simulator: { pose: { compassErrorDeg: -12.5 } },
     stores: {
       "toposcope.settings": { unitSystem: "imperial" },
-      "toposcope.finder": { calibrationDeg: 12.5 },
+      "toposcope.finder": { calibration: { azimuthDeg: 12.5, pitchDeg: 0, rollDeg: 0 } },
     },
   });
   await waitForCameraPicture(page);

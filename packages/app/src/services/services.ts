@@ -16,6 +16,7 @@ import type { LockScreenService } from "./lockScreenService";
 import type { OrientationService } from "./orientationService";
 import type { PageHostProps } from "./pageHost";
 import type { PermissionService } from "./permissionService";
+import type { CaptureView } from "./viewCapture";
 
 /** Every device dependency of the app. Components read it with `useServices`. */
 export interface Services {
@@ -24,6 +25,7 @@ export interface Services {
   backgroundLocation: BackgroundLocationService;
   billing: Billing;
   CameraFeed: ComponentType<CameraFeedProps>;
+  captureView: CaptureView;
   clock: Clock;
   connectivity: ConnectivityService;
   deleteDatabase: (fileName: string) => Promise<void>;

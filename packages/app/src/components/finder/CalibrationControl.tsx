@@ -2,63 +2,82 @@ import { formatNumber } from "@toposcope/shared/units";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useFinderStore } from "../../stores/finderStore";
-import { sizes, spacing } from "../../theme";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
+import { NO_CALIBRATION, useFinderStore } from "../../stores/finderStore";
+import { sizes } from "../../theme";
 import { Icon, Slider, Text, Touchable } from "../ui";
 
-const MAX_CALIBRATION_DEG = 15;
-const MAX_FONT_SCALE = 1.3;
+const MAX_SLIDER_DEG = 15;
+const MIN_SHOWN_PITCH_DEG = 0.25;
+
+function formatOffset(offsetDeg: number): string {
+  return `${offsetDeg >= 0.05 ? "+" : ""}${formatNumber(offsetDeg, 1)}°`;
+}
 
 export function CalibrationControl() {
   const { t } = useTranslation();
-  const calibrationDeg = useFinderStore((state) => state.calibrationDeg);
-  const setCalibrationDeg = useFinderStore((state) => state.setCalibrationDeg);
-  const valueText = `${calibrationDeg > 0 ? "+" : ""}${formatNumber(calibrationDeg, 1)}°`;
+  const isNarrowScreen = useIsNarrowScreen();
+  const { azimuthDeg, pitchDeg, rollDeg } = useFinderStore((state) => state.calibration);
+  const updateCalibration = useFinderStore((state) => state.updateCalibration);
+  const isCalibrated = azimuthDeg !== 0 || pitchDeg !== 0 || rollDeg !== 0;
+  const showsPitch = Math.abs(pitchDeg) >= MIN_SHOWN_PITCH_DEG;
+  const valueProps = {
+    variant: "label",
+    allowFontScaling: false,
+    style: styles.valueText,
+  } as const;
 
   return (
-    <View style={styles.row}>
-      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {t("finder.calibration")}
-      </Text>
+    <View style={styles.control}>
+      <View style={styles.labelRow}>
+        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+          {!(isNarrowScreen && showsPitch) && t("finder.calibration")}
+        </Text>
+        <Touchable
+          aria-label={t("finder.resetCalibration")}
+          disabled={!isCalibrated}
+          onPress={() => updateCalibration(NO_CALIBRATION)}
+          style={styles.value}
+          testID="finder-calibration-value"
+        >
+          <Text {...valueProps}>{formatOffset(azimuthDeg)}</Text>
+          {showsPitch && (
+            <View style={styles.pitch}>
+              <Icon name="swap-vertical" size={13} color="caption" />
+              <Text {...valueProps}>{formatOffset(pitchDeg)}</Text>
+            </View>
+          )}
+          {isCalibrated && <Icon name="close-circle" size={16} color="caption" />}
+        </Touchable>
+      </View>
       <Slider
-        value={calibrationDeg}
-        min={-MAX_CALIBRATION_DEG}
-        max={MAX_CALIBRATION_DEG}
+        value={azimuthDeg}
+        min={-MAX_SLIDER_DEG}
+        max={MAX_SLIDER_DEG}
         step={0.1}
         origin={0}
-        onChange={setCalibrationDeg}
+        onChange={(value) => updateCalibration({ azimuthDeg: value })}
         accessibilityLabel={t("finder.calibration")}
-        valueText={valueText}
-        style={styles.slider}
+        valueText={formatOffset(azimuthDeg)}
         testID="finder-calibration-slider"
       />
-      <Touchable
-        aria-label={t("finder.resetCalibration")}
-        disabled={calibrationDeg === 0}
-        onPress={() => setCalibrationDeg(0)}
-        style={styles.value}
-        testID="finder-calibration-value"
-      >
-        <Text variant="label" allowFontScaling={false} style={styles.valueText}>
-          {valueText}
-        </Text>
-        {calibrationDeg !== 0 && <Icon name="close-circle" size={16} color="caption" />}
-      </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  slider: { flex: 1, marginLeft: spacing.md },
-  // A fixed width keeps the slider's track still during a drag.
+  control: { flex: 1 },
+  // The reset's touch target is taller than the row that it occupies.
+  labelRow: { flexDirection: "row", alignItems: "center", marginTop: -5, marginBottom: -17 },
+  label: { flex: 1 },
   value: {
-    width: 68,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-end",
-    gap: 2,
+    gap: 4,
   },
+  pitch: { flexDirection: "row", alignItems: "center", marginLeft: 4 },
   valueText: { fontVariant: ["tabular-nums"] },
 });

@@ -1,12 +1,11 @@
 import { useServices } from "../../providers/ServicesContext";
+import type { CameraFeedProps } from "../../services/cameraFeed";
 import { useFinderStore } from "../../stores/finderStore";
 
-export function CameraBackground({ onError }: { onError: (error: Error) => void }) {
+export function CameraBackground(props: Omit<CameraFeedProps, "onFocalLength">) {
   const { CameraFeed } = useServices();
   const isMeasured = useFinderStore((state) => state.focalLength35mm !== null);
   const setFocalLength35mm = useFinderStore((state) => state.setFocalLength35mm);
 
-  return (
-    <CameraFeed onError={onError} onFocalLength={isMeasured ? undefined : setFocalLength35mm} />
-  );
+  return <CameraFeed {...props} onFocalLength={isMeasured ? undefined : setFocalLength35mm} />;
 }

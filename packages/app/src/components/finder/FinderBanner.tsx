@@ -1,25 +1,34 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import type { AlignmentControl } from "../../hooks/finder/useAlignment";
 import type { FinderModeControl } from "../../hooks/finder/useFinderMode";
 import { useIsCompassPoor } from "../../hooks/finder/useIsCompassPoor";
 import { isPanoramaComplete, type PanoramaState } from "../../hooks/finder/usePanorama";
 import { spacing } from "../../theme";
 import { Banner, ErrorBanner } from "../ui";
+import { AlignmentNotice } from "./AlignmentNotice";
 
 interface FinderBannerProps {
   panoramaState: PanoramaState;
-  modeControl: FinderModeControl;
+  modeControl: FinderModeControl | undefined;
+  alignmentOutcome: AlignmentControl["outcome"];
   usesCompass: boolean;
 }
 
 /** Shows the most urgent problem of a view that otherwise works. */
-export function FinderBanner({ panoramaState, modeControl, usesCompass }: FinderBannerProps) {
+export function FinderBanner({
+  panoramaState,
+  modeControl,
+  alignmentOutcome,
+  usesCompass,
+}: FinderBannerProps) {
   const { t } = useTranslation();
   const isCompassPoor = useIsCompassPoor(usesCompass);
   const { panorama, error, retry } = panoramaState;
   const floating = { isFloating: true, style: styles.banner };
 
+  if (alignmentOutcome) return <AlignmentNotice outcome={alignmentOutcome} />;
   if (panorama && error) return <ErrorBanner {...floating} error={error} onRetry={retry} />;
   if (isCompassPoor) {
     return (
@@ -33,7 +42,7 @@ export function FinderBanner({ panoramaState, modeControl, usesCompass }: Finder
       />
     );
   }
-  if (modeControl.cameraError) {
+  if (modeControl?.cameraError) {
     return (
       <Banner
         {...floating}

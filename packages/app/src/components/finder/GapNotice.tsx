@@ -1,4 +1,4 @@
-import { findGapIndex } from "@toposcope/shared/finder";
+import { findGapIndex, type ControlInsets } from "@toposcope/shared/finder";
 import type { Panorama } from "@toposcope/shared/panorama";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,18 +6,18 @@ import { useDerivedValue } from "react-native-reanimated";
 
 import { useSharedValueState } from "../../hooks/finder/useSharedValueState";
 import { useFormat } from "../../hooks/useFormat";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { createStyles, radii, sizes, spacing } from "../../theme";
 import { Icon, Text } from "../ui";
 import type { SceneCamera } from "./scene/sceneCamera";
 
 interface GapNoticeProps extends Pick<SceneCamera, "pose"> {
   panorama: Panorama;
-  /** The distance from the bottom of the screen. */
-  bottom: number;
+  insets: ControlInsets;
 }
 
 /** Explains the hatching while the view faces missing terrain. */
-export function GapNotice({ panorama: { gaps, eyeElevationM }, pose, bottom }: GapNoticeProps) {
+export function GapNotice({ panorama: { gaps }, pose, insets }: GapNoticeProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -25,8 +25,11 @@ export function GapNotice({ panorama: { gaps, eyeElevationM }, pose, bottom }: G
     useDerivedValue(() => findGapIndex(gaps, pose.get().azimuthDeg)),
   );
   const gap = gaps[gapIndex ?? -1];
+  // On a narrow screen the buttons form a row, which the notice stays above.
+  const bottom =
+    insets.bottom + (useIsNarrowScreen() ? (insets.corner?.height ?? 0) + spacing.xs : 0);
 
-  if (!gap || eyeElevationM === null) return null;
+  if (!gap) return null;
   return (
     <View style={[styles.row, { bottom }]}>
       <View style={styles.notice} testID="finder-gap-notice">

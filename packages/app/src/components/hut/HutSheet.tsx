@@ -9,6 +9,7 @@ import { DetailStatus } from "../details/DetailStatus";
 import { joinFacts } from "../details/detailText";
 import { parsePhoneLink, parseWebLink } from "../details/links";
 import { openLink } from "../details/openLink";
+import { ViewFromRow } from "../finder/ViewFromRow";
 import { ForecastSection } from "../forecast/ForecastSection";
 import { Button, ListRow, ListSkeleton } from "../ui";
 import { HutSchedule } from "./HutSchedule";
@@ -72,6 +73,7 @@ export function HutSheet({ feature, ...callbacks }: SheetCallbacks & { feature: 
       {query.isPending && <ListSkeleton />}
       {hut && <HutSchedule hut={hut} />}
       <NearbyCableCars cableCars={hut?.nearbyCableCars ?? []} />
+      <ViewFromRow location={feature} timeZone={hut?.timeZone} />
       <ForecastSection point={feature} elevationM={elevationM} timeZone={hut?.timeZone} />
     </DetailSheet>
   );

@@ -1,6 +1,7 @@
 import type { Peak } from "@toposcope/shared/api";
 import countryNames from "countries-list/minimal/countries.en.min.json";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useDistanceM } from "../../hooks/details/useDistance";
 import { usePeak } from "../../hooks/details/usePeak";
@@ -10,6 +11,7 @@ import { showOnMap } from "../../stores/selectionStore";
 import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";
 import { DetailStatus } from "../details/DetailStatus";
 import { joinFacts } from "../details/detailText";
+import { ViewFromRow } from "../finder/ViewFromRow";
 import { ForecastSection } from "../forecast/ForecastSection";
 import { ListRow } from "../ui";
 import { ArticleSection } from "./ArticleSection";
@@ -69,15 +71,18 @@ export function PeakSheet({ peak, isAboveMap = false, ...callbacks }: PeakSheetP
       />
       <DetailStatus query={query} />
       {details && <PhotoGallery peakName={name} photos={details.photos} />}
-      {!(isAboveMap && is3d) && (
-        <ListRow
-          icon="cube-outline"
-          title={t("peak.viewIn3d")}
-          subtitle={t("peak.viewIn3dHint")}
-          onPress={showIn3d}
-          testID="peak-view-3d"
-        />
-      )}
+      <View>
+        <ViewFromRow isSummit location={summit} timeZone={details?.timeZone} />
+        {!(isAboveMap && is3d) && (
+          <ListRow
+            icon="cube-outline"
+            title={t("peak.viewIn3d")}
+            subtitle={t("peak.viewIn3dHint")}
+            onPress={showIn3d}
+            testID="peak-view-3d"
+          />
+        )}
+      </View>
       <ForecastSection point={peak} elevationM={elevationM} timeZone={details?.timeZone} />
       {details?.articleExtract ? (
         <ArticleSection extract={details.articleExtract} source={details.articleSource} />

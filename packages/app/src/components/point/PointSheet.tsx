@@ -7,6 +7,7 @@ import { useTerrainSample } from "../../hooks/useTerrainSample";
 import { radii } from "../../theme";
 import { DetailSheet, type SheetCallbacks } from "../details/DetailSheet";
 import { joinFacts } from "../details/detailText";
+import { ViewFromRow } from "../finder/ViewFromRow";
 import { ForecastSection } from "../forecast/ForecastSection";
 import { Banner, Skeleton, Stat, StatRow } from "../ui";
 import { SlopeBandScale } from "./SlopeBandScale";
@@ -73,6 +74,7 @@ export function PointSheet({ point, ...callbacks }: PointSheetProps) {
           testID="point-error"
         />
       )}
+      {sample !== null && <ViewFromRow location={point} />}
       <ForecastSection point={point} elevationM={elevationM} />
     </DetailSheet>
   );

@@ -6,13 +6,14 @@ import { MAX_QUERY_LENGTH } from "../../hooks/search/useSearch";
 import { createStyles, fonts, radii, sizes, spacing, typography, useTheme } from "../../theme";
 import { IconButton } from "../ui";
 
-export function SearchField({
-  text,
-  onChange,
-}: {
+interface SearchFieldProps {
   text: string;
+  placeholder: string;
+  autoFocus?: boolean;
   onChange: (text: string) => void;
-}) {
+}
+
+export function SearchField({ text, placeholder, autoFocus = true, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
@@ -30,9 +31,9 @@ export function SearchField({
         value={text}
         onChangeText={onChange}
         role="searchbox"
-        aria-label={t("search.placeholder")}
-        placeholder={t("search.placeholder")}
-        autoFocus
+        aria-label={placeholder}
+        placeholder={placeholder}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -45,7 +45,7 @@ export function SearchScreen() {
           onPress={() => router.back()}
           testID="screen-back"
         />
-        <SearchField text={text} onChange={setText} />
+        <SearchField text={text} placeholder={t("search.placeholder")} onChange={setText} />
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"

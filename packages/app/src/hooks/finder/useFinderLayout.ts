@@ -7,7 +7,7 @@ import { useFinderStore, type FinderMode } from "../../stores/finderStore";
 import { useLayoutSize } from "../useLayoutSize";
 
 /** Derives the lens and the insets from the views that receive the `onLayout` handlers. */
-export function useFinderLayout(mode: FinderMode) {
+export function useFinderLayout(mode: FinderMode, zoom: number) {
   const focalLength35mm = useFinderStore(
     (state) => state.focalLength35mm ?? DEFAULT_FOCAL_LENGTH_35MM,
   );
@@ -22,10 +22,10 @@ export function useFinderLayout(mode: FinderMode) {
     () => ({
       width,
       height,
-      focalPx: getFocalPx({ width, height }, focalLength35mm),
+      focalPx: zoom * getFocalPx({ width, height }, focalLength35mm),
       projection: mode === "camera" ? "perspective" : "equirectangular",
     }),
-    [focalLength35mm, height, mode, width],
+    [focalLength35mm, height, mode, width, zoom],
   );
   const insets = useMemo<ControlInsets>(
     () => ({ top: headerSize.height, bottom: footerSize.height, corner: cornerSize }),

@@ -1,4 +1,4 @@
-import { getHeadingDeg, type Lens, type Pose } from "@toposcope/shared/finder";
+import { getHeadingDeg, type Direction, type Lens, type Pose } from "@toposcope/shared/finder";
 import { normalizeAzimuth, normalizeSignedAngle, toDegrees } from "@toposcope/shared/geo";
 import { MIN_IMAGE_ALTITUDE_DEG, type Panorama } from "@toposcope/shared/panorama";
 import { useMemo, useState } from "react";
@@ -16,6 +16,9 @@ import { scheduleOnRN } from "react-native-worklets";
 
 const MAX_PITCH_DEG = 40;
 const RETURN_ANIMATION = { duration: 450 };
+const TURN_ANIMATION = { duration: 900 };
+/** `lookAt` puts a direction this far below the centre, which leaves room for its label. */
+const TARGET_OFFSET_PX = 40;
 
 function getMeanSkylineDeg(panorama: Panorama | undefined): number {
   const altitudesDeg = panorama?.horizonAltitudesDeg ?? [];
@@ -24,11 +27,13 @@ function getMeanSkylineDeg(panorama: Panorama | undefined): number {
 
 /**
  * Returns a level pose that frames the skyline. It follows the heading of `devicePose` until the
- * user drags it with `gesture`, and again after `followCompass`.
+ * user drags it with `gesture`, and again after `followCompass`. Without a `devicePose` it starts
+ * facing `initialDirection`.
  */
 export function usePanoramaPose(
-  devicePose: DerivedValue<Pose>,
+  devicePose: DerivedValue<Pose> | null,
   panorama: Panorama | undefined,
+  initialDirection: Direction | undefined,
   lens: Lens,
 ) {
   const [isFollowing, setIsFollowing] = useState(true);
@@ -40,14 +45,20 @@ export function usePanoramaPose(
   const degreesPerPx = toDegrees(1 / lens.focalPx);
   const minPitchDeg = MIN_IMAGE_ALTITUDE_DEG + (lens.height / 2) * degreesPerPx;
   const meanSkylineDeg = useMemo(() => getMeanSkylineDeg(panorama), [panorama]);
-  const basePitchDeg = clamp(meanSkylineDeg, 0, MAX_PITCH_DEG);
+  const initialAzimuthDeg = initialDirection?.azimuthDeg ?? 0;
+  const framedAltitudeDeg =
+    !devicePose && initialDirection ? initialDirection.altitudeDeg : meanSkylineDeg;
+  const basePitchDeg = clamp(framedAltitudeDeg, 0, MAX_PITCH_DEG);
   const isEnabled = lens.projection === "equirectangular";
 
+  const headingDeg = useDerivedValue(() =>
+    devicePose ? getHeadingDeg(devicePose.get()) : initialAzimuthDeg,
+  );
   const pose = useDerivedValue<Pose>(() => ({
     azimuthDeg: normalizeAzimuth(
-      (frozenHeadingDeg.get() ?? getHeadingDeg(devicePose.get())) + azimuthOffsetDeg.get(),
+      (frozenHeadingDeg.get() ?? headingDeg.get()) + azimuthOffsetDeg.get(),
     ),
-    pitchDeg: basePitchDeg + pitchOffsetDeg.get(),
+    pitchDeg: Math.max(minPitchDeg, basePitchDeg + pitchOffsetDeg.get()),
     rollDeg: 0,
   }));
 
@@ -57,7 +68,7 @@ export function usePanoramaPose(
       if (frozenHeadingDeg.get() !== null) cancelAnimation(azimuthOffsetDeg);
     })
     .onStart(() => {
-      frozenHeadingDeg.set(frozenHeadingDeg.get() ?? getHeadingDeg(devicePose.get()));
+      frozenHeadingDeg.set(frozenHeadingDeg.get() ?? headingDeg.get());
       scheduleOnRN(setIsFollowing, false);
     })
     .onChange(({ changeX, changeY }) => {
@@ -70,13 +81,25 @@ export function usePanoramaPose(
     });
 
   function followCompass() {
-    const headingDeg = getHeadingDeg(devicePose.get());
-    azimuthOffsetDeg.set(normalizeSignedAngle(pose.get().azimuthDeg - headingDeg));
+    azimuthOffsetDeg.set(normalizeSignedAngle(pose.get().azimuthDeg - headingDeg.get()));
     frozenHeadingDeg.set(null);
     azimuthOffsetDeg.set(withTiming(0, RETURN_ANIMATION));
     pitchOffsetDeg.set(withTiming(0, RETURN_ANIMATION));
     setIsFollowing(true);
   }
 
-  return { pose, gesture, isFollowing, followCompass };
+  function lookAt({ azimuthDeg, altitudeDeg }: Direction) {
+    const pitchDeg = clamp(
+      altitudeDeg + TARGET_OFFSET_PX * degreesPerPx,
+      minPitchDeg,
+      MAX_PITCH_DEG,
+    );
+    const turnDeg = normalizeSignedAngle(azimuthDeg - pose.get().azimuthDeg);
+    frozenHeadingDeg.set(frozenHeadingDeg.get() ?? headingDeg.get());
+    azimuthOffsetDeg.set(withTiming(azimuthOffsetDeg.get() + turnDeg, TURN_ANIMATION));
+    pitchOffsetDeg.set(withTiming(pitchDeg - basePitchDeg, TURN_ANIMATION));
+    setIsFollowing(false);
+  }
+
+  return { pose, gesture, isFollowing, followCompass, lookAt };
 }

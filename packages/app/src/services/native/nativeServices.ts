@@ -19,6 +19,7 @@ import { nativeLockScreen } from "./nativeLockScreen";
 import { nativeOrientation } from "./nativeOrientation";
 import { nativePermissions } from "./nativePermissions";
 import { nativeSecureStorage } from "./nativeSecureStorage";
+import { captureNativeView } from "./nativeViewCapture";
 import { WebViewPageHost } from "./WebViewPageHost";
 
 export function createNativeServices(apiUrl: string): Services {
@@ -27,6 +28,7 @@ export function createNativeServices(apiUrl: string): Services {
     backgroundLocation: nativeBackgroundLocation,
     billing: unavailableBilling,
     CameraFeed: NativeCameraFeed,
+    captureView: captureNativeView,
     clock: systemClock,
     connectivity: createNativeConnectivity(),
     deleteDatabase: deleteDatabaseAsync,

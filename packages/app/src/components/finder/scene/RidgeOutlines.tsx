@@ -8,6 +8,7 @@ import {
   type Pose,
 } from "@toposcope/shared/finder";
 import type { Panorama, RidgePoint } from "@toposcope/shared/panorama";
+import type { SunPath } from "@toposcope/shared/sun";
 import { useCallback, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
@@ -26,7 +27,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface RidgeOutlinesProps extends SceneCamera {
   panorama: Panorama;
-  /** When false, only the hatching of missing terrain is drawn. */
+  sunPath: SunPath | undefined;
   showsRidges: boolean;
 }
 
@@ -34,7 +35,7 @@ interface RidgeOutlinesProps extends SceneCamera {
  * react-native-svg rasterizes on the CPU, which is too slow for every frame. The outlines are drawn
  * for one pose, larger than the screen, and moved by a view transform until a redraw is due.
  */
-export function RidgeOutlines({ panorama, showsRidges, pose, lens }: RidgeOutlinesProps) {
+export function RidgeOutlines({ panorama, sunPath, showsRidges, pose, lens }: RidgeOutlinesProps) {
   const outlines = useMemo(() => buildOutlines(panorama), [panorama]);
   const canvasLens = useMemo(
     () => ({
@@ -64,7 +65,8 @@ export function RidgeOutlines({ panorama, showsRidges, pose, lens }: RidgeOutlin
     return { transform: [{ translateX }, { translateY }, { rotate: `${rotationDeg}deg` }] };
   });
 
-  const canvas = { drawnPose, lens: canvasLens };
+  const canvas = { drawnPose, lens: canvasLens, color: overlayColors.line };
+  const sunCanvas = { ...canvas, color: overlayColors.sun };
   return (
     <Animated.View aria-hidden style={[styles.canvas, canvasStyle]} testID="finder-outlines">
       <Svg width={canvasLens.width} height={canvasLens.height}>
@@ -73,6 +75,12 @@ export function RidgeOutlines({ panorama, showsRidges, pose, lens }: RidgeOutlin
           <Outline {...canvas} sections={outlines.innerRidges} width={1} opacity={0.55} />
         )}
         {showsRidges && <Outline {...canvas} sections={outlines.skyline} width={1.5} opacity={1} />}
+        {sunPath && (
+          <>
+            <Outline {...sunCanvas} sections={sunPath.hiddenSections} width={1.5} opacity={0.45} />
+            <Outline {...sunCanvas} sections={sunPath.visibleSections} width={3} opacity={1} />
+          </>
+        )}
       </Svg>
     </Animated.View>
   );
@@ -82,12 +90,13 @@ interface OutlineProps {
   sections: RidgePoint[][];
   drawnPose: DerivedValue<Pose>;
   lens: Lens;
+  color: string;
   width: number;
   opacity: number;
 }
 
 /** A light line on a dark casing, which shows against both rock and cloud. */
-function Outline({ sections, drawnPose, lens, width, opacity }: OutlineProps) {
+function Outline({ sections, drawnPose, lens, color, width, opacity }: OutlineProps) {
   const path = useDerivedValue(() => buildRidgePath(sections, drawnPose.get(), lens));
   const casingProps = useAnimatedProps(() => ({ d: path.get() }));
   const lineProps = useAnimatedProps(() => ({ d: path.get() }));
@@ -102,7 +111,7 @@ function Outline({ sections, drawnPose, lens, width, opacity }: OutlineProps) {
       />
       <AnimatedPath
         animatedProps={lineProps}
-        stroke={overlayColors.line}
+        stroke={color}
         strokeWidth={width}
         strokeOpacity={opacity}
       />

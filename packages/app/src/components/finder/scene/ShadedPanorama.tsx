@@ -8,16 +8,21 @@ import { useCoarseAzimuth } from "../../../hooks/finder/useCoarseAzimuth";
 import { useTheme } from "../../../theme";
 import type { SceneCamera } from "./sceneCamera";
 import { skyColors } from "./sceneColors";
-import { TerrainImages } from "./TerrainImages";
+import { DetailImages, TerrainImages } from "./TerrainImages";
 import { VerticalGradient } from "./VerticalGradient";
 
 const SKY_GRADIENT_HEIGHT_DEG = 38;
 /** Seen from a high summit, the horizon lies below the horizontal. */
 const SKY_GRADIENT_END_DEG = -4;
+const MAX_MAGNIFICATION = 4;
+/** The gradient is drawn at this height and stretched, so that zooming does not enlarge its bitmap. */
+const SKY_BITMAP_HEIGHT = 400;
 
 interface ShadedPanoramaProps extends SceneCamera {
   /** Without it only the sky is drawn. */
   panorama: Panorama | undefined;
+  /** The factor by which `lens` is longer than the camera's. */
+  zoom: number;
   onError: (error: Error) => void;
 }
 
@@ -26,10 +31,12 @@ export const ShadedPanorama = memo(function ShadedPanorama({
   panorama,
   pose,
   lens,
+  zoom,
   onError,
 }: ShadedPanoramaProps) {
   const colors = skyColors[useTheme().isDark ? "dark" : "light"];
   const azimuthDeg = useCoarseAzimuth(pose);
+  const magnification = Math.min(MAX_MAGNIFICATION, 2 ** Math.round(Math.log2(zoom)));
   const gradientHeight = Math.round(lens.focalPx * toRadians(SKY_GRADIENT_HEIGHT_DEG));
 
   const skyStyle = useAnimatedStyle(() => {
@@ -45,15 +52,27 @@ export const ShadedPanorama = memo(function ShadedPanorama({
       testID="finder-panorama"
     >
       <Animated.View style={skyStyle}>
-        <VerticalGradient
-          height={gradientHeight}
-          stops={[
-            { offset: 0, color: colors.zenith },
-            { offset: 0.5, color: colors.middle },
-            { offset: 0.9, color: colors.horizon },
-            { offset: 1, color: colors.ground },
+        <View
+          style={[
+            styles.gradient,
+            {
+              height: gradientHeight,
+              transform: [{ scaleY: (gradientHeight + 1) / SKY_BITMAP_HEIGHT }],
+            },
           ]}
-        />
+        >
+          <View style={styles.bitmap}>
+            <VerticalGradient
+              height={SKY_BITMAP_HEIGHT}
+              stops={[
+                { offset: 0, color: colors.zenith },
+                { offset: 0.5, color: colors.middle },
+                { offset: 0.9, color: colors.horizon },
+                { offset: 1, color: colors.ground },
+              ]}
+            />
+          </View>
+        </View>
         <View style={{ height: lens.height, backgroundColor: colors.ground }} />
       </Animated.View>
       {panorama && azimuthDeg !== null && (
@@ -65,11 +84,22 @@ export const ShadedPanorama = memo(function ShadedPanorama({
           onError={onError}
         />
       )}
+      {panorama && magnification > 1 && (
+        <DetailImages
+          panorama={panorama}
+          magnification={magnification}
+          pose={pose}
+          lens={lens}
+          onError={onError}
+        />
+      )}
       <View style={[styles.layer, { backgroundColor: colors.tint }]} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  gradient: { transformOrigin: "top" },
+  bitmap: { height: SKY_BITMAP_HEIGHT },
   layer: { position: "absolute", inset: 0, pointerEvents: "none" },
 });

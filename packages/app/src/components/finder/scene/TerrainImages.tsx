@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { MOUNT_MARGIN_DEG } from "../../../hooks/finder/useCoarseAzimuth";
+import { useDetailImages } from "../../../hooks/finder/useDetailImages";
 import { getAzimuthDistanceDeg, usePanoramaImages } from "../../../hooks/finder/usePanoramaImages";
 import type { SceneCamera } from "./sceneCamera";
 
@@ -27,13 +28,23 @@ export function TerrainImages({ panorama, azimuthDeg, pose, lens, onError }: Ter
   return images
     .filter(({ bounds }) => getAzimuthDistanceDeg(bounds, azimuthDeg) < mountRangeDeg)
     .map((image) => (
-      <TerrainImage
-        key={`${image.bounds.startAzimuthDeg}/${image.bounds.maxAltitudeDeg}`}
-        image={image}
-        pose={pose}
-        lens={lens}
-      />
+      <TerrainImage key={getImageKey(image)} image={image} pose={pose} lens={lens} />
     ));
+}
+
+interface DetailImagesProps extends Omit<TerrainImagesProps, "azimuthDeg"> {
+  magnification: number;
+}
+
+/** Sharper images of a zoomed view, drawn above `TerrainImages` as they become ready. */
+export function DetailImages({ panorama, magnification, onError, ...camera }: DetailImagesProps) {
+  const images = useDetailImages(panorama, camera, magnification, onError);
+
+  return images.map((image) => <TerrainImage key={getImageKey(image)} image={image} {...camera} />);
+}
+
+function getImageKey({ bounds }: PanoramaImage): string {
+  return `${bounds.startAzimuthDeg}/${bounds.maxAltitudeDeg}`;
 }
 
 const TerrainImage = memo(function TerrainImage({

@@ -2,6 +2,7 @@
 export const overlayColors = {
   line: "#ffffff",
   casing: "#0f172a",
+  sun: "#fbbf24",
   scrim: "#0a2350",
   leader: "rgba(15, 23, 42, 0.7)",
 } as const;

@@ -1,0 +1,1 @@
+export { VisiblePeaksScreen as default } from "../src/components/finder/VisiblePeaksScreen";
