@@ -1,5 +1,5 @@
 import { normalizeSignedAngle, toDegrees } from "../geo";
-import { HORIZON_STEP_DEG, type Panorama, type RidgePoint, type TerrainGap } from "../panorama";
+import { sampleHorizon, type Panorama, type RidgePoint, type TerrainGap } from "../panorama";
 import { splitRidges } from "./ridgePath";
 
 type Terrain = Pick<Panorama, "ridges" | "horizonAltitudesDeg" | "gaps">;
@@ -21,12 +21,6 @@ const MAX_HATCH_ALTITUDE_DEG = 12;
 /** The hatching reaches the top of a mountain this far above the eye, at the gap's near edge. */
 const UNKNOWN_RELIEF_M = 900;
 
-function getHorizonAltitudeDeg({ horizonAltitudesDeg }: Terrain, azimuthDeg: number): number {
-  return (
-    horizonAltitudesDeg[Math.round(azimuthDeg / HORIZON_STEP_DEG) % horizonAltitudesDeg.length] ?? 0
-  );
-}
-
 function buildGapHatching(terrain: Terrain): RidgePoint[][] {
   const strokes: RidgePoint[][] = [];
   for (const { startAzimuthDeg, endAzimuthDeg, distanceM } of terrain.gaps) {
@@ -37,7 +31,7 @@ function buildGapHatching(terrain: Terrain): RidgePoint[][] {
     const firstIndex = Math.ceil(startAzimuthDeg / HATCH_SPACING_DEG);
     for (let index = firstIndex; index * HATCH_SPACING_DEG < endAzimuthDeg; index++) {
       const azimuthDeg = index * HATCH_SPACING_DEG;
-      const baseDeg = getHorizonAltitudeDeg(terrain, azimuthDeg);
+      const baseDeg = sampleHorizon(terrain.horizonAltitudesDeg, azimuthDeg);
       const heightDeg = Math.max(MIN_HATCH_HEIGHT_DEG, topDeg - baseDeg);
       strokes.push([
         [azimuthDeg, baseDeg],
@@ -50,7 +44,7 @@ function buildGapHatching(terrain: Terrain): RidgePoint[][] {
 
 export function buildOutlines(terrain: Terrain): Outlines {
   const isOnSkyline = ([azimuthDeg, altitudeDeg]: RidgePoint) =>
-    altitudeDeg > getHorizonAltitudeDeg(terrain, azimuthDeg) - SKYLINE_TOLERANCE_DEG;
+    altitudeDeg > sampleHorizon(terrain.horizonAltitudesDeg, azimuthDeg) - SKYLINE_TOLERANCE_DEG;
   const sections = splitRidges(terrain.ridges);
   return {
     skyline: sections.filter((section) => section.some(isOnSkyline)),

@@ -16,6 +16,12 @@ describe("splitRidges", () => {
 
     expect(sections).toEqual([buildPoints([0, 3, 6]), buildPoints([6, 9])]);
   });
+
+  it("subdivides a segment that is longer than 5°", () => {
+    const sections = splitRidges([{ points: buildPoints([0, 10]), distanceM: 1000 }]);
+
+    expect(sections).toEqual([buildPoints([0, 5]), buildPoints([5, 10])]);
+  });
 });
 
 describe("buildRidgePath", () => {

@@ -19,12 +19,24 @@ const FRAMES_PER_REDRAW = 8;
 const SECTION_WIDTH_DEG = 5;
 const MAX_PITCH_FOR_CULLING_DEG = 60;
 
+/** A perspective lens bends a line of constant altitude, such as the sea's horizon. */
+function subdivideSegments(points: RidgePoint[]): RidgePoint[] {
+  return points.flatMap(([azimuthDeg, altitudeDeg], index) => {
+    const [nextAzimuthDeg, nextAltitudeDeg] = points[index + 1] ?? [azimuthDeg, altitudeDeg];
+    const count = Math.max(1, Math.ceil((nextAzimuthDeg - azimuthDeg) / SECTION_WIDTH_DEG));
+    return Array.from({ length: count }, (_, step): RidgePoint => [
+      azimuthDeg + ((nextAzimuthDeg - azimuthDeg) * step) / count,
+      altitudeDeg + ((nextAltitudeDeg - altitudeDeg) * step) / count,
+    ]);
+  });
+}
+
 /** Splits ridges into short polylines, so that those out of view are skipped with one comparison. */
 export function splitRidges(ridges: RidgeLine[]): RidgePoint[][] {
   const sections: RidgePoint[][] = [];
   for (const { points } of ridges) {
     let section: RidgePoint[] = [];
-    for (const point of points) {
+    for (const point of subdivideSegments(points)) {
       section.push(point);
       if (point[0] - section[0]![0] < SECTION_WIDTH_DEG) continue;
       sections.push(section);
