@@ -8,6 +8,7 @@ import type { Position } from "../../services/locationService";
 export function useViewpoint(position: Position | null): LatLon | null {
   const [viewpoint, setViewpoint] = useState<LatLon | null>(null);
 
+  if (!position && viewpoint) setViewpoint(null);
   if (position && (!viewpoint || hasLeftViewpoint(viewpoint, position))) {
     setViewpoint({ lat: position.lat, lon: position.lon });
   }
