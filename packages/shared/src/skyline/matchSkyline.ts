@@ -14,7 +14,10 @@ import { getMedian } from "./median";
 
 export interface Match {
   offsets: Offsets;
-  /** The logarithm of the factor by which the horizon explains the skyline better than a line. */
+  /**
+   * The logarithm of the factor by which the horizon explains the skyline better than a line. It is
+   * scaled up for a skyline of such low relief that even an exact fit gains little.
+   */
   score: number;
 }
 
@@ -30,6 +33,8 @@ const SLOPE_LAG_FRACTION = 0.08;
 const ALTITUDE_NOISE_DEG = 0.04;
 const SLOPE_NOISE_DEG = 0.03;
 const SLOPE_WEIGHT = 0.5;
+const LOW_RELIEF_SCORE = 1.6;
+const MAX_SCORE_SCALE = 1.8;
 
 /**
  * Returns the best local fits of a skyline to the horizon, over all 360°. The fits outside the
@@ -38,11 +43,13 @@ const SLOPE_WEIGHT = 0.5;
 export function matchSkyline(points: Point[], camera: Camera, horizon: number[]): Match[] {
   const refinementPoints = selectEvenly(points, REFINEMENT_SAMPLE_COUNT);
   const lineCost = getLineCost(linearizePoints(refinementPoints, camera, ZERO_OFFSETS));
+  const exactFitScore = lineCost - getResidualCost(refinementPoints.map(() => 0));
+  const scoreScale = Math.min(MAX_SCORE_SCALE, Math.max(1, LOW_RELIEF_SCORE / exactFitScore));
   return searchAzimuths(selectEvenly(points, SEARCH_SAMPLE_COUNT), camera, horizon).map(
     (initialOffsets) => {
       const samples = linearizePoints(refinementPoints, camera, initialOffsets);
       const offsets = fitOffsets(samples, horizon, initialOffsets, REFINEMENT_ITERATION_COUNT);
-      return { offsets, score: lineCost - getFitCost(samples, horizon, offsets) };
+      return { offsets, score: scoreScale * (lineCost - getFitCost(samples, horizon, offsets)) };
     },
   );
 }

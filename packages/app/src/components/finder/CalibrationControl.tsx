@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     gap: 4,
   },
-  pitch: { flexDirection: "row", alignItems: "center", marginLeft: 4 },
+  pitch: { flexDirection: "row", alignItems: "center", gap: 2, marginLeft: 2 },
   valueText: { fontVariant: ["tabular-nums"] },
 });

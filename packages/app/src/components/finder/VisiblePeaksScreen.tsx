@@ -64,6 +64,7 @@ function VisiblePeakList({ panorama, onSelect }: PeakListRequest) {
         ListEmptyComponent={
           <EmptyState
             isCompact
+            style={styles.empty}
             icon="eye-off-outline"
             title={t("finder.list.empty.title")}
             message={t("finder.list.empty.message")}
@@ -106,6 +107,7 @@ function VisiblePeakRow({ peak, onPress }: { peak: VisiblePeak; onPress: () => v
 const useStyles = createStyles(({ colors }) => ({
   searchRow: { flexDirection: "row", paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   content: { paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
+  empty: { marginTop: spacing.xl },
   direction: {
     width: 40,
     height: 40,

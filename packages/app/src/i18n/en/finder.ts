@@ -82,7 +82,7 @@ export const finder = {
     count_one: "1 peak in sight",
     count_other: "{{count}} peaks in sight",
     search: "Find a peak in this view",
-    empty: { title: "No peak found", message: "It may be hidden behind a ridge, or too far away." },
+    empty: { title: "No peak found", message: "It may be behind a ridge, or too far away." },
   },
   target: {
     left: "To your left",
