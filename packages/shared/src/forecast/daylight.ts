@@ -11,9 +11,13 @@ export interface Daylight {
   sunset: Date | null;
 }
 
-/** Returns the sun's times over a level horizon on a local date. Terrain is not considered. */
-export function getDaylight({ lat, lon }: LatLon, date: LocalDate, timeZone: string): Daylight {
-  const { sunrise, sunset, alwaysDown } = getTimes(getLocalNoon(date, timeZone), lat, lon);
+export function getDaylight(point: LatLon, date: LocalDate, timeZone: string): Daylight {
+  return getDaylightAt(point, getLocalNoon(date, timeZone));
+}
+
+/** Returns the sun's times over a level horizon, on the solar day that contains `instant`. */
+export function getDaylightAt({ lat, lon }: LatLon, instant: Date): Daylight {
+  const { sunrise, sunset, alwaysDown } = getTimes(instant, lat, lon);
   if (sunrise ?? sunset) return { kind: "regular", sunrise, sunset };
   return { kind: alwaysDown ? "polarNight" : "polarDay", sunrise, sunset };
 }

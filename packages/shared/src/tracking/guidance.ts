@@ -1,5 +1,5 @@
 import { getAzimuthDeg, getDistanceM, type LatLon } from "../geo";
-import { findSampleAt } from "../route";
+import { ASCENT_MINUTES_PER_M, findSampleAt, WALKING_MINUTES_PER_M } from "../route";
 import type { RouteIndex } from "./routeIndex";
 import type { RouteProgress } from "./routeProgress";
 import type { TrackTotals } from "./statistics";
@@ -7,8 +7,8 @@ import type { TrackTotals } from "./statistics";
 const WAYPOINT_RADIUS_M = 20;
 /** The direction is that of the first vertex at least this far ahead. */
 const LOOK_AHEAD_M = 30;
-/** By Naismith's rule, 600 m of ascent takes as long as 5 km of distance. */
-const ASCENT_EFFORT_RATIO = 5000 / 600;
+/** The metres of distance that take as long as one metre of ascent. */
+const ASCENT_EFFORT_RATIO = ASCENT_MINUTES_PER_M / WALKING_MINUTES_PER_M;
 /** The planned pace weighs as much as this duration of the user's own pace. */
 const PLANNED_PACE_WEIGHT_S = 1800;
 
