@@ -1,4 +1,5 @@
 import { getDistanceM, type LatLon } from "../geo";
+import { clamp, lerp } from "../math";
 import { interpolatePosition } from "../tracking/fix";
 import type { SacGrade } from "./route";
 import { findSampleIndex } from "./samples";
@@ -38,7 +39,7 @@ export function interpolatePath(path: MeasuredPoint[], distanceM: number): Measu
   const end = path[index]!;
   const start = path[index - 1] ?? end;
   const offset = (distanceM - start.distanceM) / (end.distanceM - start.distanceM || 1);
-  const fraction = Math.max(0, Math.min(1, offset));
+  const fraction = clamp(offset, 0, 1);
   const { lat, lon } = interpolatePosition(start, end, fraction);
   return {
     lat,
@@ -46,7 +47,7 @@ export function interpolatePath(path: MeasuredPoint[], distanceM: number): Measu
     elevationM:
       start.elevationM === null || end.elevationM === null
         ? null
-        : start.elevationM + fraction * (end.elevationM - start.elevationM),
+        : lerp(start.elevationM, end.elevationM, fraction),
     way: end.way,
     distanceM,
   };

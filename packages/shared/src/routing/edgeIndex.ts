@@ -1,6 +1,7 @@
 import Flatbush from "flatbush";
 
 import { EARTH_RADIUS_M, toRadians, type LatLon } from "../geo";
+import { clamp } from "../math";
 import type { PathPoint } from "../route";
 import { getPointAt, type RoutingTile } from "./routingTile";
 
@@ -53,7 +54,7 @@ export class EdgeIndex {
       const segmentX = (lons[vertex + 1]! - lons[vertex]!) * lonScale;
       const segmentY = lats[vertex + 1]! - lats[vertex]!;
       const projection = (x * segmentX + y * segmentY) / (segmentX ** 2 + segmentY ** 2 || 1);
-      const fraction = Math.max(0, Math.min(1, projection));
+      const fraction = clamp(projection, 0, 1);
       const distanceDeg = Math.hypot(x - fraction * segmentX, y - fraction * segmentY);
       if (distanceDeg >= minDistanceDeg) continue;
       minDistanceDeg = distanceDeg;

@@ -1,4 +1,5 @@
 import { getDistanceM, normalizeSignedAngle, type LatLon } from "../geo";
+import { lerp } from "../math";
 
 export const ACTIVITY_TYPES = ["hike", "ski", "climb", "bike", "other"] as const;
 
@@ -21,19 +22,20 @@ export interface TrackFix extends Fix {
 /** `fraction` is 0 at `from` and 1 at `to`. Takes the shorter way across the antimeridian. */
 export function interpolatePosition(from: LatLon, to: LatLon, fraction: number): LatLon {
   return {
-    lat: from.lat + (to.lat - from.lat) * fraction,
+    lat: lerp(from.lat, to.lat, fraction),
     lon: normalizeSignedAngle(from.lon + normalizeSignedAngle(to.lon - from.lon) * fraction),
   };
 }
 
 /** Interpolates position, elevation and time. */
 export function interpolateFix(from: Fix, to: Fix, fraction: number): Fix {
-  const interpolate = (start: number, end: number) => start + (end - start) * fraction;
   return {
     ...interpolatePosition(from, to, fraction),
     ele:
-      from.ele === null || to.ele === null ? (to.ele ?? from.ele) : interpolate(from.ele, to.ele),
-    t: interpolate(from.t, to.t),
+      from.ele === null || to.ele === null
+        ? (to.ele ?? from.ele)
+        : lerp(from.ele, to.ele, fraction),
+    t: lerp(from.t, to.t, fraction),
     acc: to.acc,
   };
 }

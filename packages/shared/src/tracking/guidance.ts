@@ -1,4 +1,5 @@
 import { getAzimuthDeg, getDistanceM, type LatLon } from "../geo";
+import { lerp } from "../math";
 import { ASCENT_MINUTES_PER_M, findSampleAt, WALKING_MINUTES_PER_M } from "../route";
 import type { RouteIndex } from "./routeIndex";
 import type { RouteProgress } from "./routeProgress";
@@ -82,5 +83,5 @@ function getAscentAtM({ vertices }: RouteIndex, distanceM: number): number {
   const start = vertices[end.index - 1];
   if (!start) return 0;
   const fraction = (distanceM - start.distanceM) / (end.distanceM - start.distanceM);
-  return start.ascentM + fraction * (end.ascentM - start.ascentM);
+  return lerp(start.ascentM, end.ascentM, fraction);
 }

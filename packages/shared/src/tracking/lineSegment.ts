@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_M, normalizeSignedAngle, toRadians, type LatLon } from "../geo";
+import { clamp } from "../math";
 
 const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_M);
 
@@ -19,6 +20,6 @@ export function projectOntoSegment(point: LatLon, start: LatLon, end: LatLon): P
 
   const squaredLength = endX * endX + endY * endY;
   const lineFraction = squaredLength === 0 ? 0 : (pointX * endX + pointY * endY) / squaredLength;
-  const fraction = Math.min(1, Math.max(0, lineFraction));
+  const fraction = clamp(lineFraction, 0, 1);
   return { fraction, offsetM: Math.hypot(pointX - fraction * endX, pointY - fraction * endY) };
 }

@@ -1,4 +1,5 @@
 import { getDistanceM, type LatLon } from "../geo";
+import { lerp } from "../math";
 import { findSampleAt } from "../route";
 import { interpolatePosition, type Fix } from "./fix";
 import { projectOntoSegment } from "./lineSegment";
@@ -71,7 +72,7 @@ function listMatches({ vertices }: RouteIndex, point: LatLon, startM: number, en
   return vertices.slice(firstIndex, lastIndex + 1).map((end): Match => {
     const start = vertices[end.index - 1] ?? end;
     const { fraction, offsetM } = projectOntoSegment(point, start, end);
-    const distanceM = start.distanceM + fraction * (end.distanceM - start.distanceM);
+    const distanceM = lerp(start.distanceM, end.distanceM, fraction);
     return { distanceM, offsetM, routePoint: interpolatePosition(start, end, fraction) };
   });
 }

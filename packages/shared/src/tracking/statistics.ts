@@ -1,4 +1,5 @@
 import { getDistanceM } from "../geo";
+import { clamp } from "../math";
 import { advanceAltimeter, createAltimeter, getPendingRiseM, type Altimeter } from "./altimeter";
 import type { ActivityType, Fix } from "./fix";
 import {
@@ -127,7 +128,7 @@ function createSegmentState(fix: Fix): SegmentState {
 /** Without a fix that shows movement, the clock runs for at most the auto-pause delay. */
 function getPendingDurationMs({ countedUntilMs, segment }: Statistics, nowMs: number): number {
   if (countedUntilMs === null || segment?.isAutoPaused) return 0;
-  return Math.min(AUTO_PAUSE_DELAY_MS, Math.max(0, nowMs - countedUntilMs));
+  return clamp(nowMs - countedUntilMs, 0, AUTO_PAUSE_DELAY_MS);
 }
 
 function addElevation(type: ActivityType, previousTotals: TrackTotals, segment: SegmentState) {

@@ -1,4 +1,5 @@
 import type { LatLon } from "../geo";
+import { clamp } from "../math";
 import { interpolateFix, type Fix, type TrackFix } from "./fix";
 import { projectOntoSegment } from "./lineSegment";
 
@@ -39,6 +40,6 @@ function clipToSummitElevations(start: Fix, end: Fix, summit: Summit): [Fix, Fix
   if (riseM === 0) return [start, end];
 
   const clipAt = (elevationM: number) =>
-    interpolateFix(start, end, (Math.min(maxM, Math.max(minM, elevationM)) - startM) / riseM);
+    interpolateFix(start, end, (clamp(elevationM, minM, maxM) - startM) / riseM);
   return [clipAt(startM), clipAt(end.ele)];
 }

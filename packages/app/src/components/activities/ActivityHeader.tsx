@@ -6,6 +6,7 @@ import { MAX_ACTIVITY_NAME_LENGTH, type Activity } from "../../db/user/activitie
 import { useRenameActivity } from "../../hooks/activities/useActivityActions";
 import { useServices } from "../../providers/ServicesContext";
 import { spacing } from "../../theme";
+import { joinFacts } from "../details/detailText";
 import { IconButton, RenameDialog, Text } from "../ui";
 import { formatDayAndTime } from "./activityDates";
 
@@ -33,7 +34,7 @@ export function ActivityHeader({ activity }: { activity: Activity }) {
         >
           {activity.name}
         </Text>
-        <Text variant="subtitle">{details.filter(Boolean).join(" · ")}</Text>
+        <Text variant="subtitle">{joinFacts(details)}</Text>
       </View>
       <IconButton
         icon="create-outline"

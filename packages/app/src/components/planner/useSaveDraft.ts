@@ -3,20 +3,19 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import { useRouteLimitGate, useSaveRoute } from "../../hooks/routes/useRouteMutations";
-import { useErrorText } from "../../hooks/useErrorText";
+import { useErrorSnackbar } from "../../hooks/useErrorSnackbar";
 import { useServices } from "../../providers/ServicesContext";
 import { dispatchDraftAction } from "../../stores/plannerStore";
-import { showSnackbar } from "../../stores/snackbarStore";
 
 /** Saving passes the free limit, asks for a name, stores the route and opens it. */
 export function useSaveDraft({ editedRoute }: Draft, plan: RoutePlan | null) {
   const { haptics } = useServices();
-  const getErrorText = useErrorText();
+  const showError = useErrorSnackbar();
   const passRouteLimit = useRouteLimitGate();
   const saveMutation = useSaveRoute();
   const gateMutation = useMutation({
     mutationFn: () => passRouteLimit(editedRoute?.id),
-    onError: (error) => showSnackbar({ message: getErrorText(error).message }),
+    onError: showError,
   });
 
   function closeDialog() {

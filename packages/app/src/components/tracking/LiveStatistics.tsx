@@ -5,6 +5,7 @@ import { useLiveStatistics } from "../../hooks/tracking/useLiveStatistics";
 import { useFormat } from "../../hooks/useFormat";
 import { spacing } from "../../theme";
 import { hasSignal, type Recording } from "../../tracking/recording";
+import { joinFacts } from "../details/detailText";
 import { Chip, Stat, StatRow, Text } from "../ui";
 import { STATUS_STYLES } from "./trackingIcons";
 
@@ -36,7 +37,7 @@ export function LiveStatistics({ recording }: { recording: Recording }) {
           />
         </View>
         <Text variant="caption" align="right" style={styles.details}>
-          {details.filter(Boolean).join(" · ")}
+          {joinFacts(details)}
         </Text>
       </View>
       <StatRow>

@@ -18,8 +18,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../providers/ServicesContext";
 import { useTerrainService } from "../../providers/TerrainProvider";
 import type { PickedDocument } from "../../services/fileService";
-import { showSnackbar } from "../../stores/snackbarStore";
-import { useErrorText } from "../useErrorText";
+import { useErrorSnackbar } from "../useErrorSnackbar";
 import { useRouteLimitGate, useSaveRoute } from "./useRouteMutations";
 
 /** Lets the user pick a GPX file, saves it as a route and opens that route. */
@@ -55,7 +54,7 @@ export function useImportRoute() {
 
 export function useExportRoute(route: Route) {
   const { files } = useServices();
-  const getErrorText = useErrorText();
+  const showError = useErrorSnackbar();
 
   return useMutation({
     mutationFn: () =>
@@ -64,6 +63,6 @@ export function useExportRoute(route: Route) {
         mimeType: GPX_MIME_TYPE,
         text: writeGpx(convertRouteToGpx(route)),
       }),
-    onError: (error) => showSnackbar({ message: getErrorText(error).message }),
+    onError: showError,
   });
 }
