@@ -1,6 +1,7 @@
+import { getSharedAppData } from "@toposcope/app/src/data/sharedAppData";
 import type { Services } from "@toposcope/app/src/services/services";
 import type { Recording } from "@toposcope/app/src/tracking/recording";
-import { getSharedAppData, getSharedTracking } from "@toposcope/app/src/tracking/sharedInstances";
+import { getSharedTracking } from "@toposcope/app/src/tracking/sharedTracking";
 import { decodeImage } from "@toposcope/map/image";
 import { getDestination, type LatLon } from "@toposcope/shared/geo";
 import {

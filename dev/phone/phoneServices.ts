@@ -1,7 +1,7 @@
 import { registerHeadlessTask } from "@toposcope/app/src/services/native/nativeBackgroundLocation";
 import { createNativeServices } from "@toposcope/app/src/services/native/nativeServices";
 import type { Services } from "@toposcope/app/src/services/services";
-import { processHeadlessFix } from "@toposcope/app/src/tracking/sharedInstances";
+import { processHeadlessFix } from "@toposcope/app/src/tracking/sharedTracking";
 import Constants from "expo-constants";
 import Storage from "expo-sqlite/kv-store";
 

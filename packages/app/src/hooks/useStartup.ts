@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 
 import type { AppData } from "../data/appData";
+import { getSharedAppData } from "../data/sharedAppData";
 import { useServices } from "../providers/ServicesContext";
 import type { Services } from "../services/services";
 import { useEntitlementStore } from "../stores/entitlementStore";
@@ -13,7 +14,6 @@ import { usePositionStore } from "../stores/positionStore";
 import { useSettingsStore } from "../stores/settingsStore";
 import { useStandingsStore } from "../stores/standingsStore";
 import { loadFonts } from "../theme/loadFonts";
-import { getSharedAppData } from "../tracking/sharedInstances";
 
 /** Stores whose persisted state the first screen needs. */
 const PERSISTED_STORES = [

@@ -4,7 +4,7 @@ import { useCallback, useSyncExternalStore } from "react";
 import { useAppData } from "../../providers/AppDataContext";
 import { useServices } from "../../providers/ServicesContext";
 import type { RecorderSnapshot } from "../../tracking/recorder";
-import { getSharedTracking } from "../../tracking/sharedInstances";
+import { getSharedTracking } from "../../tracking/sharedTracking";
 import type { Tracking } from "../../tracking/tracking";
 
 export function useTracking(): Tracking {

@@ -1,28 +1,15 @@
 import { getCatalogTile } from "@toposcope/shared/api";
 import { randomUUID } from "expo-crypto";
 
-import { openAppData, type AppData } from "../data/appData";
+import type { AppData } from "../data/appData";
+import { getSharedAppData } from "../data/sharedAppData";
 import type { DeviceFix } from "../services/backgroundLocationService";
 import type { Services } from "../services/services";
 import { useSettingsStore } from "../stores/settingsStore";
 import { createTracking, type Tracking } from "./tracking";
 
-// On Android the headless task and the interface run in one JavaScript process, in either order.
-// Two connections to user.db would lock each other, and two recorders would count fixes twice.
-const appDataByServices = new WeakMap<Services, Promise<AppData>>();
+// Android's headless task and the interface share one recorder, because two would count fixes twice.
 const trackingByAppData = new WeakMap<AppData, Tracking>();
-
-/** Opens the data layer on the first call, and again after a failure. */
-export function getSharedAppData(services: Services): Promise<AppData> {
-  const appData =
-    appDataByServices.get(services) ??
-    openAppData(services).catch((error: unknown) => {
-      appDataByServices.delete(services);
-      throw error;
-    });
-  appDataByServices.set(services, appData);
-  return appData;
-}
 
 export function getSharedTracking(services: Services, appData: AppData): Tracking {
   const tracking =
