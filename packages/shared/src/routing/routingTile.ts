@@ -53,6 +53,12 @@ export function decodeRoutingTile(tileId: number, bytes: Uint8Array): RoutingTil
   const nodeCount = reader.readSVarint();
   const edgeCount = reader.readSVarint();
   const vertexCount = reader.readSVarint();
+  // Every element takes at least one byte, which bounds the arrays that a corrupt tile allocates.
+  if ([nodeCount, edgeCount, vertexCount].some((count) => count < 0 || count > bytes.length)) {
+    throw new Error(
+      `Routing tile ${tileKey} declares ${nodeCount} nodes, ${edgeCount} edges and ${vertexCount} vertices in ${bytes.length} bytes`,
+    );
+  }
   const tile = {
     tileId,
     ...readNodes(reader, nodeCount, tileId),
@@ -62,7 +68,18 @@ export function decodeRoutingTile(tileId: number, bytes: Uint8Array): RoutingTil
   if (reader.pos !== bytes.length) {
     throw new Error(`Routing tile ${tileKey} has ${bytes.length} bytes, expected ${reader.pos}`);
   }
+  if (!hasValidEdges(tile)) {
+    throw new Error(`Routing tile ${tileKey} has an edge with an invalid node or vertex index`);
+  }
   return tile;
+}
+
+function hasValidEdges({ nodeIds, edgeNodes, vertexOffsets, lats }: RoutingTile): boolean {
+  return (
+    edgeNodes.every((node) => node >= 0 && node < nodeIds.length) &&
+    vertexOffsets.every((offset, edge) => edge === 0 || offset > vertexOffsets[edge - 1]!) &&
+    vertexOffsets.at(-1) === lats.length
+  );
 }
 
 function readNodes(reader: Pbf, nodeCount: number, tileId: number) {
