@@ -69,6 +69,15 @@ describe("an update", () => {
     expect(await harness.readBodies()).toEqual(STORED_BODIES);
   });
 
+  it("is not repeated after a restart when the server refused it", async () => {
+    harness.server.handlers["GET /regions/pack"] = { status: 403 };
+    await harness.updateRegion();
+
+    const manager = await harness.startManager();
+
+    expect(manager.store.getState().regions).toMatchObject([{ state: "ready", failure: null }]);
+  });
+
   it("leaves the region usable when it is cancelled", async () => {
     const [request] = harness.serveParts({ "/b": "changed" });
     harness.server.handlers[request!] = async () => {

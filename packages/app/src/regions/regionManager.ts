@@ -139,14 +139,21 @@ export class RegionManager {
     if (signal.aborted) return;
 
     this.jobs.delete(region.id);
-    if (result.status === "rejected") this.recordFailure(region.id, job.step, result.reason);
+    if (result.status === "rejected") await this.recordFailure(region.id, job.step, result.reason);
     this.publishRegions();
   }
 
-  private recordFailure(regionId: string, step: DownloadStep, error: unknown): void {
+  private async recordFailure(regionId: string, step: DownloadStep, error: unknown) {
+    const { mapDatabase, getFreeStorageBytes } = this.options;
     const remainingBytes = step.name === "transferring" ? step.sizeBytes - step.installedBytes : 0;
-    const shortfallMb = getShortfallMb(remainingBytes, this.options.getFreeStorageBytes());
-    this.failures.set(regionId, toRegionFailure(error, shortfallMb));
+    const failure = toRegionFailure(error, getShortfallMb(remainingBytes, getFreeStorageBytes()));
+    this.failures.set(regionId, failure);
+
+    // A refused update, as after a sign-out, would otherwise fail again at every launch.
+    const isUpdate = this.records.some(({ id, updatedAt }) => id === regionId && updatedAt);
+    if (isUpdate && !isConnectionFailure(failure)) {
+      await setRegionQueued(mapDatabase, regionId, false).catch(logFailure);
+    }
   }
 
   private abortDownload(regionId: string): void {

@@ -1,6 +1,5 @@
 import type { RegionEstimate } from "@toposcope/shared/api";
 import type { Bbox } from "@toposcope/shared/geo";
-import { PANORAMA_RADIUS_M } from "@toposcope/shared/panorama";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -55,7 +54,6 @@ export function EstimateHeading({
 
 export function EstimateContents({ estimate }: { estimate: RegionEstimate | undefined }) {
   const { t } = useTranslation();
-  const format = useFormat();
 
   return (
     <View style={styles.contents}>
@@ -68,9 +66,7 @@ export function EstimateContents({ estimate }: { estimate: RegionEstimate | unde
       ) : (
         <Skeleton width="80%" height={28} radius={radii.pill} />
       )}
-      <Text variant="caption">
-        {t("regions.picker.contents", { distance: format.distance(PANORAMA_RADIUS_M).text })}
-      </Text>
+      <Text variant="caption">{t("regions.picker.contents")}</Text>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import type { Corner, Frame } from "../../regions/selection";
 import { createStyles, radii, shadows, sizes } from "../../theme";
+import { lightColors } from "../../theme/colors";
 
 const CORNERS = [
   { name: "northWest", xEdge: "left", yEdge: "top" },
@@ -97,7 +98,8 @@ function CornerHandle({ corner, center, isValid, onCornerMove }: CornerHandlePro
 
 const useStyles = createStyles(({ colors }) => ({
   mask: { position: "absolute", inset: 0, pointerEvents: "none" },
-  shade: { position: "absolute", backgroundColor: colors.backdrop },
+  // The dark theme's backdrop would hide its dimmed map.
+  shade: { position: "absolute", backgroundColor: lightColors.backdrop },
   border: { position: "absolute", borderWidth: 2, borderColor: colors.onInverse },
   target: {
     position: "absolute",

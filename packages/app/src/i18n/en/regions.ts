@@ -11,7 +11,7 @@ export const regions = {
     action: "Choose an area",
   },
   picker: {
-    hint: "Drag the corners to choose an area",
+    hint: "Drag the corners or the map",
     corners: {
       northWest: "North-west corner",
       northEast: "North-east corner",
@@ -20,7 +20,7 @@ export const regions = {
     },
     unnamed: "Selected area",
     around: "Around {{name}}",
-    contents: "3D map, trails, planner, forecasts, and the Finder’s peaks for {{distance}} around.",
+    contents: "3D map, trails, planner, forecasts, and the Finder’s peaks out to the horizon.",
     peaks_one: "{{count, number}} peak",
     peaks_other: "{{count, number}} peaks",
     huts_one: "{{count, number}} hut",
@@ -53,9 +53,9 @@ export const regions = {
   },
   details: {
     area: "Area",
-    mapUpdated: "Map and peaks",
-    conditionsUpdated: "Forecasts, snow and huts",
-    notDownloaded: "Not downloaded yet",
+    mapUpdated: "Map updated",
+    conditionsUpdated: "Weather and huts updated",
+    notDownloaded: "Not yet",
     keepOpen: "Keep Toposcope open until the download ends.",
   },
   actions: {
