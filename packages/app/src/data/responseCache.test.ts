@@ -2,7 +2,7 @@ import { createFakeServer, TEST_API_URL, type FakeServer } from "../../testing/f
 import { openNodeDatabase } from "../../testing/nodeDatabase";
 import type { Database } from "../db/database";
 import { MAP_SCHEMA } from "../db/map/mapSchema";
-import { pinResponse, unpinResponses } from "../db/map/responses";
+import { pinResponses, unpinResponses } from "../db/map/responses";
 import { openMigratedDatabase } from "../db/schema";
 import { createHttpClient } from "./httpClient";
 import { ResponseCache, type Revalidation } from "./responseCache";
@@ -129,7 +129,7 @@ describe("with a stale response", () => {
   });
 
   it("keeps it after a 404 when it is pinned", async () => {
-    await pinResponse(database, "region-1", "/tiles/a");
+    await pinResponses(database, "region-1", ["/tiles/a"]);
     server.handlers["GET /tiles/a"] = { status: 404 };
     await readBytes("/tiles/a");
 
@@ -154,8 +154,8 @@ describe("with room for two responses", () => {
 
   it("neither evicts nor counts a response that has a pin left", async () => {
     await readInSequence("/tiles/a");
-    await pinResponse(database, "region-1", "/tiles/a");
-    await pinResponse(database, "region-2", "/tiles/a");
+    await pinResponses(database, "region-1", ["/tiles/a"]);
+    await pinResponses(database, "region-2", ["/tiles/a"]);
     await unpinResponses(database, "region-1");
     await readInSequence("/tiles/b", "/tiles/c", "/tiles/d");
 

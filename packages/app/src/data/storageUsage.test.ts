@@ -1,5 +1,5 @@
 import { buildServices } from "../../testing/buildServices";
-import { pinResponse, saveResponse } from "../db/map/responses";
+import { pinResponses, saveResponse } from "../db/map/responses";
 import { openAppData } from "./appData";
 import { clearMapCache, measureStorageUsage } from "./storageUsage";
 
@@ -9,7 +9,7 @@ it("clears the cache and keeps offline regions", async () => {
     const response = { path, body: new Uint8Array(998), etag: null, fetchedAtMs: 0 };
     await saveResponse(appData.mapDatabase, response);
   }
-  await pinResponse(appData.mapDatabase, "region", "/a");
+  await pinResponses(appData.mapDatabase, "region", ["/a"]);
   expect(await measureStorageUsage(appData)).toMatchObject({
     offlineRegions: 1000,
     mapCache: 2000,

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from "../db/database";
 import { evictResponses } from "../db/map/responses";
+import { shrinkFile } from "../db/shrinkFile";
 import type { AppData } from "./appData";
 
 /** Sizes in bytes. */
@@ -29,8 +30,7 @@ export async function measureStorageUsage(appData: AppData): Promise<StorageUsag
 /** Deletes the map data that no offline region holds. */
 export async function clearMapCache({ mapDatabase }: AppData): Promise<void> {
   await evictResponses(mapDatabase, 0);
-  // The file shrinks when the write-ahead log is applied.
-  await mapDatabase.runScript("PRAGMA wal_checkpoint(TRUNCATE)");
+  await shrinkFile(mapDatabase);
 }
 
 async function queryBytes(database: SqlExecutor, sql: string): Promise<number> {

@@ -1,5 +1,6 @@
 import type { Database, SqlExecutor } from "../database";
-import { pinResponse, saveResponse, unpinResponses, type StoredResponse } from "./responses";
+import { shrinkFile } from "../shrinkFile";
+import { pinResponses, saveResponses, unpinResponses, type StoredResponse } from "./responses";
 
 export interface InstalledPart {
   key: string;
@@ -44,10 +45,9 @@ export function installPart(database: Database, part: InstalledPart, content: Pa
     if (!(await transaction.getFirst("SELECT 1 FROM region_parts WHERE key = ?", [key]))) return;
 
     if (content.isComplete) await releaseResponses(transaction, key);
-    for (const response of content.responses) {
-      await saveResponse(transaction, response);
-      await pinResponse(transaction, key, response.path);
-    }
+    const paths = content.responses.map((response) => response.path);
+    await saveResponses(transaction, content.responses);
+    await pinResponses(transaction, key, paths);
     await transaction.run(
       "INSERT OR REPLACE INTO installed_parts (key, sha256, installed_bytes) VALUES (?, ?, ?)",
       [key, sha256, installedBytes],
@@ -70,8 +70,7 @@ export async function deleteUnusedParts(database: Database): Promise<void> {
       if (rowCount > 0) await releaseResponses(transaction, key);
     });
   }
-  // The file shrinks when the write-ahead log is applied.
-  await database.runScript("PRAGMA wal_checkpoint(TRUNCATE)");
+  await shrinkFile(database);
 }
 
 /** Unpins the responses of a part, and deletes those that no other part holds. */

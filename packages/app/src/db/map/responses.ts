@@ -1,5 +1,7 @@
 import type { SqlExecutor } from "../database";
 
+const MAX_INSERT_ROW_COUNT = 100;
+
 export interface StoredResponse {
   /** API path with its query string, such as `/tiles/terrain/9/272/179`. */
   path: string;
@@ -18,22 +20,36 @@ export function findResponse(database: SqlExecutor, path: string) {
   );
 }
 
+/** The path is counted so that responses without a body are bounded by the size limit too. */
+function getSizeBytes({ path, body }: StoredResponse): number {
+  return path.length + (body?.byteLength ?? 0);
+}
+
 /** Inserts or replaces a response, keeping its pins. Resolves to the size recorded for it. */
 export async function saveResponse(
   database: SqlExecutor,
-  { path, body, etag, fetchedAtMs }: StoredResponse,
+  response: StoredResponse,
 ): Promise<number> {
-  // The path is counted so that responses without a body are bounded by the size limit too.
-  const sizeBytes = path.length + (body?.byteLength ?? 0);
-  await database.run(
-    `INSERT INTO responses (path, etag, fetched_at, last_used_at, size_bytes, body)
-     VALUES (?, ?, ?, ?, ?, ?)
-     ON CONFLICT (path) DO UPDATE SET
-       etag = excluded.etag, fetched_at = excluded.fetched_at, last_used_at = excluded.last_used_at,
-       size_bytes = excluded.size_bytes, body = excluded.body`,
-    [path, etag, fetchedAtMs, fetchedAtMs, sizeBytes, body],
-  );
-  return sizeBytes;
+  await saveResponses(database, [response]);
+  return getSizeBytes(response);
+}
+
+/** Writes many rows per statement, because each statement is a call into native code. */
+export async function saveResponses(database: SqlExecutor, responses: StoredResponse[]) {
+  for (let start = 0; start < responses.length; start += MAX_INSERT_ROW_COUNT) {
+    const rows = responses.slice(start, start + MAX_INSERT_ROW_COUNT).map((response) => {
+      const { path, etag, fetchedAtMs, body } = response;
+      return [path, etag, fetchedAtMs, fetchedAtMs, getSizeBytes(response), body];
+    });
+    await database.run(
+      `INSERT INTO responses (path, etag, fetched_at, last_used_at, size_bytes, body)
+       VALUES ${rows.map(() => "(?, ?, ?, ?, ?, ?)").join()}
+       ON CONFLICT (path) DO UPDATE SET
+         etag = excluded.etag, fetched_at = excluded.fetched_at, last_used_at = excluded.last_used_at,
+         size_bytes = excluded.size_bytes, body = excluded.body`,
+      rows.flat(),
+    );
+  }
 }
 
 export async function markResponseUsed(database: SqlExecutor, path: string, nowMs: number) {
@@ -44,12 +60,12 @@ export async function markResponseFresh(database: SqlExecutor, path: string, now
   await database.run("UPDATE responses SET fetched_at = ? WHERE path = ?", [nowMs, path]);
 }
 
-/** Protects a stored response from eviction until every one of its owners has unpinned it. */
-export async function pinResponse(database: SqlExecutor, owner: string, path: string) {
-  await database.run("INSERT OR IGNORE INTO response_pins (owner, path) VALUES (?, ?)", [
-    owner,
-    path,
-  ]);
+/** Protects stored responses from eviction until every one of their owners has unpinned them. */
+export async function pinResponses(database: SqlExecutor, owner: string, paths: string[]) {
+  await database.run(
+    "INSERT OR IGNORE INTO response_pins (owner, path) SELECT ?, value FROM json_each(?)",
+    [owner, JSON.stringify(paths)],
+  );
 }
 
 export async function unpinResponses(database: SqlExecutor, owner: string) {
