@@ -33,6 +33,17 @@ export async function openTerrainPage(
   tileStore: TileStore = {},
 ): Promise<Page> {
   const page = await browser.newPage();
+  await attachPageHost(page, apiUrl, tileStore);
+  await page.goto(pathToFileURL(PAGE_PATH).href);
+  return page;
+}
+
+/** Answers the tile requests of the terrain or map page that `page` loads next. */
+export async function attachPageHost(
+  page: Page,
+  apiUrl: string,
+  tileStore: TileStore = {},
+): Promise<void> {
   await page.exposeFunction("fetchTile", async (tilePath: string) => {
     const response = await fetch(apiUrl + tilePath);
     if (!response.ok) throw new Error(`GET ${tilePath} failed with status ${response.status}`);
@@ -40,8 +51,6 @@ export async function openTerrainPage(
     return tileStore[tilePath];
   });
   await page.addInitScript(installHost, tileStore);
-  await page.goto(pathToFileURL(PAGE_PATH).href);
-  return page;
 }
 
 /** Runs in the page, and plays the app's side of the bridge. */
@@ -67,12 +76,16 @@ function installHost(tileStore: TileStore): void {
   };
 }
 
-/** Calls one method at a time. The duration is measured inside the page. */
-export async function callTerrainPage<Method extends keyof TerrainService>(
+export function callTerrainPage<Method extends keyof TerrainService>(
   page: Page,
   method: Method,
   params: Parameters<TerrainService[Method]>[0],
 ) {
+  return callPage<Awaited<ReturnType<TerrainService[Method]>>>(page, method, params);
+}
+
+/** Calls one method at a time. The duration is measured inside the page. */
+export async function callPage<Result>(page: Page, method: string, params: unknown) {
   const { resultJson, durationMs } = await page.evaluate(
     async (data) => {
       const startMs = performance.now();
@@ -85,7 +98,7 @@ export async function callTerrainPage<Method extends keyof TerrainService>(
     JSON.stringify({ type: "request", id: 0, method, params }),
   );
   return {
-    result: JSON.parse(resultJson) as Awaited<ReturnType<TerrainService[Method]>>,
+    result: JSON.parse(resultJson) as Result,
     durationMs,
   };
 }

@@ -14,6 +14,7 @@ export interface TestServer {
   databaseUrl: string;
   /** The file that receives the server's output, which includes the sign-in codes. */
   logPath: string;
+  processId: number;
   stop: () => Promise<void>;
 }
 
@@ -66,7 +67,7 @@ export async function startTestServer(regionDirectory = ""): Promise<TestServer>
     await stop();
     throw new Error("The development server exited before it was healthy.");
   }
-  return { apiUrl, databaseUrl, logPath, stop };
+  return { apiUrl, databaseUrl, logPath, processId: server.pid!, stop };
 }
 
 /**
