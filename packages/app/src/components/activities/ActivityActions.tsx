@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Activity } from "../../db/user/activities";
 import { useDeleteActivity, useExportActivity } from "../../hooks/activities/useActivityActions";
+import { FlyoverButton } from "../flyover/FlyoverButton";
 import { Button, ButtonRow, ConfirmDialog, ErrorBanner, ListRow } from "../ui";
 
 export function ActivityActions({ activity }: { activity: Activity }) {
@@ -13,6 +14,7 @@ export function ActivityActions({ activity }: { activity: Activity }) {
     <>
       {exportGpx.error && <ErrorBanner error={exportGpx.error} />}
       <ButtonRow>
+        {activity.distanceM > 0 && <FlyoverButton activityId={activity.id} />}
         <Button
           label={t("gpx.export")}
           icon="share-outline"
