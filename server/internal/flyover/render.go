@@ -2,6 +2,7 @@ package flyover
 
 import (
 	"context"
+	"runtime/debug"
 	"slices"
 
 	"gorm.io/gorm"
@@ -37,6 +38,8 @@ func NewRenderFunc(db *gorm.DB, objects *objectstore.Store, mapTiles scene.MapTi
 		if err != nil {
 			return nil, err
 		}
+		// Loading leaves more garbage than the renderer keeps, and ffmpeg is about to need the memory.
+		debug.FreeOSMemory()
 		return renderer.EncodeVideo(ctx, video.FrameRate, reportProgress)
 	}
 }

@@ -46,19 +46,18 @@ func (c *Canvas) FillMask(mask *image.Alpha, offset image.Point, color Color, op
 func (c *Canvas) FillMaskAt(mask *image.Alpha, position Point, color Color, opacity float64) {
 	left, top := math.Floor(position.X), math.Floor(position.Y)
 	right, down := int((position.X-left)*FullWeight), int((position.Y-top)*FullWeight)
-	shifted := image.NewAlpha(image.Rectangle{Min: mask.Rect.Min, Max: mask.Rect.Max.Add(image.Pt(1, 1))})
-	rowAbove := make([]int, shifted.Stride)
-	for y := shifted.Rect.Min.Y; y < shifted.Rect.Max.Y; y++ {
+	shiftedRow := image.NewAlpha(image.Rect(mask.Rect.Min.X, 0, mask.Rect.Max.X+1, 1))
+	rowAbove := make([]int, len(shiftedRow.Pix))
+	for y := mask.Rect.Min.Y; y <= mask.Rect.Max.Y; y++ {
 		previous := 0
-		row := shifted.Pix[shifted.PixOffset(shifted.Rect.Min.X, y):]
 		for index, above := range rowAbove {
-			alpha := int(mask.AlphaAt(shifted.Rect.Min.X+index, y).A)
+			alpha := int(mask.AlphaAt(mask.Rect.Min.X+index, y).A)
 			mixed := alpha*(FullWeight-right) + previous*right
-			row[index] = uint8((mixed*(FullWeight-down) + above*down) / (FullWeight * FullWeight))
+			shiftedRow.Pix[index] = uint8((mixed*(FullWeight-down) + above*down) / (FullWeight * FullWeight))
 			previous, rowAbove[index] = alpha, mixed
 		}
+		c.FillMask(shiftedRow, image.Pt(int(left), int(top)+y), color, opacity)
 	}
-	c.FillMask(shifted, image.Pt(int(left), int(top)), color, opacity)
 }
 
 // ComputeMask returns the mask whose pixels have the coverage, from 0 to 1, of their centres.

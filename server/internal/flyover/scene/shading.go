@@ -22,7 +22,6 @@ const (
 
 	// The leading bits of a float32 depth index the shading table in 128 steps per doubling.
 	depthIndexShift = 16
-	depthIndexCount = 4096
 	// firstDepthIndex has the leading bits of 1 m.
 	firstDepthIndex = 0x3f80
 )
@@ -42,29 +41,31 @@ func newShadingTable(plane Plane, camera *Camera, frameWidth int) shadingTable {
 	clearDepthM := camera.RangeM / 2
 	// The ray caster stops at the visibility on the ground, which is this depth.
 	maxDepthM := camera.getVisibilityM()*camera.sinPitch + camera.getAltitudeM()*camera.cosPitch
-	table := make(shadingTable, 0, depthIndexCount)
-	for index := range uint32(depthIndexCount) {
-		depthM := float64(math.Float32frombits((firstDepthIndex + index) << depthIndexShift))
-		if depthM > maxDepthM {
-			break
-		}
+	table := make(shadingTable, getDepthIndex(float32(maxDepthM)))
+	for index := range table {
+		depthM := float64(math.Float32frombits(uint32(firstDepthIndex+index) << depthIndexShift))
 		exactZoom := max(1, plane.getExactZoom(minTexelSizePx*depthM/(focalLengthPerWidth*float64(frameWidth))))
 		zoom := min(maxZoom, math.Floor(exactZoom))
 		distance := canvas.ClampFraction((depthM - clearDepthM) / (camera.getVisibilityM() - clearDepthM))
 		haze := 1 - math.Exp(-1.7*distance)*canvas.Smoothstep(0.85, 0.5, distance)
-		table = append(table, shadingEntry{
+		table[index] = shadingEntry{
 			zoom:          uint8(zoom),
 			coarserWeight: uint16(canvas.FullWeight * canvas.ClampFraction(1-(exactZoom-zoom)/zoomBlendShare)),
 			haze:          uint16(canvas.FullWeight * haze),
 			hazeColor:     canvas.Mix(nearHazeColor, hazeColor, canvas.Smoothstep(0.1, 0.9, haze)),
-		})
+		}
 	}
 	return table
 }
 
+// getDepthIndex wraps around to a large value for the depth 0 of the sky.
+func getDepthIndex(depthM float32) uint {
+	return uint(math.Float32bits(depthM)>>depthIndexShift) - firstDepthIndex
+}
+
 // getEntry returns full haze for the sky, and for ground beyond the visibility.
 func (t shadingTable) getEntry(depthM float32) shadingEntry {
-	if index := uint(math.Float32bits(depthM)>>depthIndexShift) - firstDepthIndex; index < uint(len(t)) {
+	if index := getDepthIndex(depthM); index < uint(len(t)) {
 		return t[index]
 	}
 	return shadingEntry{haze: canvas.FullWeight}

@@ -23,7 +23,7 @@ const (
 	// Previews are small depth images, from which the texture tiles and the labels are chosen.
 	previewScale      = 10
 	previewsPerSecond = 10
-	// Each renderer goroutine holds 13 MB of buffers.
+	// Each renderer goroutine holds 14 MB of buffers.
 	maxWorkerCount = 8
 )
 
