@@ -93,7 +93,10 @@ export async function callPage<Result>(page: Page, method: string, params: unkno
         window.pendingCall = { resolve, reject };
         window.dispatchEvent(new MessageEvent("message", { data }));
       });
-      return { durationMs: performance.now() - startMs, resultJson: JSON.stringify(result) };
+      return {
+        durationMs: performance.now() - startMs,
+        resultJson: JSON.stringify(result ?? null),
+      };
     },
     JSON.stringify({ type: "request", id: 0, method, params }),
   );

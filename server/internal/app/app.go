@@ -108,7 +108,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		challengesHandler:  challengeOperations,
 		coverageHandler:    &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
 		entitlementHandler: entitlementOperations,
-		flyoverHandler:     &flyover.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Queue: queue},
+		flyoverHandler:     &flyover.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Queue: jobs.NewSerialQueue(dependencies.Redis)},
 		healthHandler:      newHealthHandler(dependencies.Storage),
 		hutsHandler:        &huts.Handler{DB: dependencies.DB},
 		peaksHandler:       &peaks.Handler{Store: peakStore, Objects: dependencies.Objects},

@@ -21,7 +21,8 @@ import (
 type Handler struct {
 	DB      *gorm.DB
 	Objects *objectstore.Store
-	Queue   *jobs.Queue
+	// Queue is the serial queue.
+	Queue *jobs.Queue
 }
 
 // getOwnKey scopes an ID to the signed-in user, so that no request can name another's export.

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -23,6 +24,7 @@ const (
 type Job struct {
 	taskType string
 	cronSpec string
+	isSerial bool
 	handle   asynq.HandlerFunc
 }
 
@@ -48,12 +50,34 @@ func NewPeriodicJob(taskType, cronSpec string, run func(context.Context) error) 
 func RunWorker(ctx context.Context, redis *redisdb.Client, concurrency int, jobs []Job) error {
 	mux := asynq.NewServeMux()
 	mux.Use(measureTasks)
+	concurrencyByQueue := map[string]int{redis.Namespace: concurrency}
 	for _, job := range jobs {
 		mux.Handle(job.taskType, job.handle)
+		if job.isSerial {
+			concurrencyByQueue[redis.Namespace+serialQueueSuffix] = 1
+		}
 	}
-	server := asynq.NewServer(getConnectionOptions(redis), asynq.Config{
+	ctx, cancel := context.WithCancel(ctx)
+	var shutdowns sync.WaitGroup
+	defer shutdowns.Wait()
+	defer cancel()
+	for queueName, queueConcurrency := range concurrencyByQueue {
+		server := newServer(redis, queueName, queueConcurrency)
+		if err := server.Start(mux); err != nil {
+			return fmt.Errorf("start worker: %w", err)
+		}
+		shutdowns.Go(func() {
+			<-ctx.Done()
+			server.Shutdown()
+		})
+	}
+	return runScheduler(ctx, redis, jobs)
+}
+
+func newServer(redis *redisdb.Client, queueName string, concurrency int) *asynq.Server {
+	return asynq.NewServer(getConnectionOptions(redis), asynq.Config{
 		Concurrency:       concurrency,
-		Queues:            map[string]int{redis.Namespace: 1},
+		Queues:            map[string]int{queueName: 1},
 		TaskCheckInterval: taskCheckInterval,
 		Logger:            slogAdapter{},
 		LogLevel:          asynq.WarnLevel,
@@ -61,11 +85,6 @@ func RunWorker(ctx context.Context, redis *redisdb.Client, concurrency int, jobs
 			slog.ErrorContext(ctx, "task failed", "type", task.Type(), "error", err)
 		}),
 	})
-	if err := server.Start(mux); err != nil {
-		return fmt.Errorf("start worker: %w", err)
-	}
-	defer server.Shutdown()
-	return runScheduler(ctx, redis, jobs)
 }
 
 func runScheduler(ctx context.Context, redis *redisdb.Client, jobs []Job) error {

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import type { FlyoverPath } from "../api";
 import { toRadians } from "../geo";
-import { lerp } from "../panorama/interpolation";
+import { lerp } from "../math";
 import type { ElevationSample } from "../route";
 import { computeFlyoverPath } from "./cameraPath";
 import { buildVector, createPlane, type Ground } from "./plane";

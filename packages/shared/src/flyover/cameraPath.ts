@@ -1,6 +1,6 @@
 import type { FlyoverPath, FlyoverPoint } from "../api";
 import { toRadians } from "../geo";
-import { clamp, lerp } from "../panorama/interpolation";
+import { clamp, lerp } from "../math";
 import { chooseBearings } from "./bearings";
 import { buildLine, type FlyoverSource } from "./line";
 import { buildVector, type Ground, type Plane, type Vector } from "./plane";

@@ -1,6 +1,6 @@
 import type { FlyoverPoint } from "../api";
 import type { LatLon } from "../geo";
-import { lerp } from "../panorama/interpolation";
+import { lerp } from "../math";
 import { findSampleIndex, type ElevationSample } from "../route";
 import { interpolatePath, measurePaths, resamplePath, type MeasuredPoint } from "../route/path";
 

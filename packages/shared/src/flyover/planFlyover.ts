@@ -9,7 +9,7 @@ import {
   type ElevationLoader,
   type PixelWindow,
 } from "../terrain";
-import { clamp } from "../panorama/interpolation";
+import { clamp } from "../math";
 import { computeFlyoverPath, MIN_OVERVIEW_RANGE_M } from "./cameraPath";
 import type { FlyoverSource } from "./line";
 import { createPlane, type Plane } from "./plane";

@@ -1,5 +1,5 @@
 import type { FlyoverKeyframe, FlyoverPath, FlyoverPoint } from "../api";
-import { lerp } from "../panorama/interpolation";
+import { lerp } from "../math";
 import { interpolatePosition } from "../tracking/fix";
 import { findInterval } from "./series";
 

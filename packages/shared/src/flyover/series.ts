@@ -1,4 +1,4 @@
-import { clamp } from "../panorama/interpolation";
+import { clamp } from "../math";
 
 /** Averages over `radius` values to either side with a Hann window. The ends are repeated. */
 export function smoothSeries(values: number[], radius: number): number[] {

@@ -1,4 +1,4 @@
-import { clamp, smoothstep } from "../panorama/interpolation";
+import { clamp, smoothstep } from "../math";
 
 export const KEYFRAMES_PER_SECOND = 10;
 

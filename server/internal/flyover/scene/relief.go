@@ -85,10 +85,15 @@ func (r *relief) shadeCell(index int, cellSizeM float64) {
 	surroundingsM := float64(cells[index-curvatureRadius]+cells[index+curvatureRadius]+
 		cells[index-curvatureRadius*stride]+cells[index+curvatureRadius*stride]) / 4
 	convexity := (elevationM - surroundingsM) / (curvatureRadius * cellSizeM)
-	sunlight := (sunUp - riseEast*sunEast - riseSouth*sunSouth) / math.Sqrt(1+squaredGradient)
+	normalUp := 1 / math.Sqrt(1+squaredGradient)
+	light := (sunUp-riseEast*sunEast-riseSouth*sunSouth)*normalUp - sunUp
+	// Slopes that face the sun are almost equally bright, so a light from the south shows their shape.
+	if light > 0 {
+		light *= 0.2 - 1.6*riseSouth*normalUp
+	}
 
 	r.gradients[index] = float32(math.Sqrt(squaredGradient))
-	r.lights[index] = float32(sunlight - sunUp + 0.55*convexity)
+	r.lights[index] = float32(light + 0.6*convexity)
 	r.spreadColors[index] = canvas.SpreadChannels(getGroundColor(elevationM, float64(r.gradients[index])))
 }
 

@@ -15,7 +15,7 @@ export function useVideoFile(exportId: string) {
     queryKey: ["flyoverVideo", safeId],
     queryFn: () =>
       downloads.downloadToCache({
-        url: `${apiUrl}/flyover/${safeId}/video`,
+        url: `${apiUrl.replace(/\/$/, "")}/flyover/${safeId}/video`,
         fileName: `flyover-${safeId}.mp4`,
         getHeaders: async () => ({ Authorization: `Bearer ${await session.getAccessToken()}` }),
       }),
