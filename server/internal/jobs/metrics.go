@@ -17,7 +17,7 @@ var (
 		Help:    "Duration of background tasks by type and result.",
 		Buckets: []float64{0.01, 0.1, 1, 10, 60, 300, 900},
 	}, []string{"type", "result"})
-	queuedTasks = prometheus.NewDesc("toposcope_queue_tasks", "Tasks in the shared queue by state.", []string{"state"}, nil)
+	queuedTasks = prometheus.NewDesc("toposcope_queue_tasks", "Tasks in the shared queues by state.", []string{"state"}, nil)
 )
 
 func measureTasks(next asynq.Handler) asynq.Handler {
@@ -38,7 +38,7 @@ type queueCollector struct {
 	queueName string
 }
 
-// NewQueueCollector reports the task counts of the client's queue.
+// NewQueueCollector reports the task counts of the client's queues.
 func NewQueueCollector(redis *redisdb.Client) prometheus.Collector {
 	return queueCollector{inspector: asynq.NewInspectorFromRedisClient(redis.Client), queueName: redis.Namespace}
 }
@@ -47,15 +47,21 @@ func (queueCollector) Describe(descriptions chan<- *prometheus.Desc) {
 	descriptions <- queuedTasks
 }
 
-// Collect reports nothing before the first task creates the queue, and while Redis is unreachable.
+// Collect reports nothing before the first task creates a queue, and while Redis is unreachable.
 func (c queueCollector) Collect(metrics chan<- prometheus.Metric) {
-	queue, err := c.inspector.GetQueueInfo(c.queueName)
-	if err != nil {
-		return
+	taskCounts := map[string]int{}
+	for _, queueName := range []string{c.queueName, c.queueName + serialQueueSuffix} {
+		queue, err := c.inspector.GetQueueInfo(queueName)
+		if err != nil {
+			continue
+		}
+		taskCounts["pending"] += queue.Pending
+		taskCounts["active"] += queue.Active
+		taskCounts["scheduled"] += queue.Scheduled
+		taskCounts["retry"] += queue.Retry
+		taskCounts["archived"] += queue.Archived
 	}
-	for state, taskCount := range map[string]int{
-		"pending": queue.Pending, "active": queue.Active, "scheduled": queue.Scheduled, "retry": queue.Retry, "archived": queue.Archived,
-	} {
+	for state, taskCount := range taskCounts {
 		metrics <- prometheus.MustNewConstMetric(queuedTasks, prometheus.GaugeValue, float64(taskCount), state)
 	}
 }
