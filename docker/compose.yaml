@@ -49,6 +49,11 @@ services:
   worker:
     <<: *server
     command: worker
+    # Workers build the tiles of a terrain import, so they see its files under the same paths.
+    volumes:
+      - ./secrets:/secrets:ro
+      - ${IMPORT_DIRECTORY:-./import}:/import:ro
+      - temporary:/tmp
 
   migrate:
     <<: *command
@@ -64,6 +69,7 @@ services:
     working_dir: /import
     volumes:
       - ${IMPORT_DIRECTORY:-./import}:/import:ro
+      - temporary:/tmp
 
   postgres:
     image: postgis/postgis:15-3.5
@@ -113,3 +119,4 @@ volumes:
   postgres:
   redis:
   s3:
+  temporary:
