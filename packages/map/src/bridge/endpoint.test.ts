@@ -3,7 +3,7 @@ import type { MethodTable } from "./messages";
 import { createRemoteTileReader, createTileMethods } from "./tileMethods";
 
 function connectEndpoints<Methods extends MethodTable<Methods>>(methods: Methods) {
-  const onEvent = jest.fn();
+  const onEvent = jest.fn<void, [string]>();
   const server: Endpoint<object, string> = createEndpoint({
     methods,
     postMessage: (text) => client.receiveMessage(text),

@@ -80,7 +80,7 @@ export function listIntervals(timetable: Timetable, query: DayQuery): OperatingI
         headwayMinutes,
       })),
     )
-    .filter(({ start, end }) => start.date <= query.date)
+    .filter(({ start }) => start.date <= query.date)
     .filter(({ end }) => `${end.date}T${end.time}` > `${query.date}T00:00`)
     .sort((first, second) => compareTimes(first.start, second.start));
 }

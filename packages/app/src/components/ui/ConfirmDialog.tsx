@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import { Dialog } from "./Dialog";
 import { DialogActions } from "./DialogActions";
 import { ErrorBanner } from "./ErrorBanner";
@@ -27,8 +25,6 @@ export function ConfirmDialog({
   onCancel,
   ...dialogProps
 }: ConfirmDialogProps) {
-  const { t } = useTranslation();
-
   return (
     <Dialog onDismiss={isPending ? undefined : onCancel} {...dialogProps}>
       {error && <ErrorBanner error={error} />}

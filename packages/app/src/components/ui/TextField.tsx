@@ -1,7 +1,7 @@
 import { useState, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
-import { createStyles, fonts, radii, sizes, spacing, typography, useTheme } from "../../theme";
+import { createStyles, fonts, radii, sizes, typography, useTheme } from "../../theme";
 import { Text } from "./Text";
 
 interface TextFieldProps extends Omit<TextInputProps, "onFocus" | "onBlur"> {
