@@ -4,7 +4,9 @@ package apierror
 
 import (
 	"fmt"
+	"math"
 	"net/http"
+	"time"
 )
 
 // Error is sent as {code, message} with the HTTP status.
@@ -12,6 +14,8 @@ type Error struct {
 	Status  int
 	Code    string
 	Message string
+	// RetryAfterS is the value of the Retry-After header, or 0 for none.
+	RetryAfterS int
 }
 
 func (e *Error) Error() string {
@@ -31,6 +35,13 @@ func NewInvalidRequest(format string, values ...any) error {
 // NewNotFound returns an error with status 404.
 func NewNotFound(format string, values ...any) error {
 	return New(http.StatusNotFound, "not_found", format, values...)
+}
+
+// NewRateLimited returns an error with status 429.
+func NewRateLimited(retryAfter time.Duration) error {
+	retryAfterS := int(math.Ceil(retryAfter.Seconds()))
+	message := fmt.Sprintf("too many requests: retry in %d s", retryAfterS)
+	return &Error{Status: http.StatusTooManyRequests, Code: "rate_limited", Message: message, RetryAfterS: retryAfterS}
 }
 
 // NewUnavailable returns an error with status 503.

@@ -121,7 +121,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	regionOperations.API = httpserver.NewInternalRouter(operations)
 	router, err := httpserver.NewRouter(operations, httpserver.Options{
 		TrustedProxies: settings.TrustedProxies,
-		Middleware:     dependencies.Middleware,
+		Middleware:     append(dependencies.Middleware, newRateLimiter(dependencies.Redis)),
 		Authenticate:   sessions.AuthenticateRequest,
 	})
 	if err != nil {

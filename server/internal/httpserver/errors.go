@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"runtime/debug"
+	"strconv"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -37,6 +38,9 @@ func AbortWithError(c *gin.Context, err error) {
 	c.Abort()
 	if c.Writer.Written() {
 		return
+	}
+	if response.RetryAfterS > 0 {
+		c.Header("Retry-After", strconv.Itoa(response.RetryAfterS))
 	}
 	// A response that fails while its body is read has already set its headers.
 	c.Header("Cache-Control", "no-store")
