@@ -52,16 +52,25 @@ func NewRouter(handlers openapi.StrictServerInterface, options Options) (*gin.En
 		AbortWithError(c, apierror.New(http.StatusMethodNotAllowed, "method_not_allowed", "this path does not accept the method"))
 	})
 
-	strictHandler := openapi.NewStrictHandlerWithOptions(handlers, nil, openapi.StrictGinServerOptions{
+	operations := router.Group("", limitBody, validateRequest, newResponseEncoder())
+	openapi.RegisterHandlersWithOptions(operations, newStrictHandler(handlers), openapi.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidRequest(c, err) },
+	})
+	return router, nil
+}
+
+func newStrictHandler(handlers openapi.StrictServerInterface) openapi.ServerInterface {
+	return openapi.NewStrictHandlerWithOptions(handlers, []openapi.StrictMiddlewareFunc{copyContext}, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  abortWithInvalidRequest,
 		HandlerErrorFunc:         AbortWithError,
 		ResponseErrorHandlerFunc: AbortWithError,
 	})
-	operations := router.Group("", limitBody, validateRequest, newResponseEncoder())
-	openapi.RegisterHandlersWithOptions(operations, strictHandler, openapi.GinServerOptions{
-		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidRequest(c, err) },
-	})
-	return router, nil
+}
+
+// copyContext gives a handler its own context. Gin reuses the original for a later request, while
+// goroutines of database/sql and net/http can still read it.
+func copyContext(handle openapi.StrictHandlerFunc, _ string) openapi.StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) { return handle(c.Copy(), request) }
 }
 
 func newRequestValidator(authenticate func(*gin.Context) error) (gin.HandlerFunc, error) {

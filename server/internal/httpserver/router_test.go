@@ -158,3 +158,18 @@ func TestRouterUsesForwardedForFromATrustedProxy(t *testing.T) {
 
 	assert.Equal(t, "203.0.113.9", response.Body.String())
 }
+
+func TestContextOfEndedRequestStaysCancelledDuringNextRequest(t *testing.T) {
+	var contexts []context.Context
+	router := newRouter(t, func(ctx context.Context) (string, error) {
+		contexts = append(contexts, ctx)
+		return tileBody, nil
+	})
+	ctx, cancel := context.WithCancel(t.Context())
+	sendRequest(router, httptest.NewRequestWithContext(ctx, http.MethodGet, tilePath, nil))
+	cancel()
+
+	getTile(router, nil)
+
+	assert.ErrorIs(t, contexts[0].Err(), context.Canceled)
+}
