@@ -106,7 +106,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		cableCarsHandler:   &cablecars.Handler{DB: dependencies.DB},
 		catalogHandler:     &catalog.Handler{DB: dependencies.DB, Cache: cache},
 		challengesHandler:  challengeOperations,
-		coverageHandler:    &coverage.Handler{DB: dependencies.DB, Peaks: peakStore},
+		coverageHandler:    &coverage.Handler{DB: dependencies.DB, Peaks: peakStore, Cache: cache},
 		entitlementHandler: entitlementOperations,
 		flyoverHandler:     &flyover.Handler{DB: dependencies.DB, Objects: dependencies.Objects, Queue: jobs.NewSerialQueue(dependencies.Redis)},
 		healthHandler:      newHealthHandler(dependencies.Storage),

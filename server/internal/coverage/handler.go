@@ -3,6 +3,7 @@ package coverage
 
 import (
 	"context"
+	"encoding/json"
 
 	"gorm.io/gorm"
 
@@ -17,10 +18,21 @@ const candidatePeakCount = 200
 type Handler struct {
 	DB    *gorm.DB
 	Peaks *peaks.Store
+	Cache *dataset.Cache
 }
 
 // GetCoverage returns the first view and the credits of the imported sources.
 func (h *Handler) GetCoverage(ctx context.Context, _ openapi.GetCoverageRequestObject) (openapi.GetCoverageResponseObject, error) {
+	body, err := h.Cache.GetBody(ctx, "coverage", h.encodeCoverage)
+	if err != nil {
+		return nil, err
+	}
+	var response openapi.GetCoverage200JSONResponse
+	err = json.Unmarshal(body, &response)
+	return response, err
+}
+
+func (h *Handler) encodeCoverage(ctx context.Context) ([]byte, error) {
 	attributions, err := dataset.ListAttributions(ctx, h.DB)
 	if err != nil {
 		return nil, err
@@ -29,7 +41,7 @@ func (h *Handler) GetCoverage(ctx context.Context, _ openapi.GetCoverageRequestO
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetCoverage200JSONResponse{Attributions: attributions, FirstView: selectFirstView(summits)}, nil
+	return json.Marshal(openapi.GetCoverage200JSONResponse{Attributions: attributions, FirstView: selectFirstView(summits)})
 }
 
 // listLatestPeaks returns the most important summits within the latest source that has any.
