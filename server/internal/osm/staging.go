@@ -33,6 +33,9 @@ func createStaging(tx *database.Tx) (*staging, error) {
 }
 
 func (s *staging) addFeature(ctx context.Context, feature Feature) error {
+	if err := s.deleteIfInactive(feature); err != nil {
+		return err
+	}
 	for _, row := range s.builder.buildRows(feature) {
 		s.extendBounds(feature.Geometry)
 		s.rowCounts[row.table]++
@@ -64,8 +67,8 @@ func (s *staging) copyPendingRows(ctx context.Context, table *table) error {
 	return err
 }
 
-// mergeRows inserts or updates the staged rows. It deletes nothing, because a PBF file that is
-// truncated at a block boundary cannot be told from a complete one.
+// mergeRows inserts or updates the staged rows. It keeps the rows that a file lacks, because a PBF file
+// that is truncated at a block boundary cannot be told from a complete one.
 func (s *staging) mergeRows(ctx context.Context) error {
 	for table := range s.rowCounts {
 		if err := s.copyPendingRows(ctx, table); err != nil {
