@@ -2,7 +2,6 @@
 package gtfs
 
 import (
-	"errors"
 	"fmt"
 	"io/fs"
 	"log/slog"
@@ -130,7 +129,7 @@ func (r *feedReader) buildFeed() (Feed, error) {
 	}
 	r.feed.Routes = slices.DeleteFunc(r.feed.Routes, func(route *Route) bool { return len(route.Trips) == 0 })
 	if len(r.feed.Routes) == 0 {
-		return Feed{}, errors.New("feed has no trips with route_type 6, 7, 1300 to 1307 or 1400")
+		return Feed{}, fmt.Errorf("feed has no trips with route_type %v or %v", aerialLiftRouteTypes, funicularRouteTypes)
 	}
 	return r.feed, nil
 }

@@ -23,7 +23,7 @@ func readFirstTrip(t *testing.T, overrides gtfstest.Tables) *Trip {
 }
 
 func TestOnlyAerialLiftsAndFunicularsAreRead(t *testing.T) {
-	for routeType, expected := range map[string]bool{"5": false, "6": true, "7": true, "1302": true, "1400": true} {
+	for routeType, expected := range map[string]bool{"5": false, "6": true, "7": true, "1302": true, "1303": false, "1305": false, "1400": true} {
 		_, err := ReadFeed(gtfstest.BuildFeed(gtfstest.Tables{"routes.txt": "route_id,route_type\nlift," + routeType}))
 
 		assert.Equal(t, expected, err == nil, "route_type %s", routeType)

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"math"
+	"slices"
 	"strconv"
 	"time"
 
@@ -14,6 +15,12 @@ import (
 )
 
 const pickupTypeNone = "1"
+
+var (
+	// Elevators (1303) and drag lifts (1305) are omitted, because they would be stored as cable cars.
+	aerialLiftRouteTypes = []int{6, 1300, 1301, 1302, 1304, 1306, 1307}
+	funicularRouteTypes  = []int{7, 1400}
+)
 
 func (r *feedReader) readAgency(row record) error {
 	timeZone := row.getField("agency_timezone")
@@ -32,9 +39,8 @@ func (r *feedReader) readRoute(row record) error {
 	if err != nil {
 		return fmt.Errorf("route_type: %w", err)
 	}
-	isFunicular := routeType == 7 || routeType == 1400
-	isAerialLift := routeType == 6 || (routeType >= 1300 && routeType <= 1307)
-	if !isFunicular && !isAerialLift {
+	isFunicular := slices.Contains(funicularRouteTypes, routeType)
+	if !isFunicular && !slices.Contains(aerialLiftRouteTypes, routeType) {
 		return nil
 	}
 	timeZone, ok := r.timeZonesByAgency[row.getField("agency_id")]
