@@ -1,7 +1,6 @@
 package main
 
 import (
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -13,13 +12,7 @@ import (
 
 func runChallengeCreate(t *testing.T, args ...string) (string, error) {
 	t.Helper()
-	var output strings.Builder
-	command := newRootCommand()
-	command.SetArgs(append([]string{"challenge", "create"}, args...))
-	command.SetOut(&output)
-	command.SetErr(&output)
-	err := command.ExecuteContext(t.Context())
-	return output.String(), err
+	return runCommand(t, append([]string{"challenge", "create"}, args...)...)
 }
 
 func TestChallengeCreate(t *testing.T) {

@@ -1,12 +1,14 @@
 package main
 
 import (
+	"fmt"
 	"os"
 
 	"github.com/spf13/cobra"
 
 	"toposcope/server/internal/app"
 	"toposcope/server/internal/config"
+	"toposcope/server/internal/sourcefile"
 )
 
 func newImportCommand() *cobra.Command {
@@ -45,6 +47,9 @@ func newImportKindCommand(kind, summary string, importFiles importFunc) *cobra.C
 		Short: summary,
 		Args:  cobra.MinimumNArgs(1),
 		RunE: func(command *cobra.Command, paths []string) error {
+			if err := checkFiles(paths); err != nil {
+				return err
+			}
 			settings, err := config.Parse[config.Storage](os.Environ())
 			if err != nil {
 				return err
@@ -54,4 +59,14 @@ func newImportKindCommand(kind, summary string, importFiles importFunc) *cobra.C
 			})
 		},
 	}
+}
+
+// checkFiles reports a missing or empty file before the files that precede it are imported.
+func checkFiles(paths []string) error {
+	for _, path := range paths {
+		if _, err := sourcefile.ResolvePath(path); err != nil {
+			return fmt.Errorf("%s: %w", path, err)
+		}
+	}
+	return nil
 }

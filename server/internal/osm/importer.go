@@ -17,6 +17,7 @@ import (
 	"toposcope/server/internal/dataset"
 	"toposcope/server/internal/geo"
 	"toposcope/server/internal/progress"
+	"toposcope/server/internal/sourcefile"
 )
 
 const (
@@ -43,7 +44,7 @@ func (i Importer) ImportFiles(ctx context.Context, paths []string) error {
 }
 
 func (i Importer) importFile(ctx context.Context, path string) error {
-	absolutePath, err := resolveFile(path)
+	absolutePath, err := sourcefile.ResolvePath(path)
 	if err != nil {
 		return err
 	}
@@ -61,21 +62,6 @@ func (i Importer) importFile(ctx context.Context, path string) error {
 	fmt.Fprintf(i.Output, "Skipped as incomplete or invalid: %d areas, %d ways\n",
 		max(0, reader.expectedPolygonCount-reader.assembledPolygonCount), reader.incompleteWayCount)
 	return nil
-}
-
-// resolveFile returns the absolute path of a regular file that is not empty.
-func resolveFile(path string) (string, error) {
-	info, err := os.Stat(path)
-	switch {
-	case err != nil:
-		return "", errors.Unwrap(err)
-	case !info.Mode().IsRegular():
-		return "", errors.New("not a regular file")
-	case info.Size() == 0:
-		return "", errors.New("file is empty")
-	default:
-		return filepath.Abs(path)
-	}
 }
 
 // ImportFeatures stores features and refreshes the derived values around them, in one transaction.

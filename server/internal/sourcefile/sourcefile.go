@@ -71,14 +71,27 @@ func (s Scanner) scanStream(name string, content io.Reader) error {
 		if err != nil {
 			return fmt.Errorf("read gzip header: %w", err)
 		}
-		return s.scanStream(strings.TrimSuffix(name, extension), decompressed)
+		return s.scanDecompressed(strings.TrimSuffix(name, extension), decompressed)
 	case ".bz2":
-		return s.scanStream(strings.TrimSuffix(name, extension), bzip2.NewReader(content))
+		return s.scanDecompressed(strings.TrimSuffix(name, extension), bzip2.NewReader(content))
 	case ".tar":
 		return s.scanTar(tar.NewReader(content))
 	default:
 		return s.Read(name, content)
 	}
+}
+
+func (s Scanner) scanDecompressed(name string, content io.Reader) error {
+	if err := s.scanStream(name, content); err != nil {
+		return err
+	}
+	return verifyChecksum(content)
+}
+
+// verifyChecksum reads what a parser has left, because a decompressor compares its checksum at the end.
+func verifyChecksum(content io.Reader) error {
+	_, err := io.Copy(io.Discard, content)
+	return err
 }
 
 func (s Scanner) scanZIP(content io.ReaderAt, sizeBytes int64) error {
@@ -119,7 +132,7 @@ func (s Scanner) readMember(path string, content io.Reader) error {
 	if !slices.Contains(s.MemberExtensions, filepath.Ext(name)) || strings.HasPrefix(name, ".") || name == "readme.txt" {
 		return nil
 	}
-	if err := s.Read(name, content); err != nil {
+	if err := s.scanDecompressed(name, content); err != nil {
 		return fmt.Errorf("%s: %w", path, err)
 	}
 	return nil

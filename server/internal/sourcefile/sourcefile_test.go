@@ -71,3 +71,12 @@ func TestScanFilesFailsOnATruncatedDownload(t *testing.T) {
 
 	assert.ErrorContains(t, err, "AT.txt.bz2: line 1: unexpected EOF")
 }
+
+func TestScanFilesFailsOnWrongChecksumOfCompressedTar(t *testing.T) {
+	content := []byte(buildCompressedTar(t))
+	content[len(content)-8] ^= 0xff // The gzip trailer starts with the CRC-32.
+
+	_, err := readLines(t, "AT.tar.gz", string(content))
+
+	assert.ErrorContains(t, err, "AT.tar.gz: gzip: invalid checksum")
+}

@@ -15,6 +15,7 @@ import (
 	"github.com/paulmach/orb/project"
 
 	"toposcope/server/internal/gdal"
+	"toposcope/server/internal/sourcefile"
 )
 
 const maxRasterTileCount = 4096
@@ -30,8 +31,7 @@ type snowRaster struct {
 }
 
 func openSnowRaster(ctx context.Context, path string, options SnowImportOptions) (snowRaster, error) {
-	// GDAL reads a relative path that starts with a hyphen as an option.
-	path, err := filepath.Abs(path)
+	path, err := sourcefile.ResolvePath(path)
 	if err != nil {
 		return snowRaster{}, err
 	}
@@ -66,9 +66,6 @@ func openSnowRaster(ctx context.Context, path string, options SnowImportOptions)
 }
 
 func readRasterInfo(ctx context.Context, path string) (rasterInfo, error) {
-	if _, err := os.Stat(path); err != nil {
-		return rasterInfo{}, err
-	}
 	output, err := gdal.Run(ctx, "gdalinfo", "-json", path)
 	if err != nil {
 		return rasterInfo{}, err
