@@ -2,7 +2,10 @@
 package config
 
 import (
+	"errors"
 	"fmt"
+	"slices"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -50,9 +53,26 @@ type Config struct {
 // Parse reads settings from variables in the form of os.Environ; of two with the same name the
 // later wins. The error names every missing or invalid setting.
 func Parse[Settings Database | Storage | Config | Production](variables []string) (Settings, error) {
-	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: env.ToMap(variables)})
+	environment := env.ToMap(variables)
+	settings, err := env.ParseAsWithOptions[Settings](env.Options{Environment: environment})
+	if errors.Is(err, env.ParseError{}) {
+		return settings, fmt.Errorf("read settings: invalid %s: %w", strings.Join(listInvalidNames[Settings](environment), ", "), err)
+	}
 	if err != nil {
 		return settings, fmt.Errorf("read settings: %w", err)
 	}
 	return settings, nil
+}
+
+// listInvalidNames parses each variable alone, because an env.ParseError names only the struct field.
+func listInvalidNames[Settings any](environment map[string]string) []string {
+	var names []string
+	for name, value := range environment {
+		_, err := env.ParseAsWithOptions[Settings](env.Options{Environment: map[string]string{name: value}})
+		if errors.Is(err, env.ParseError{}) {
+			names = append(names, name)
+		}
+	}
+	slices.Sort(names)
+	return names
 }

@@ -23,3 +23,9 @@ func TestParseTakesTheLaterOfTwoValues(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "second", settings.DatabaseURL)
 }
+
+func TestParseNamesEveryInvalidSetting(t *testing.T) {
+	_, err := config.Parse[config.Production]([]string{"PORT=8080", "SMTP_PORT=smtp", "DATA_VERSION_MAX_AGE=5"})
+
+	assert.ErrorContains(t, err, "invalid DATA_VERSION_MAX_AGE, SMTP_PORT:")
+}
