@@ -2,8 +2,6 @@ package cablecars_test
 
 import (
 	"net/http"
-	"os"
-	"path/filepath"
 	"testing"
 
 	"github.com/paulmach/orb"
@@ -15,6 +13,7 @@ import (
 	"toposcope/server/internal/openapi"
 	"toposcope/server/internal/osm"
 	"toposcope/server/internal/osm/osmtest"
+	"toposcope/server/internal/sourcefile/sourcefiletest"
 )
 
 const header = "id,direction,season_start,season_end,days,departures,first_departure,last_departure,interval_minutes,updated_at\n"
@@ -38,8 +37,7 @@ func getCableCar(t *testing.T, server *apptest.Server, liftID string) openapi.Ca
 
 func importRows(t *testing.T, server *apptest.Server, rows string) error {
 	t.Helper()
-	path := filepath.Join(t.TempDir(), "timetables.csv")
-	require.NoError(t, os.WriteFile(path, []byte(header+rows), 0o600))
+	path := sourcefiletest.WriteFile(t, "timetables.csv", header+rows)
 	_, err := cablecars.ImportCSV(t.Context(), server.DB, []string{path})
 	return err
 }

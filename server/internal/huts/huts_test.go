@@ -2,8 +2,6 @@ package huts_test
 
 import (
 	"net/http"
-	"os"
-	"path/filepath"
 	"testing"
 	"time"
 
@@ -16,6 +14,7 @@ import (
 	"toposcope/server/internal/openapi"
 	"toposcope/server/internal/osm"
 	"toposcope/server/internal/osm/osmtest"
+	"toposcope/server/internal/sourcefile/sourcefiletest"
 )
 
 const header = "id,status,overnight_season_start,overnight_season_end,updated_at,dining_hours\n"
@@ -36,8 +35,7 @@ func newServer(t *testing.T, tags osm.Tags, otherFeatures ...osm.Feature) *appte
 
 func importRows(t *testing.T, server *apptest.Server, rows string) error {
 	t.Helper()
-	path := filepath.Join(t.TempDir(), "huts.csv")
-	require.NoError(t, os.WriteFile(path, []byte(header+rows), 0o600))
+	path := sourcefiletest.WriteFile(t, "huts.csv", header+rows)
 	_, err := huts.ImportCSV(t.Context(), server.DB, []string{path})
 	return err
 }

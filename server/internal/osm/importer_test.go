@@ -2,8 +2,6 @@ package osm_test
 
 import (
 	"errors"
-	"os"
-	"path/filepath"
 	"testing"
 	"time"
 
@@ -16,6 +14,7 @@ import (
 	"toposcope/server/internal/dataset"
 	"toposcope/server/internal/osm"
 	"toposcope/server/internal/osm/osmtest"
+	"toposcope/server/internal/sourcefile/sourcefiletest"
 )
 
 func queryValues[Value any](t *testing.T, db *gorm.DB, query string) []Value {
@@ -23,13 +22,6 @@ func queryValues[Value any](t *testing.T, db *gorm.DB, query string) []Value {
 	var values []Value
 	require.NoError(t, db.Raw(query).Scan(&values).Error)
 	return values
-}
-
-func writeFile(t *testing.T, name string, content []byte) string {
-	t.Helper()
-	path := filepath.Join(t.TempDir(), name)
-	require.NoError(t, os.WriteFile(path, content, 0o600))
-	return path
 }
 
 func buildHutTags(name string) osm.Tags {
@@ -131,7 +123,7 @@ func TestErrorAfterValidFeaturesKeepsPreviousData(t *testing.T) {
 }
 
 func TestImportFilesRefusesEmptyFile(t *testing.T) {
-	path := writeFile(t, "empty.osm.pbf", nil)
+	path := sourcefiletest.WriteFile(t, "empty.osm.pbf")
 
 	err := osm.Importer{}.ImportFiles(t.Context(), []string{path})
 
@@ -146,7 +138,7 @@ func TestImportFilesRefusesMissingFile(t *testing.T) {
 
 func TestImportFilesNamesMissingOsmium(t *testing.T) {
 	importer := osmtest.NewImporter(databasetest.Open(t))
-	path := writeFile(t, "region.osm.pbf", []byte("content"))
+	path := sourcefiletest.WriteFile(t, "region.osm.pbf", "content")
 	t.Setenv("PATH", t.TempDir())
 
 	err := importer.ImportFiles(t.Context(), []string{path})

@@ -19,6 +19,7 @@ import (
 	"toposcope/server/internal/database/databasetest"
 	"toposcope/server/internal/osm/osmtest"
 	"toposcope/server/internal/referencetest"
+	"toposcope/server/internal/sourcefile/sourcefiletest"
 )
 
 func importFiles(t *testing.T, paths ...string) (db *gorm.DB, output string) {
@@ -74,12 +75,12 @@ func TestReferenceLiechtensteinSummitTakesCountryFromBoundary(t *testing.T) {
 func TestReferenceIncompleteFeaturesAreCounted(t *testing.T) {
 	t.Parallel()
 
-	_, output := importFiles(t, writeFile(t, "clipped.osm.pbf", encodePBF(t,
+	_, output := importFiles(t, sourcefiletest.WriteFile(t, "clipped.osm.pbf", string(encodePBF(t,
 		"n1 Tnatural=peak,name=Peak x11 y47",
 		"w1 Thighway=path Nn1,n2",
 		"w2 Tnatural=wood Nn1,n2,n3,n1",
 		"r1 Ttype=multipolygon,landuse=forest Mw9@outer",
-	)))
+	))))
 
 	assert.Contains(t, output, "2 areas, 1 ways")
 }
@@ -100,7 +101,7 @@ func TestReferenceInvalidFileIsNamedAndStoresNothing(t *testing.T) {
 		"irrelevant": {encodePBF(t, "n1 Tamenity=bench x11 y47"), "no summits"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			path := writeFile(t, "region.osm.pbf", testCase.content)
+			path := sourcefiletest.WriteFile(t, "region.osm.pbf", string(testCase.content))
 
 			err := importer.ImportFiles(t.Context(), []string{path})
 

@@ -39,7 +39,7 @@ func openSnowRaster(ctx context.Context, path string, options SnowImportOptions)
 	if err != nil {
 		return snowRaster{}, err
 	}
-	unitM, unitErr := info.getMetersPerUnit(options.Unit)
+	unitM, unitErr := info.getMetresPerUnit(options.Unit)
 	date, dateErr := info.getDate(options.Date)
 	if err := errors.Join(unitErr, dateErr); err != nil {
 		return snowRaster{}, err

@@ -13,7 +13,7 @@ import (
 )
 
 var (
-	metersPerUnit = map[string]float64{
+	metresPerUnit = map[string]float64{
 		"m": 1, "meter": 1, "metre": 1,
 		"cm": 0.01, "centimeter": 0.01, "centimetre": 0.01,
 		"mm": 0.001, "millimeter": 0.001, "millimetre": 0.001,
@@ -37,10 +37,10 @@ type rasterInfo struct {
 	}
 }
 
-// getMetersPerUnit uses the band's unit when unit is empty.
-func (r rasterInfo) getMetersPerUnit(unit string) (float64, error) {
+// getMetresPerUnit uses the band's unit when unit is empty.
+func (r rasterInfo) getMetresPerUnit(unit string) (float64, error) {
 	unit = cmp.Or(unit, r.Bands[0].Unit)
-	factor, ok := metersPerUnit[strings.TrimSuffix(strings.ToLower(unit), "s")]
+	factor, ok := metresPerUnit[strings.TrimSuffix(strings.ToLower(unit), "s")]
 	if !ok {
 		return 0, fmt.Errorf("unknown depth unit %q: set --unit to m, cm or mm", unit)
 	}

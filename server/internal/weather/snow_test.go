@@ -44,7 +44,7 @@ func importSnow(t *testing.T, server *apptest.Server, date string, paths ...stri
 	require.NoError(t, weather.ImportSnow(t.Context(), server.DB, paths, options, io.Discard))
 }
 
-func TestModelSnowIsInCentimetersFromNorthToSouth(t *testing.T) {
+func TestModelSnowIsInCentimetresFromNorthToSouth(t *testing.T) {
 	server, source := startServers(t)
 	source.setResponder(respondWithSnow)
 
