@@ -30,6 +30,8 @@ var (
 	lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 )
 
+var errInvalidEncoding = errors.New(`file is not UTF-8 text: save it as "CSV UTF-8"`)
+
 // Schema names the columns to read. Headers match whatever their letter case and punctuation.
 // Other columns are ignored.
 type Schema struct {
@@ -49,15 +51,18 @@ type Row struct {
 func ReadRows(source io.Reader, schema Schema) ([]Row, error) {
 	decoded := transform.NewReader(source, unicode.BOMOverride(encoding.UTF8Validator))
 	text, err := io.ReadAll(io.LimitReader(decoded, MaxSizeBytes+1))
+	if errors.Is(err, encoding.ErrInvalidUTF8) {
+		return nil, errInvalidEncoding
+	}
 	if err != nil {
-		return nil, fmt.Errorf("read file as UTF-8 CSV: %w", err)
+		return nil, fmt.Errorf("read CSV: %w", err)
 	}
 	if len(text) > MaxSizeBytes {
 		return nil, fmt.Errorf("file exceeds the limit of %d MiB", MaxSizeBytes>>20)
 	}
 	// The decoder does not validate the text after a UTF-8 byte order mark.
 	if !utf8.Valid(text) || slices.Contains(text, 0) {
-		return nil, errors.New("read file as UTF-8 CSV: it has invalid UTF-8 or a NUL character")
+		return nil, errInvalidEncoding
 	}
 	lines := lineEndingReplacer.Replace(string(text))
 	for _, delimiter := range delimiters {

@@ -47,7 +47,7 @@ func TestReadRowsErrors(t *testing.T) {
 		"header has the column id twice":                 "id,dining_hours,ID\na,b,c\n",
 		"row 2: 3 cells exceed the header's 2":           "id,dining_hours\na,11,18\n",
 		"invalid CSV: parse error on line 2":             "id,dining_hours\na,\"11",
-		"invalid UTF-8":                                  "id,dining_hours\na,K\xfcche\n",
+		`save it as "CSV UTF-8"`:                         "id,dining_hours\na,K\xfcche\n",
 		"file exceeds the limit of 10 MiB":               strings.Repeat("a", MaxSizeBytes+1),
 	}
 	for expected, text := range filesByError {
