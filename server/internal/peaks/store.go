@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"math"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -57,17 +58,20 @@ func (s *Store) GetPeak(ctx context.Context, peakID string) (Peak, error) {
 	return peak, nil
 }
 
-// ListPeaks returns the limit most important summits in box. It tries the smallest index first, so
-// a large box never sorts all of its summits.
-func (s *Store) ListPeaks(ctx context.Context, box geo.BBox, limit int) (peaks []Peak, err error) {
+// ListPeaks returns the limit most important summits in box. It reads the bands between the
+// thresholds downward, so a large box never sorts all of its summits.
+func (s *Store) ListPeaks(ctx context.Context, box geo.BBox, limit int) ([]Peak, error) {
+	var peaks []Peak
+	upperBound := math.Inf(1)
 	for _, threshold := range importanceThresholds {
 		// The planner selects a partial index only for a literal threshold.
-		isImportant := fmt.Sprintf("importance >= %g", threshold)
-		peaks, err = gorm.G[Peak](s.db).Where(isImportant).Where("(?)", buildBoxCondition(box)).
-			Order("importance DESC, id").Limit(limit).Find(ctx)
+		isInBand := fmt.Sprintf("importance >= %g AND importance < ?", threshold)
+		band, err := gorm.G[Peak](s.db).Where(isInBand, upperBound).Where("(?)", buildBoxCondition(box)).
+			Order("importance DESC, id").Limit(limit - len(peaks)).Find(ctx)
 		if err != nil {
 			return nil, fmt.Errorf("list peaks in %v: %w", box, err)
 		}
+		peaks, upperBound = append(peaks, band...), threshold
 		if len(peaks) == limit {
 			break
 		}
