@@ -30,7 +30,7 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 		return nil, errors.New("set DATABASE_URL to a PostgreSQL address such as postgres://user:password@host:5432/name")
 	}
 	connConfig.ConnectTimeout = cmp.Or(connConfig.ConnectTimeout, connectTimeout)
-	pool := stdlib.OpenDB(*connConfig)
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(disableJIT))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -49,6 +49,13 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 			IgnoreRecordNotFoundError: true,
 		}),
 	})
+}
+
+// disableJIT exists because PostGIS declares high costs for its functions, so PostgreSQL would spend
+// hundreds of milliseconds compiling statements that run in a few.
+func disableJIT(ctx context.Context, conn *pgx.Conn) error {
+	_, err := conn.Exec(ctx, "SET jit = off")
+	return err
 }
 
 // Close closes the connection pool of db.

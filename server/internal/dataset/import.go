@@ -11,9 +11,8 @@ import (
 	"toposcope/server/internal/database"
 )
 
-// An import sorts and joins whole tables. The cost that PostGIS declares for its functions
-// would make PostgreSQL compile even the short statements.
-const configureImportSQL = "SET LOCAL work_mem = '64MB'; SET LOCAL jit = off"
+// An import sorts and joins whole tables.
+const configureImportSQL = "SET LOCAL work_mem = '64MB'"
 
 // RunImport runs an import in one transaction and increments the data version. Imports run one at
 // a time. Until it commits, and when it fails, the previous data stays served.
