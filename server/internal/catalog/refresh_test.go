@@ -94,6 +94,14 @@ func TestHigherSummitImportedLaterReducesIsolation(t *testing.T) {
 	assert.InDelta(t, 7583, getPeak(t, db, "Middle").IsolationM, 10)
 }
 
+func TestIsolationReachesAcrossABlockBorder(t *testing.T) {
+	t.Parallel()
+
+	db := importFeatures(t, osmtest.NewPeak(1, "Low", 47, 9.95, 2000), osmtest.NewPeak(2, "High", 47, 10.05, 2100))
+
+	assert.InDelta(t, 7583, getPeak(t, db, "Low").IsolationM, 10)
+}
+
 func TestLowerIndependentSummitOutranksSubsidiaryTop(t *testing.T) {
 	t.Parallel()
 	db := importFeatures(t,

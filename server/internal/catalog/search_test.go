@@ -93,3 +93,20 @@ func TestSearchCatalogDropsTheKeysOfAReplacedName(t *testing.T) {
 	assert.Empty(t, searchNames(t, server, "q=mckinley"))
 	assert.Equal(t, []string{"Denali"}, searchNames(t, server, "q=denali"))
 }
+
+func TestSearchCatalogWithMoreMatchesThanTheCandidateLimit(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	features := []osm.Feature{osmtest.NewPeak(1, "Mount Zenith", 30, 80, 8000), osmtest.NewPeak(2, "Mount Zero", 30.001, 80, 100)}
+	for index := range int64(250) {
+		features = append(features, osmtest.NewPeak(10+index, "Mount Abel", 31+float64(index)/2000, 84, 100))
+	}
+	osmtest.Import(t, server.DB, features...)
+
+	t.Run("finds an important entry that sorts late", func(t *testing.T) {
+		assert.Equal(t, []string{"Mount Zenith"}, searchNames(t, server, "q=mo&limit=1"))
+	})
+	t.Run("finds an unimportant nearby entry that sorts late", func(t *testing.T) {
+		assert.Contains(t, searchNames(t, server, "q=mo&limit=3&lat=30&lon=80"), "Mount Zero")
+	})
+}

@@ -3,6 +3,7 @@ package search
 import (
 	"context"
 	"fmt"
+	"math"
 	"slices"
 	"strings"
 
@@ -15,24 +16,27 @@ const (
 	minExactMatchCount = 5
 
 	// These limit the keys read per prefix from an index of the whole world.
-	exactCandidateLimit = 300
-	typoCandidateLimit  = 50
+	exactCandidateLimit = 200
+	typoCandidateLimit  = 25
 )
+
+// planarDistanceKmSQL is accurate within the nine cells, and several times faster than the chord.
+const planarDistanceKmSQL = "111.2 * (point((lon - @lon) * @cosLat, lat - @lat) <-> point(0, 0))"
 
 // rankEntriesSQL ranks the candidates of three indexes. The first matches in key order include the
 // complete ones. Only when they reach the limit does it add the matches of the highest tiers, and
-// those in the nine cells around the origin. The rows read therefore depend little on the size of
-// the catalogue.
+// the best in the nine cells around the origin. The rows ranked therefore depend little on the size
+// of the catalogue.
 //
 // The score adds a proximity that halves at 50 km. U+10FFFF sorts after every other character.
 const rankEntriesSQL = `
 	WITH prefixes AS MATERIALIZED (
-		SELECT prefix, prefix || chr(1114111) AS upper_bound
+		SELECT prefix, length(prefix) AS prefix_length, prefix || chr(1114111) AS upper_bound
 		FROM string_to_table(@prefixes, ' ') AS prefix
-		WHERE starts_with((SELECT min(key) FROM search_keys WHERE key >= prefix), prefix)
+		WHERE starts_with((SELECT min(key) FROM search_keys WHERE key >= prefix AND key < prefix || chr(1114111)), prefix)
 		LIMIT 100
 	), matches AS (
-		SELECT entry_id, lat, lon, max(score_search_key(length(prefix), key, weight, importance)) AS score
+		SELECT entry_id, lat, lon, max(score_search_key(prefix_length, key, weight, importance)) AS score
 		FROM prefixes, LATERAL (
 			WITH first_keys AS (
 				SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
@@ -45,8 +49,10 @@ const rankEntriesSQL = `
 					LIMIT @candidateLimit
 				) AS keys LIMIT @candidateLimit)
 				UNION ALL
-				SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
+				(SELECT key, entry_id, weight, importance, lat, lon FROM search_keys
 				WHERE key >= prefix AND key < upper_bound AND cell_x IN @cellXs AND cell_y IN @cellYs
+				ORDER BY score_search_key(prefix_length, key, weight, importance) + 0.3 / (1 + ` + planarDistanceKmSQL + ` / 50) DESC
+				LIMIT 2 * @limit)
 			)
 			SELECT * FROM first_keys
 			UNION ALL
@@ -96,11 +102,12 @@ func FindEntryIDs(ctx context.Context, db *gorm.DB, query Query) ([]string, erro
 func rankEntries(ctx context.Context, db *gorm.DB, query Query, prefixes []string, candidateLimit int) ([]string, error) {
 	arguments := map[string]any{
 		"prefixes": strings.Join(prefixes, " "), "candidateLimit": candidateLimit, "limit": query.Limit,
-		"lat": nil, "lon": nil, "cellXs": []int{}, "cellYs": []int{},
+		"lat": nil, "lon": nil, "cosLat": nil, "cellXs": []int{}, "cellYs": []int{},
 	}
 	if origin := query.Origin; origin != nil {
 		cell := locateCell(*origin)
 		arguments["lat"], arguments["lon"] = origin.Lat(), origin.Lon()
+		arguments["cosLat"] = math.Cos(origin.Lat() * math.Pi / 180)
 		arguments["cellXs"] = []int{cell.X - 1, cell.X, cell.X + 1}
 		arguments["cellYs"] = []int{cell.Y - 1, cell.Y, cell.Y + 1}
 	}
