@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+	"strings"
 
 	"toposcope/server/internal/csvtable"
 )
@@ -17,7 +18,7 @@ func (s *Store) ResolveRow(ctx context.Context, schema csvtable.Schema, row csvt
 			return "", fmt.Errorf("%s is empty", column)
 		}
 	}
-	peak, err := s.GetPeak(ctx, row.Cells["id"])
+	peak, err := s.GetPeak(ctx, strings.ToLower(row.Cells["id"]))
 	if errors.Is(err, ErrNotFound) {
 		return "", fmt.Errorf("no summit has the id %q", row.Cells["id"])
 	}

@@ -47,8 +47,7 @@ func NewStore(db *gorm.DB) *Store {
 // GetPeak returns the summit with the given ID, or ErrNotFound. The ID of a merged duplicate gives
 // the summit that replaced it.
 func (s *Store) GetPeak(ctx context.Context, peakID string) (Peak, error) {
-	peak, err := gorm.G[Peak](s.db).
-		Where("id = coalesce((SELECT peak_id FROM peak_aliases WHERE alias_id = ?), ?)", peakID, peakID).Take(ctx)
+	peak, err := gorm.G[Peak](s.db).Where("id = resolve_peak_id(?)", peakID).Take(ctx)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Peak{}, ErrNotFound
 	}
