@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"strings"
 
 	"gorm.io/gorm"
 
@@ -56,14 +57,16 @@ func (s *Store) BuildProfiles(ctx context.Context, peaks []Peak) (profiles []ope
 		}
 		peakIDs[index], profilesByID[peak.ID] = peak.ID, &profiles[index]
 	}
-	articles, err := gorm.G[Article](s.db).Where("peak_id IN ?", peakIDs).Find(ctx)
+	// One array parameter is parsed and planned faster than hundreds of single ones.
+	isListed := gorm.Expr("peak_id = ANY(string_to_array(?, ' '))", strings.Join(peakIDs, " "))
+	articles, err := gorm.G[Article](s.db).Where(isListed).Find(ctx)
 	if err != nil {
 		return nil, fmt.Errorf("list articles of %d peaks: %w", len(peaks), err)
 	}
 	for _, article := range articles {
 		addArticle(profilesByID[article.PeakID], article)
 	}
-	photos, err := gorm.G[Photo](s.db).Where("peak_id IN ?", peakIDs).Order("position").Find(ctx)
+	photos, err := gorm.G[Photo](s.db).Where(isListed).Order("position").Find(ctx)
 	if err != nil {
 		return nil, fmt.Errorf("list photos of %d peaks: %w", len(peaks), err)
 	}
