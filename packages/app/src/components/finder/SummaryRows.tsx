@@ -3,16 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormat } from "../../hooks/useFormat";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { spacing } from "../../theme";
 import { Icon, IconButton, Spinner, Text, Touchable, type IconName } from "../ui";
 
 export function PeakRow({ peak, onPress }: { peak: VisiblePeak; onPress: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isNarrowScreen = useIsNarrowScreen();
   const facts = [
     format.elevation(peak.elevationM).text,
     t("finder.peakDistance", { distance: format.distance(peak.distanceM).text }),
-    peak.area,
+    !isNarrowScreen && peak.area,
   ];
 
   // One line each: a height that depended on the peak would move the labels, and so the focus.

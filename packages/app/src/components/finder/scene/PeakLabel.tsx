@@ -63,14 +63,16 @@ export const PeakLabel = memo(function PeakLabel({
           >
             {name}
           </Text>
-          <Text
-            {...textProps}
-            variant="caption"
-            color={isFocused ? "onPrimary" : "caption"}
-            style={[styles.elevation, { fontSize: metrics.elevationSize }]}
-          >
-            {elevation}
-          </Text>
+          {content.showsElevation && (
+            <Text
+              {...textProps}
+              variant="caption"
+              color={isFocused ? "onPrimary" : "caption"}
+              style={[styles.elevation, { fontSize: metrics.elevationSize }]}
+            >
+              {elevation}
+            </Text>
+          )}
         </Touchable>
       </Animated.View>
     </>

@@ -22,6 +22,8 @@ export interface PeakLabelContent {
   peak: VisiblePeak;
   name: string;
   elevation: string;
+  /** False on a small screen when the name needs the room. */
+  showsElevation: boolean;
   metrics: typeof REGULAR_METRICS;
   /** An upper bound: the label is as long as its text, and a longer name is truncated. */
   lengthPx: number;
@@ -43,8 +45,10 @@ export function usePeakLabels(peaks: VisiblePeak[], lens: Lens, insets: ControlI
         const elevation = format.elevation(peak.elevationM).text;
         const textWidthPx =
           estimateTextWidthPx(name, nameSize) + estimateTextWidthPx(elevation, elevationSize);
-        const lengthPx = Math.min(maxLengthPx, textWidthPx * fontScale + gap + 2 * padding);
-        return { peak, name, elevation, metrics, lengthPx };
+        const fullLengthPx = textWidthPx * fontScale + gap + 2 * padding;
+        const showsElevation = metrics === REGULAR_METRICS || fullLengthPx <= maxLengthPx;
+        const lengthPx = Math.min(maxLengthPx, fullLengthPx);
+        return { peak, name, elevation, showsElevation, metrics, lengthPx };
       }),
     [fontScale, format, lens.focalPx, maxLengthPx, metrics, peaks, thicknessPx],
   );
