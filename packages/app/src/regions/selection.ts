@@ -10,6 +10,7 @@ import {
   type Bbox,
   type LatLon,
 } from "@toposcope/shared/geo";
+import { clamp } from "@toposcope/shared/math";
 
 /** The API's limit of a region's width and height. */
 export const MAX_REGION_SIDE_M = 200_000;
@@ -35,10 +36,6 @@ export interface Corner {
   yEdge: "top" | "bottom";
 }
 
-function clampValue(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
-}
-
 export function createFrame({ width, height }: Size): Frame {
   return { left: -width / 2, top: -height / 2, right: width / 2, bottom: height / 2 };
 }
@@ -52,10 +49,10 @@ export function moveCorner(
 ): Frame {
   const moved = { ...frame, [xEdge]: frame[xEdge] + offset.x, [yEdge]: frame[yEdge] + offset.y };
   return {
-    left: clampValue(moved.left, limits.left, frame.right - MIN_FRAME_SIZE),
-    top: clampValue(moved.top, limits.top, frame.bottom - MIN_FRAME_SIZE),
-    right: clampValue(moved.right, frame.left + MIN_FRAME_SIZE, limits.right),
-    bottom: clampValue(moved.bottom, frame.top + MIN_FRAME_SIZE, limits.bottom),
+    left: clamp(moved.left, limits.left, frame.right - MIN_FRAME_SIZE),
+    top: clamp(moved.top, limits.top, frame.bottom - MIN_FRAME_SIZE),
+    right: clamp(moved.right, frame.left + MIN_FRAME_SIZE, limits.right),
+    bottom: clamp(moved.bottom, frame.top + MIN_FRAME_SIZE, limits.bottom),
   };
 }
 
@@ -70,7 +67,7 @@ export function getFrameBbox(frame: Frame, { center, zoom }: MapCamera): Bbox {
   });
   const roundLongitude = (lon: number) => Number(normalizeSignedAngle(lon).toFixed(5));
   const roundLatitude = (lat: number) =>
-    Number(clampValue(lat, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG).toFixed(5));
+    Number(clamp(lat, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG).toFixed(5));
   return [
     roundLongitude(northWest.lon),
     roundLatitude(southEast.lat),

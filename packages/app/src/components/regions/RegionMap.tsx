@@ -89,7 +89,9 @@ export function RegionMap({ regions, route, initialRegionId, initialSelection }:
         lines={routePoints && [{ style: "route", points: routePoints }]}
         areas={regions.map((region) => ({
           bbox: region.bbox,
-          isHighlighted: selectedRegion ? region === selectedRegion : !picker,
+          isHighlighted: selectedRegion
+            ? region === selectedRegion
+            : !picker && region.updatedAt !== null,
         }))}
         onCameraChange={(view, { isMoving }) => {
           setCamera(view.camera);

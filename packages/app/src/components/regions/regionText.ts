@@ -65,8 +65,7 @@ export function formatRegionStatus(region: OfflineRegion): string {
   const { state, failure, updatedAt } = region;
   if (failure && state === "ready")
     return joinFacts([i18n.t("regions.status.updateFailed"), formatFailure(failure)]);
-  if (isConnectionFailure(failure))
-    return joinFacts([i18n.t("regions.status.paused"), formatProgress(region)]);
+  if (isConnectionFailure(failure)) return i18n.t("regions.status.paused");
   if (failure) return joinFacts([i18n.t("regions.status.failed"), formatFailure(failure)]);
   if (state !== "ready")
     return joinFacts([updatedAt && i18n.t("regions.status.updating"), formatActivity(region)]);

@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import type { RegionManager } from "../../regions/regionManager";
-import { showSnackbar } from "../../stores/snackbarStore";
-import { useErrorText } from "../useErrorText";
+import { useErrorSnackbar } from "../useErrorSnackbar";
 import { useRegionManager } from "./useRegions";
 
 /** A mutation of the offline regions that reports its failure in a snackbar. */
@@ -11,11 +10,10 @@ export function useRegionCommand<Argument = void>(
 ) {
   const manager = useRegionManager();
   const queryClient = useQueryClient();
-  const getErrorText = useErrorText();
 
   return useMutation({
     mutationFn: (argument: Argument) => runCommand(manager, argument),
-    onError: (error) => showSnackbar({ message: getErrorText(error).message }),
+    onError: useErrorSnackbar(),
     onSettled: () => queryClient.invalidateQueries({ queryKey: ["storageUsage"] }),
   });
 }
