@@ -15,11 +15,7 @@ func NewInternalRouter(handlers openapi.StrictServerInterface) http.Handler {
 	router := gin.New()
 	router.ContextWithFallback = true
 	router.Use(gin.CustomRecoveryWithWriter(nil, abortWithPanic), logInternalFailure, newResponseEncoder())
-	openapi.RegisterHandlers(router, openapi.NewStrictHandlerWithOptions(handlers, nil, openapi.StrictGinServerOptions{
-		RequestErrorHandlerFunc:  abortWithInvalidRequest,
-		HandlerErrorFunc:         AbortWithError,
-		ResponseErrorHandlerFunc: AbortWithError,
-	}))
+	openapi.RegisterHandlers(router, newStrictHandler(handlers))
 	return router
 }
 
