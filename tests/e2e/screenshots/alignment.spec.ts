@@ -91,7 +91,7 @@ test("free plan", async ({ page, phone }) => {
 });
 
 test("locked view", async ({ page, phone }) => {
-  await phone.launchApp({ path: "/panorama?lat=46.04&lon=-30.02&name=Valdurn", plan: "free" });
+  await phone.launchApp({ path: "/panorama?lat=46.1&lon=-30.02&name=Nordspitze", plan: "free" });
   await expect(page.getByTestId("panorama-locked")).toBeVisible();
   await captureScreen(page, "align-locked");
 });
