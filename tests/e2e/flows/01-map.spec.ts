@@ -1,34 +1,110 @@
+import type { Page } from "@playwright/test";
+import { getDestination } from "@toposcope/shared/geo";
+
 import { expect, test } from "../fixtures";
+import { closeSheet, listAreaCableCars } from "../helpers/details";
+import { CABLE_CAR_NAME, SUMMIT_NAME } from "../helpers/island";
 import {
   FLAT_MAP_STORES,
   getMapFrame,
   getMapLabel,
+  longPressMapPoint,
   moveMapCamera,
   tapMapLabel,
+  tapMapPoint,
   waitForMapIdle,
 } from "../helpers/map";
+import { skipMapRendering } from "../helpers/mapPage";
+import { findWaypoint } from "../helpers/routes";
+import { SMALL_VIEWPORT } from "../helpers/screenshot";
 
-/** The simulated phone stands on this summit. */
-const SUMMIT_NAME = "Großer Valdurn";
+test.use({ viewport: SMALL_VIEWPORT });
 
-test("a tap on a peak's label opens its sheet", async ({ page, phone }) => {
+/** Resolves once the app has removed the page that lost its context. */
+async function loseWebGlContext(page: Page): Promise<void> {
+  await Promise.all([
+    page.waitForEvent("framedetached"),
+    page
+      .getByTestId("terrain-map")
+      .locator("iframe")
+      .evaluate((frame: HTMLIFrameElement) => {
+        const context = frame.contentDocument!.querySelector("canvas")!.getContext("webgl2")!;
+        context.getExtension("WEBGL_lose_context")!.loseContext();
+      }),
+  ]);
+}
+
+test("a press on the map opens the sheet of its target", async ({ api, page, phone }) => {
   await phone.launchApp({ stores: FLAT_MAP_STORES });
 
-  await tapMapLabel(page, SUMMIT_NAME);
+  await test.step("a tap on a peak's label", async () => {
+    await tapMapLabel(page, SUMMIT_NAME);
 
-  await expect(page.getByTestId("peak-name")).toHaveText(SUMMIT_NAME);
-  await expect(page.getByTestId("peak-elevation")).toHaveText(/^3,500\s*m$/);
+    await expect(page.getByTestId("peak-name")).toHaveText(SUMMIT_NAME);
+    await expect(page.getByTestId("peak-elevation")).toHaveText(/^3,500\s*m$/);
+    await closeSheet(page);
+  });
+
+  await test.step("a long press shows the terrain and the forecast at that point", async () => {
+    const flank = getDestination(await findWaypoint(api, SUMMIT_NAME), 0, 600);
+
+    await longPressMapPoint(page, flank, page.getByTestId("point-sheet"));
+
+    await expect(page.getByTestId("point-elevation")).toHaveText(/^[23],\d{3}\s*m$/);
+    await expect(page.getByTestId("point-slope")).toHaveText(/^\d+°$/);
+    await expect(page.getByTestId("point-aspect")).toHaveText(/^[NESW]{1,2}$/);
+    await expect(page.getByTestId("forecast-day").first()).toContainText("Today");
+    await closeSheet(page);
+  });
+
+  await test.step("a tap on the middle of a lift's line", async () => {
+    const cableCars = await listAreaCableCars(api);
+    const { bottom, top } = cableCars.find(({ name }) => name === CABLE_CAR_NAME)!;
+    const center = { lat: (bottom.lat + top.lat) / 2, lon: (bottom.lon + top.lon) / 2 };
+    await moveMapCamera(page, { center });
+
+    await tapMapPoint(page, center);
+
+    await expect(page.getByRole("heading", { name: CABLE_CAR_NAME })).toBeInViewport();
+  });
+});
+
+test("a zoomed-out map survives failures", async ({ api, page, phone }) => {
+  const center = await findWaypoint(api, SUMMIT_NAME);
+  const camera = { center, zoom: 8, bearingDeg: 0, pitchDeg: 0 };
+  await phone.launchApp({
+    stores: { "toposcope.map": { is3d: false, camera } },
+    simulator: { isOnline: false, gps: "searching" },
+  });
+
+  await test.step("tiles that failed offline load on reconnection", async () => {
+    await expect(page.getByTestId("map-offline")).toBeVisible();
+
+    await phone.updateState({ isOnline: true });
+
+    await expect(getMapLabel(page, SUMMIT_NAME)).toBeVisible();
+  });
+
+  await test.step("the dominant summit has a count", async () => {
+    await expect(getMapLabel(page, SUMMIT_NAME)).toHaveText(/\+\d+$/);
+  });
+
+  await test.step("the map recovers from a lost WebGL context", async () => {
+    await loseWebGlContext(page);
+
+    await expect(getMapLabel(page, SUMMIT_NAME)).toBeVisible();
+  });
 });
 
 test("after a switch to 3D the summit's symbol is at the position marker", async ({
   page,
   phone,
 }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await phone.launchApp({ stores: { "toposcope.map": { is3d: false } } });
-  await waitForMapIdle(page);
+  await phone.launchApp({ stores: FLAT_MAP_STORES });
+  await getMapFrame(page).locator(".position").waitFor({ state: "attached" });
 
   await page.getByTestId("map-view-mode").click();
+  await expect(page.getByTestId("map-view-mode")).toHaveText("2D");
   await waitForMapIdle(page);
 
   const symbol = (await getMapLabel(page, SUMMIT_NAME).locator(".symbol").boundingBox())!;
@@ -37,17 +113,9 @@ test("after a switch to 3D the summit's symbol is at the position marker", async
   expect(Math.abs(symbol.y + symbol.height - (marker.y + marker.height / 2))).toBeLessThan(6);
 });
 
-test("a zoomed-out map shows the dominant summit with a count", async ({ page, phone }) => {
-  await phone.launchApp({ stores: FLAT_MAP_STORES });
-
-  await moveMapCamera(page, { zoom: 8 });
-
-  await expect(getMapLabel(page, SUMMIT_NAME)).toHaveText(/\+\d+$/);
-});
-
 test("the locate button explains a refused permission", async ({ page, phone }) => {
+  await skipMapRendering(page);
   await phone.launchApp({
-    stores: FLAT_MAP_STORES,
     simulator: {
       permissions: { location: "undetermined" },
       permissionAnswers: { location: "blocked" },
@@ -57,29 +125,4 @@ test("the locate button explains a refused permission", async ({ page, phone }) 
   await page.getByTestId("map-locate").click();
 
   await expect(page.getByRole("button", { name: "Open Settings" })).toBeVisible();
-});
-
-test("tiles that failed offline load on reconnection", async ({ page, phone }) => {
-  await phone.launchApp({ stores: FLAT_MAP_STORES, simulator: { isOnline: false } });
-  await expect(page.getByTestId("map-offline")).toBeVisible();
-
-  await phone.updateState({ isOnline: true });
-
-  await expect(getMapLabel(page, SUMMIT_NAME)).toBeVisible();
-});
-
-test("the map recovers from a lost WebGL context", async ({ page, phone }) => {
-  await phone.launchApp({ stores: FLAT_MAP_STORES });
-  await waitForMapIdle(page);
-
-  await Promise.all([
-    page.waitForEvent("framedetached"),
-    getMapFrame(page)
-      .locator("canvas")
-      .evaluate((canvas: HTMLCanvasElement) =>
-        canvas.getContext("webgl2")?.getExtension("WEBGL_lose_context")?.loseContext(),
-      ),
-  ]);
-
-  await expect(getMapLabel(page, SUMMIT_NAME)).toBeVisible();
 });

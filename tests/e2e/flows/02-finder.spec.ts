@@ -1,25 +1,20 @@
 import type { Page } from "@playwright/test";
-import { getCoverage, getPeak } from "@toposcope/shared/api";
+import { searchCatalog } from "@toposcope/shared/api";
 import { getAzimuthDeg, toDegrees } from "@toposcope/shared/geo";
 
-import { runInspect } from "../../support/runProgram";
-import { test as baseTest, expect } from "../fixtures";
+import { expect, test } from "../fixtures";
 import { dragPanorama, getBoundingBox, readHeadingDeg, waitForPeaks } from "../helpers/finder";
+import { SUMMIT_NAME } from "../helpers/island";
+import { skipMapRendering } from "../helpers/mapPage";
+import { findWaypoint } from "../helpers/routes";
 
+/** 24 km from the first view, and visible from it. */
+const TARGET_NAME = "Monte Sorapiana";
 /** The simulated camera's focal length, as a fraction of the height of its picture. */
 const FOCAL_LENGTH_PER_HEIGHT = 24 / 34.6;
 const SLIDER_THUMB_WIDTH = 24;
 
-const test = baseTest.extend<{ summit: { id: string; name: string; azimuthDeg: number } }>({
-  /** The most important peak in sight of the first view. */
-  summit: async ({ api }, use) => {
-    const firstView = (await getCoverage({ client: api })).data.firstView!;
-    const position = [String(firstView.lat), String(firstView.lon)];
-    const { peaks } = await runInspect<{ peaks: { id: string }[] }>(["panorama", ...position]);
-    const { data: peak } = await getPeak({ client: api, path: { id: peaks[0]!.id } });
-    await use({ id: peak.id, name: peak.name, azimuthDeg: getAzimuthDeg(firstView, peak) });
-  },
-});
+test.beforeEach(({ page }) => skipMapRendering(page));
 
 /** Returns the horizontal angle between the camera's axis and the foot of a peak's label. */
 async function measureLabelErrorDeg(page: Page, peakId: string): Promise<number> {
@@ -36,8 +31,10 @@ async function setCalibration(page: Page, calibrationDeg: number): Promise<void>
   await slider.click({ position: { x, y: height / 2 } });
 }
 
-test("labels a known summit within 3° after calibration", async ({ page, phone, summit }) => {
-  const pose = { azimuthDeg: summit.azimuthDeg, compassErrorDeg: 9 };
+test("acceptance check 6: a known summit is labelled within 3° after calibration", async ({ api, page, phone }) => {
+  const summit = (await searchCatalog({ client: api, query: { q: TARGET_NAME } })).data[0]!;
+  const azimuthDeg = getAzimuthDeg(await findWaypoint(api, SUMMIT_NAME), summit);
+  const pose = { azimuthDeg, compassErrorDeg: 9 };
   // Fog keeps the automatic alignment from correcting the error.
   await phone.launchApp({ path: "/finder", simulator: { pose, isFoggy: true } });
   await expect.poll(() => measureLabelErrorDeg(page, summit.id)).toBeCloseTo(9, 0);
@@ -53,31 +50,27 @@ test("labels a known summit within 3° after calibration", async ({ page, phone,
     await waitForPeaks(page);
     expect(await measureLabelErrorDeg(page, summit.id)).toBeLessThan(3);
   });
-});
 
-test("opens the peak whose label is tapped", async ({ page, phone, summit }) => {
-  await phone.launchApp({
-    path: "/finder",
-    simulator: { pose: { azimuthDeg: summit.azimuthDeg } },
+  await test.step("the Calibrate banner shows while compass accuracy is poor", async () => {
+    await phone.updateState({ pose: { compassAccuracy: "poor" } });
+    await expect(page.getByTestId("finder-calibrate-banner")).toContainText("Calibrate");
+    await phone.updateState({ pose: { compassAccuracy: "good" } });
+    await expect(page.getByTestId("finder-calibrate-banner")).toBeHidden();
   });
-  await waitForPeaks(page);
 
-  await page.getByTestId(`finder-label-${summit.id}`).click();
-
-  await expect(page.getByTestId("peak-name")).toHaveText(summit.name);
+  await test.step("a tap on the label opens the peak", async () => {
+    await page.getByTestId(`finder-label-${summit.id}`).click();
+    await expect(page.getByTestId("peak-name")).toHaveText(summit.name);
+  });
 });
 
-test("shows the Calibrate banner while compass accuracy is poor", async ({ page, phone }) => {
-  await phone.launchApp({ path: "/finder", simulator: { pose: { compassAccuracy: "poor" } } });
-  await expect(page.getByTestId("finder-calibrate-banner")).toContainText("Calibrate");
+test("acceptance check 7: the terrain panorama replaces a denied camera", async ({ page, phone }) => {
+  await phone.launchApp({ path: "/finder", simulator: { permissions: { camera: "denied", location: "denied" } } });
 
-  await phone.updateState({ pose: { compassAccuracy: "good" } });
-
-  await expect(page.getByTestId("finder-calibrate-banner")).toBeHidden();
-});
-
-test("shows the terrain panorama when the camera is denied", async ({ page, phone }) => {
-  await phone.launchApp({ path: "/finder", simulator: { permissions: { camera: "denied" } } });
+  await test.step("a denied location is explained, and can be allowed", async () => {
+    await expect(page.getByText("The Finder needs your location")).toBeVisible();
+    await page.getByTestId("finder-allow-location").click();
+  });
 
   await waitForPeaks(page);
   await expect(page.getByTestId("finder-terrain-image").first()).toBeVisible();
@@ -94,13 +87,4 @@ test("shows the terrain panorama when the camera is denied", async ({ page, phon
     await page.getByTestId("finder-allow-camera").click();
     await expect(page.getByTestId("simulated-camera")).toBeVisible();
   });
-});
-
-test("explains a denied location, and names peaks once it is allowed", async ({ page, phone }) => {
-  await phone.launchApp({ path: "/finder", simulator: { permissions: { location: "denied" } } });
-  await expect(page.getByText("The Finder needs your location")).toBeVisible();
-
-  await page.getByTestId("finder-allow-location").click();
-
-  await waitForPeaks(page);
 });

@@ -6,7 +6,9 @@ import { formatTileKey } from "@toposcope/shared/tiles";
 
 import { requireVariable } from "../../support/environment";
 import { expect, test } from "../fixtures";
-import { FLAT_MAP_STORES, readMapPixel } from "../helpers/map";
+import { getClockOffsetMs } from "../helpers/clock";
+import { readMapPixel } from "../helpers/map";
+import { skipMapRendering } from "../helpers/mapPage";
 
 const CONTOUR_INTERVAL_M = 20;
 
@@ -56,7 +58,8 @@ test("acceptance check 8: the steepness overlay flags a 35° slope", async ({
 });
 
 test("the season and its layers survive a restart", async ({ page, phone }) => {
-  await phone.launchApp({ stores: FLAT_MAP_STORES });
+  await skipMapRendering(page);
+  await phone.launchApp();
   await page.getByTestId("map-layers").click();
   await page.getByTestId("layers-season-winter").click();
   await page.getByTestId("layers-snowDepth").click();
@@ -67,13 +70,14 @@ test("the season and its layers survive a restart", async ({ page, phone }) => {
 });
 
 test("the steepness filter shows a chip until the next day", async ({ page, phone }) => {
-  await phone.launchApp({ stores: FLAT_MAP_STORES });
+  await skipMapRendering(page);
+  await phone.launchApp({ simulator: { clockOffsetMs: getClockOffsetMs("2027-02-10T12:00:00Z") } });
   await page.getByTestId("map-layers").click();
   await page.getByTestId("layers-aspect").click();
   await page.getByRole("checkbox", { name: "NE" }).click();
   await expect(page.getByTestId("map-filter-chip")).toHaveAccessibleName("NE");
 
-  await phone.updateState({ clockOffsetMs: 24 * 3_600_000 });
+  await phone.updateState({ clockOffsetMs: getClockOffsetMs("2027-02-11T00:00:00Z") });
   await page.reload();
 
   await expect(page.getByTestId("map-steepness-legend")).toBeVisible();

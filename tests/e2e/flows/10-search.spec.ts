@@ -2,16 +2,14 @@ import type { Response } from "@playwright/test";
 
 import { expect, test } from "../fixtures";
 import {
-  closeSheet,
   getSearchRows,
   listAreaEntries,
-  openBySearch,
   SEARCH_URL_PATTERN,
 } from "../helpers/details";
+import { SUMMIT_NAME } from "../helpers/island";
 import { FLAT_MAP_STORES, projectMapPoint } from "../helpers/map";
 import { skipMapRendering } from "../helpers/mapPage";
-
-const SUMMIT_NAME = "Großer Valdurn";
+import { SMALL_VIEWPORT } from "../helpers/screenshot";
 
 async function isSummitTileResponse(response: Response): Promise<boolean> {
   return (
@@ -46,6 +44,7 @@ test("the area that the Map screen has shown is searchable offline", async ({ pa
   await phone.updateState({ isOnline: false });
 
   await page.getByTestId("map-search").click();
+  await getSearchRows(page, "nearby").getByText(SUMMIT_NAME).waitFor();
   await page.getByTestId("search-input").fill("grosser vald");
 
   await expect(getSearchRows(page, "stored").first()).toContainText("Peak · 3,500 m");
@@ -54,23 +53,20 @@ test("the area that the Map screen has shown is searchable offline", async ({ pa
 
 test("choosing a result centres the map on it", async ({ api, page, phone }) => {
   const [place] = await listAreaEntries(api, "place");
+  await page.setViewportSize(SMALL_VIEWPORT);
   await phone.launchApp({ path: "/search", stores: FLAT_MAP_STORES });
 
   await page.getByTestId("search-input").fill(place!.name);
   await page.getByTestId("search-row").getByText(place!.name, { exact: true }).click();
 
   await expect(page.getByTestId("point-name")).toHaveText(place!.name);
-  expect((await projectMapPoint(page, place!)).x).toBeCloseTo(195, -1);
-});
+  expect((await projectMapPoint(page, place!)).x).toBeCloseTo(SMALL_VIEWPORT.width / 2, -1);
 
-test("a chosen result is a recent search after a restart", async ({ page, phone }) => {
-  await skipMapRendering(page);
-  await phone.launchApp();
-  await openBySearch(page, SUMMIT_NAME);
-  await closeSheet(page);
+  await test.step("the result is a recent search after a restart", async () => {
+    await skipMapRendering(page);
+    await page.reload();
+    await page.getByTestId("map-search").click();
 
-  await page.reload();
-  await page.getByTestId("map-search").click();
-
-  await expect(getSearchRows(page, "recent")).toContainText([SUMMIT_NAME]);
+    await expect(getSearchRows(page, "recent")).toContainText([place!.name]);
+  });
 });

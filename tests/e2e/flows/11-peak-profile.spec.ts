@@ -1,46 +1,44 @@
 import { expect, test } from "../fixtures";
+import { getClockOffsetMs } from "../helpers/clock";
 import { closeSheet, getSearchRows, HOUR_MS, openBySearch } from "../helpers/details";
+import { SUMMIT_NAME } from "../helpers/island";
 import { skipMapRendering } from "../helpers/mapPage";
-
-const SUMMIT_NAME = "Großer Valdurn";
 
 test.beforeEach(({ page }) => skipMapRendering(page));
 
-test("a marked climb keeps its date after a restart", async ({ page, phone }) => {
-  const clockOffsetMs = Date.parse("2027-07-14T12:00:00Z") - Date.now();
-  await phone.launchApp({ simulator: { clockOffsetMs } });
-  await openBySearch(page, SUMMIT_NAME);
-  await page.getByRole("button", { name: "Mark climbed" }).click();
-  await page.getByTestId("peak-climbed").waitFor();
-
-  await page.reload();
+test("a peak is marked as climbed", async ({ page, phone }) => {
+  const climbStatus = page.getByTestId("peak-climbed");
+  const markButton = page.getByRole("button", { name: "Mark climbed" });
+  await phone.launchApp({ simulator: { clockOffsetMs: getClockOffsetMs("2027-07-14T12:00:00Z") } });
   await openBySearch(page, SUMMIT_NAME);
 
-  await expect(page.getByTestId("peak-climbed")).toContainText("Climbed 14 Jul 2027");
-});
+  await test.step("undo removes a marked climb", async () => {
+    await markButton.click();
+    await climbStatus.waitFor();
 
-test("an earlier climb is stored with the chosen date", async ({ page, phone }) => {
-  const clockOffsetMs = Date.parse("2027-07-14T12:00:00Z") - Date.now();
-  await phone.launchApp({ simulator: { clockOffsetMs } });
-  await openBySearch(page, SUMMIT_NAME);
+    await page.getByRole("button", { name: "Undo" }).click();
 
-  await page.getByTestId("peak-add-earlier-climb").press("Enter");
-  await page.getByRole("button", { name: "Previous year" }).click();
-  await page.getByRole("button", { name: "Next month" }).click();
-  await page.getByTestId("dialog-confirm").click();
+    await expect(climbStatus).toBeHidden();
+  });
 
-  await expect(page.getByTestId("peak-climbed")).toContainText("Climbed 13 Aug 2026");
-});
+  await test.step("an earlier climb is stored with the chosen date", async () => {
+    await page.getByTestId("peak-add-earlier-climb").press("Enter");
+    await page.getByRole("button", { name: "Previous year" }).click();
+    await page.getByRole("button", { name: "Next month" }).click();
+    await page.getByTestId("dialog-confirm").click();
 
-test("undo removes a marked climb", async ({ page, phone }) => {
-  await phone.launchApp();
-  await openBySearch(page, SUMMIT_NAME);
-  await page.getByRole("button", { name: "Mark climbed" }).click();
-  await page.getByTestId("peak-climbed").waitFor();
+    await expect(climbStatus).toContainText("Climbed 13 Aug 2026");
+  });
 
-  await page.getByRole("button", { name: "Undo" }).click();
+  await test.step("today's climb keeps its date after a restart", async () => {
+    await markButton.click();
+    await page.getByRole("button", { name: "Climbed today" }).waitFor();
 
-  await expect(page.getByTestId("peak-climbed")).toBeHidden();
+    await page.reload();
+    await openBySearch(page, SUMMIT_NAME);
+
+    await expect(climbStatus).toContainText("Climbed 14 Jul 2027");
+  });
 });
 
 test("a saved profile shows offline with its photo and an outdated forecast", async ({

@@ -2,13 +2,14 @@ import { getLocalDate, getLocalNoon } from "@toposcope/shared/schedule";
 
 import { expect, test } from "../fixtures";
 import { listAreaCableCars, listAreaHuts, openBySearch } from "../helpers/details";
+import { CABLE_CAR_NAME } from "../helpers/island";
 import { skipMapRendering } from "../helpers/mapPage";
 
 const MINUTE_MS = 60_000;
 
 test.beforeEach(({ page }) => skipMapRendering(page));
 
-test("a closed hut shows Closed with its update time and overnight season", async ({
+test("acceptance check 10: a closed hut shows Closed, its update time and its season", async ({
   api,
   page,
   phone,
@@ -27,7 +28,7 @@ test("a closed hut shows Closed with its update time and overnight season", asyn
 
 test("a cable car marks its next departure in local time", async ({ api, page, phone }) => {
   const { name, timeZone } = (await listAreaCableCars(api)).find(
-    (cableCar) => cableCar.name === "Valdurnbahn",
+    (cableCar) => cableCar.name === CABLE_CAR_NAME,
   )!;
   const noon = getLocalNoon(getLocalDate(new Date(), timeZone), timeZone);
   await phone.launchApp({ simulator: { clockOffsetMs: noon.getTime() + MINUTE_MS - Date.now() } });

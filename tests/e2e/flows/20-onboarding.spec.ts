@@ -1,5 +1,8 @@
 import { expect, test } from "../fixtures";
 import { FIRST_LAUNCH } from "../helpers/account";
+import { skipMapRendering } from "../helpers/mapPage";
+
+test.beforeEach(({ page }) => skipMapRendering(page));
 
 test("declining every permission leads to the Map", async ({ page, phone }) => {
   await phone.launchApp(FIRST_LAUNCH);

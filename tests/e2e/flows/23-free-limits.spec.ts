@@ -3,9 +3,12 @@ import { getDestination } from "@toposcope/shared/geo";
 
 import { expect, test } from "../fixtures";
 import { purchasePlan } from "../helpers/account";
+import { skipMapRendering } from "../helpers/mapPage";
+
+test.beforeEach(({ page }) => skipMapRendering(page));
 
 test("the free Finder counts the peaks beyond 5 km until a purchase", async ({ page, phone }) => {
-  await phone.launchApp({ path: "/finder", plan: "free" });
+  await phone.launchApp({ path: "/finder", plan: "free", simulator: { isFoggy: true } });
 
   await page.getByRole("button", { name: /Unlock \d+ peaks beyond 5\skm/ }).click();
   await expect(page.getByText("Name the whole horizon")).toBeVisible();

@@ -33,7 +33,7 @@ test("two taps plan a route, which can be edited and saved", async ({ page, phon
   const distance = page.getByTestId("route-distance");
   await phone.launchApp({ path: "/planner", stores: { "toposcope.map": { is3d: false, camera } } });
 
-  await test.step("10 km with 600 m of climb take 180 min", async () => {
+  await test.step("acceptance check 3: 10 km with 600 m of climb take 180 min", async () => {
     await tapMapPoint(page, toPoint([-100, 100]));
     await tapMapPoint(page, toPoint([10_100, -100]));
 
@@ -53,8 +53,7 @@ test("two taps plan a route, which can be edited and saved", async ({ page, phon
     await expect(distance).toHaveText("20.0 km");
   });
 
-  await test.step("the draft and its history survive a restart", async () => {
-    await page.reload();
+  await test.step("undo removes the return", async () => {
     await page.getByTestId("planner-undo").click();
 
     await expect(distance).toHaveText("10.0 km");
@@ -74,6 +73,17 @@ test("two taps plan a route, which can be edited and saved", async ({ page, phon
   await test.step("a selected waypoint can be removed", async () => {
     await getWaypointMarker(page, 2).click();
     await page.getByTestId("planner-remove").click();
+
+    await expect(distance).toHaveText("10.0 km");
+  });
+
+  await test.step("the draft and its history survive a restart", async () => {
+    await page.getByTestId("planner-return").click();
+    await expect(distance).toHaveText("20.0 km");
+    await skipMapRendering(page);
+
+    await page.reload();
+    await page.getByTestId("planner-undo").click();
 
     await expect(distance).toHaveText("10.0 km");
   });

@@ -37,7 +37,7 @@ function getRouteRows(page: Page) {
 
 test.beforeEach(({ page }) => skipMapRendering(page));
 
-test("a free user's fourth route opens the paywall", async ({ page, phone }) => {
+test("acceptance check 4: a free user's fourth route opens the paywall", async ({ page, phone }) => {
   await phone.launchApp({ ...LAUNCH_OPTIONS, plan: "free" });
   await importRoutes(page, 3);
 

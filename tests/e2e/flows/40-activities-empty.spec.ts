@@ -1,6 +1,6 @@
 import { expect, test } from "../fixtures";
 
-test("a fresh install shows the empty prompt and no activity", async ({ page, phone }) => {
+test("acceptance check 1: a fresh install has no activity", async ({ page, phone }) => {
   await phone.launchApp({ path: "/activities" });
 
   await expect(page.getByText("Record your first activity")).toBeVisible();

@@ -2,11 +2,12 @@ import { readGpx } from "@toposcope/shared/gpx";
 import { buildTrack, offsetPoint } from "@toposcope/shared/testing";
 
 import { expect, test } from "../fixtures";
+import { skipMapRendering } from "../helpers/mapPage";
 import { deliverFixes, exportGpx, finishRecording, launchRecording } from "../helpers/tracking";
 
 const NOISE_M = 3;
 
-test("a 500 m walk is saved within 10% and exported as GPX 1.1", async ({ page, phone }) => {
+test("acceptance check 2: a 500 m walk is saved within 10% and exported as GPX 1.1", async ({ page, phone }) => {
   const legs = [0, 90].map((azimuthDeg) => ({ azimuthDeg, distanceM: 250, durationS: 200 }));
   const fixes = buildTrack(legs).map((fix, index) => ({
     ...fix,
@@ -26,6 +27,7 @@ test("a 500 m walk is saved within 10% and exported as GPX 1.1", async ({ page, 
 });
 
 test("tracking is disabled with an explanation without location", async ({ page, phone }) => {
+  await skipMapRendering(page);
   await phone.launchApp({ path: "/track", simulator: { permissions: { location: "blocked" } } });
 
   await expect(page.getByText("Tracking needs your location")).toBeVisible();

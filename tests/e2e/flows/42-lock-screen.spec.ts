@@ -3,7 +3,7 @@ import { buildTrack } from "@toposcope/shared/testing";
 import { expect, test } from "../fixtures";
 import { deliverFixes, getBackgroundState, launchRecording } from "../helpers/tracking";
 
-test("the notification updates its distance within 30 s while locked", async ({ page, phone }) => {
+test("acceptance check 11: the lock screen updates within 30 s", async ({ page, phone }) => {
   await launchRecording(page, phone);
   await page.evaluate(() => {
     Object.defineProperty(document, "visibilityState", { value: "hidden" });

@@ -2,11 +2,12 @@ import { searchCatalog } from "@toposcope/shared/api";
 import { offsetPoint } from "@toposcope/shared/testing";
 
 import { expect, test } from "../fixtures";
+import { SUMMIT_NAME } from "../helpers/island";
 import { skipMapRendering } from "../helpers/mapPage";
 import { recordTrack } from "../helpers/tracking";
 
 test("a summit crossed offline is verified on reconnection", async ({ api, page, phone }) => {
-  const { data: results } = await searchCatalog({ client: api, query: { q: "Großer Valdurn" } });
+  const { data: results } = await searchCatalog({ client: api, query: { q: SUMMIT_NAME } });
   const points = [-200, 200].map((eastM) => ({
     ...offsetPoint(results[0]!, [eastM, 20]),
     ele: 3490,

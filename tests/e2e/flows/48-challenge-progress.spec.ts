@@ -6,16 +6,22 @@ import {
   omitTerrain,
   recordClimb,
 } from "../helpers/challenges";
+import { getClockOffsetMs } from "../helpers/clock";
 import { skipMapRendering } from "../helpers/mapPage";
 
-test.beforeEach(async ({ page, phone }) => {
+const MAX_RECORDING_DURATION_MS = 180_000;
+
+test.beforeEach(async ({ api, page, phone }) => {
+  // A recording starts minutes before the phone's time, and must lie within the challenge's month.
+  const { startsAt } = (await getSampleChallenges(api)).current;
+  const clockOffsetMs = Math.max(0, getClockOffsetMs(startsAt) + MAX_RECORDING_DURATION_MS);
   await omitTerrain(page);
   await skipMapRendering(page);
-  await launchChallenges(phone);
+  await launchChallenges(phone, { simulator: { clockOffsetMs } });
   await expect(page.getByTestId("challenge-progress")).toHaveText("0 of 6");
 });
 
-test("a track through a target adds 1, at once when online and on reconnection when offline", async ({
+test("acceptance check 9: a track through a target adds 1 after sync", async ({
   api,
   page,
   phone,

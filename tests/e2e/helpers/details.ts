@@ -60,5 +60,7 @@ export async function openBySearch(page: Page, name: string): Promise<void> {
 }
 
 export async function closeSheet(page: Page): Promise<void> {
-  await page.getByRole("button", { name: "Close", exact: true }).click();
+  const closeButton = page.getByRole("button", { name: "Close", exact: true });
+  await closeButton.click();
+  await closeButton.waitFor({ state: "detached" });
 }

@@ -1,0 +1,4 @@
+/** The sample island's first view, where the simulated phone stands by default. */
+export const SUMMIT_NAME = "Großer Valdurn";
+export const TOWN_NAME = "Sankt Aurin";
+export const CABLE_CAR_NAME = "Valdurnbahn";
