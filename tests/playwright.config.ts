@@ -6,8 +6,8 @@ export default defineConfig({
   globalSetup: "./e2e/globalSetup.ts",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
-  // Software rendering of one map uses every core.
-  workers: 1,
+  // More would compete for the cores that software rendering of a map uses.
+  workers: 2,
   timeout: 300_000,
   expect: { timeout: 60_000 },
   use: {

@@ -18,7 +18,7 @@ import {
   simulatedBackgroundLocation,
   simulatedLockScreen,
 } from "./simulatedBackground";
-import { openSimulatedDatabase } from "./simulatedDatabase";
+import { attachDatabaseToWindow, openSimulatedDatabase } from "./simulatedDatabase";
 import { loadFirstView, simulatedLocation } from "./simulatedLocation";
 import { simulatedConnectivity, simulatedHttpAdapter } from "./simulatedNetwork";
 import { simulatedOrientation } from "./simulatedOrientation";
@@ -29,6 +29,7 @@ import { startSimulatedWalk } from "./simulatedWalk";
 export function createBrowserServices(): Services {
   attachSimulatorToWindow();
   attachBackgroundToWindow();
+  attachDatabaseToWindow();
   attachArrowKeys();
   const apiUrl = useSimulatorStore.getState().apiUrl ?? getApiUrl(window.location.hostname);
   void loadFirstView(apiUrl);

@@ -3,6 +3,12 @@ import { openExpoDatabase } from "@toposcope/app/src/services/native/expoDatabas
 
 import { useSimulatorStore } from "../simulator/simulatorStore";
 
+let pendingWriteCount = 0;
+
+export function attachDatabaseToWindow(): void {
+  window.toposcopeDatabase = { getPendingWriteCount: () => pendingWriteCount };
+}
+
 /** Writes fail with SQLite's own message while the simulated phone has no free storage. */
 export async function openSimulatedDatabase(fileName: string): Promise<Database> {
   const database = await openExpoDatabase(fileName);
@@ -15,5 +21,8 @@ export async function openSimulatedDatabase(fileName: string): Promise<Database>
 
 function runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
   const isFull = useSimulatorStore.getState().freeStorageBytes === 0;
-  return isFull ? Promise.reject(new Error("database or disk is full")) : write();
+  if (isFull) return Promise.reject(new Error("database or disk is full"));
+
+  pendingWriteCount++;
+  return write().finally(() => pendingWriteCount--);
 }

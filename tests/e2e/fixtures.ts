@@ -3,6 +3,7 @@ import { randomBytes } from "node:crypto";
 import { expect, test as base } from "@playwright/test";
 import { REFRESH_TOKEN_KEY, USER_KEY } from "@toposcope/app/src/data/sessionKeys";
 import { buildPurchases, type TestPlan } from "@toposcope/dev/billing/fakePurchases";
+import "@toposcope/dev/simulator/databaseState";
 import {
   SIMULATOR_STORAGE_KEY,
   type SimulatorPatch,
@@ -25,8 +26,10 @@ export interface LaunchOptions {
 
 /** The simulated phone that runs the app. */
 export interface Phone {
-  /** Starts a fresh install. `page.reload()` restarts the app and keeps its data. */
+  /** Starts a fresh install. */
   launchApp: (options?: LaunchOptions) => Promise<void>;
+  /** Restarts after the pending database writes. `page.reload()` loses them, as a crash does. */
+  restartApp: () => Promise<void>;
   updateState: (patch: SimulatorPatch) => Promise<void>;
 }
 
@@ -77,6 +80,10 @@ export const test = base.extend<{ phone: Phone; api: ApiClient }>({
           [...buildStorageEntries(options), ...sessionEntries],
         );
         await page.goto(requireVariable("APP_URL") + (options.path ?? "/"));
+      },
+      async restartApp() {
+        await page.waitForFunction(() => window.toposcopeDatabase.getPendingWriteCount() === 0);
+        await page.reload();
       },
       updateState: (patch) =>
         page.evaluate((state) => window.toposcopeSimulator.update(state), patch),

@@ -18,7 +18,7 @@ import { skipMapRendering } from "../helpers/mapPage";
 import { findWaypoint } from "../helpers/routes";
 import { SMALL_VIEWPORT } from "../helpers/screenshot";
 
-test.use({ viewport: SMALL_VIEWPORT });
+test.use({ viewport: SMALL_VIEWPORT, deviceScaleFactor: 0.5 });
 
 /** Resolves once the app has removed the page that lost its context. */
 async function loseWebGlContext(page: Page): Promise<void> {

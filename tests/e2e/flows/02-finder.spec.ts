@@ -31,7 +31,11 @@ async function setCalibration(page: Page, calibrationDeg: number): Promise<void>
   await slider.click({ position: { x, y: height / 2 } });
 }
 
-test("acceptance check 6: a known summit is labelled within 3° after calibration", async ({ api, page, phone }) => {
+test("acceptance check 6: a known summit is labelled within 3° after calibration", async ({
+  api,
+  page,
+  phone,
+}) => {
   const summit = (await searchCatalog({ client: api, query: { q: TARGET_NAME } })).data[0]!;
   const azimuthDeg = getAzimuthDeg(await findWaypoint(api, SUMMIT_NAME), summit);
   const pose = { azimuthDeg, compassErrorDeg: 9 };
@@ -46,7 +50,7 @@ test("acceptance check 6: a known summit is labelled within 3° after calibratio
   await expect(page.getByTestId("finder-peak-card")).toContainText(summit.name);
 
   await test.step("the calibration survives a restart", async () => {
-    await page.reload();
+    await phone.restartApp();
     await waitForPeaks(page);
     expect(await measureLabelErrorDeg(page, summit.id)).toBeLessThan(3);
   });
@@ -64,8 +68,14 @@ test("acceptance check 6: a known summit is labelled within 3° after calibratio
   });
 });
 
-test("acceptance check 7: the terrain panorama replaces a denied camera", async ({ page, phone }) => {
-  await phone.launchApp({ path: "/finder", simulator: { permissions: { camera: "denied", location: "denied" } } });
+test("acceptance check 7: the terrain panorama replaces a denied camera", async ({
+  page,
+  phone,
+}) => {
+  await phone.launchApp({
+    path: "/finder",
+    simulator: { permissions: { camera: "denied", location: "denied" } },
+  });
 
   await test.step("a denied location is explained, and can be allowed", async () => {
     await expect(page.getByText("The Finder needs your location")).toBeVisible();

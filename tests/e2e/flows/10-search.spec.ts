@@ -1,11 +1,7 @@
 import type { Response } from "@playwright/test";
 
 import { expect, test } from "../fixtures";
-import {
-  getSearchRows,
-  listAreaEntries,
-  SEARCH_URL_PATTERN,
-} from "../helpers/details";
+import { getSearchRows, listAreaEntries, SEARCH_URL_PATTERN } from "../helpers/details";
 import { SUMMIT_NAME } from "../helpers/island";
 import { FLAT_MAP_STORES, projectMapPoint } from "../helpers/map";
 import { skipMapRendering } from "../helpers/mapPage";
@@ -64,7 +60,7 @@ test("choosing a result centres the map on it", async ({ api, page, phone }) => 
 
   await test.step("the result is a recent search after a restart", async () => {
     await skipMapRendering(page);
-    await page.reload();
+    await phone.restartApp();
     await page.getByTestId("map-search").click();
 
     await expect(getSearchRows(page, "recent")).toContainText([place!.name]);

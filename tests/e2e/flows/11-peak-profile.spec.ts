@@ -32,9 +32,9 @@ test("a peak is marked as climbed", async ({ page, phone }) => {
 
   await test.step("today's climb keeps its date after a restart", async () => {
     await markButton.click();
-    await page.getByRole("button", { name: "Climbed today" }).waitFor();
+    await expect(climbStatus).toContainText("Climbed 14 Jul 2027");
 
-    await page.reload();
+    await phone.restartApp();
     await openBySearch(page, SUMMIT_NAME);
 
     await expect(climbStatus).toContainText("Climbed 14 Jul 2027");
@@ -53,7 +53,7 @@ test("a saved profile shows offline with its photo and an outdated forecast", as
   await closeSheet(page);
 
   await phone.updateState({ isOnline: false, clockOffsetMs: 25.5 * HOUR_MS });
-  await page.reload();
+  await phone.restartApp();
   await openBySearch(page, SUMMIT_NAME);
 
   await expect(page.getByTestId("forecast-outdated")).toContainText(/Outdated · \d+ h ago/);

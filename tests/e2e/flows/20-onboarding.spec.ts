@@ -27,7 +27,7 @@ test("onboarding asks for each permission and does not return", async ({ page, p
   }
   await page.getByTestId("settings-screen").waitFor();
 
-  await page.reload();
+  await phone.restartApp();
 
   await expect(page.getByText("Allowed", { exact: true })).toHaveCount(3);
 });

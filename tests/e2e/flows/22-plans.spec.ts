@@ -26,7 +26,7 @@ test("an expired trial ends once the store can be reached", async ({ page, phone
   await expect(page.getByTestId("settings-plan")).toHaveText("Premium trial");
 
   await phone.updateState({ isOnline: false, clockOffsetMs: 8 * DAY_MS });
-  await page.reload();
+  await phone.restartApp();
   await expect(page.getByText("The renewal could not be checked")).toBeVisible();
   await phone.updateState({ isOnline: true });
 

@@ -82,7 +82,7 @@ test("two taps plan a route, which can be edited and saved", async ({ page, phon
     await expect(distance).toHaveText("20.0 km");
     await skipMapRendering(page);
 
-    await page.reload();
+    await phone.restartApp();
     await page.getByTestId("planner-undo").click();
 
     await expect(distance).toHaveText("10.0 km");

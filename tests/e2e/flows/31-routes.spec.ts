@@ -37,7 +37,10 @@ function getRouteRows(page: Page) {
 
 test.beforeEach(({ page }) => skipMapRendering(page));
 
-test("acceptance check 4: a free user's fourth route opens the paywall", async ({ page, phone }) => {
+test("acceptance check 4: a free user's fourth route opens the paywall", async ({
+  page,
+  phone,
+}) => {
   await phone.launchApp({ ...LAUNCH_OPTIONS, plan: "free" });
   await importRoutes(page, 3);
 
@@ -64,7 +67,7 @@ test("every route stays when premium expires", async ({ page, phone }) => {
   await importRoutes(page, 4);
 
   await phone.updateState({ purchases: buildPurchases("expired", new Date()) });
-  await page.reload();
+  await phone.restartApp();
   await openRouteList(page);
 
   await expect(getRouteRows(page)).toHaveCount(4);

@@ -7,7 +7,10 @@ import { deliverFixes, exportGpx, finishRecording, launchRecording } from "../he
 
 const NOISE_M = 3;
 
-test("acceptance check 2: a 500 m walk is saved within 10% and exported as GPX 1.1", async ({ page, phone }) => {
+test("acceptance check 2: a 500 m walk is saved within 10% and exported as GPX 1.1", async ({
+  page,
+  phone,
+}) => {
   const legs = [0, 90].map((azimuthDeg) => ({ azimuthDeg, distanceM: 250, durationS: 200 }));
   const fixes = buildTrack(legs).map((fix, index) => ({
     ...fix,

@@ -45,7 +45,7 @@ test("acceptance check 9: a track through a target adds 1 after sync", async ({
   });
 
   await test.step("restarted offline", async () => {
-    await page.reload();
+    await phone.restartApp();
 
     await expect(page.getByTestId(`challenge-target-${secondPeak!.id}`)).toContainText(
       "Will sync when you are online",
