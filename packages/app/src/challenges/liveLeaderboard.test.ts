@@ -20,7 +20,7 @@ const onLeaderboard = jest.fn();
 
 function startWatching(): Unsubscribe {
   return watchLeaderboard({
-    apiUrl: "https://api.test/",
+    apiUrl: "https://api.test",
     challengeId: "2027-01",
     getAccessToken: () => Promise.resolve(`token-${sockets.length + 1}`),
     onLeaderboard,

@@ -15,7 +15,7 @@ export interface LiveLeaderboardOptions {
 /** Keeps a WebSocket open. The server closes it when its token expires, so each attempt gets one. */
 export function watchLeaderboard(options: LiveLeaderboardOptions): Unsubscribe {
   const { apiUrl, challengeId, getAccessToken, onLeaderboard, onDisconnect } = options;
-  const url = `${apiUrl.replace(/^http/, "ws").replace(/\/$/, "")}/challenges/${challengeId}/live`;
+  const url = `${apiUrl.replace(/^http/, "ws")}/challenges/${challengeId}/live`;
   let socket: WebSocket | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;

@@ -22,6 +22,13 @@ it("names EXPO_PUBLIC_API_URL when apiUrl is empty", async () => {
   await expect(openAppData(buildServices({ apiUrl: "" }))).rejects.toThrow("EXPO_PUBLIC_API_URL");
 });
 
+it("removes the trailing slashes of apiUrl", async () => {
+  const { apiUrl, close } = await openAppData(buildServices({ apiUrl: "https://api.test/v1//" }));
+  await close();
+
+  expect(apiUrl).toBe("https://api.test/v1");
+});
+
 it("sends requests of api with the base URL and a 10 s timeout", async () => {
   const { config } = await getCoverage({ client: appData.api });
 

@@ -13,7 +13,7 @@ import type { KeyValueStorage } from "../services/keyValueStorage";
 import { createAuthenticatedApi } from "./authenticatedApi";
 import { createCachedApi } from "./cachedApi";
 import { readCatalog } from "./catalog";
-import { createHttpClient } from "./httpClient";
+import { createHttpClient, normalizeApiUrl } from "./httpClient";
 import { ResponseCache } from "./responseCache";
 import { Session } from "./session";
 
@@ -23,6 +23,8 @@ const MAX_CACHE_SIZE_BYTES = 300e6;
 export interface AppData {
   /** Always asks the server. For writes, and for reads that belong to an account. */
   api: ApiClient;
+  /** Has no trailing slash. For requests that use neither client. */
+  apiUrl: string;
   /** Reads through map.db. For public JSON data that has to work offline. */
   cachedApi: ApiClient;
   challengeSync: ChallengeSync;
@@ -44,7 +46,8 @@ export interface AppDataOptions extends DatabaseFiles {
 }
 
 export async function openAppData(options: AppDataOptions): Promise<AppData> {
-  const { apiUrl, clock, httpAdapter, openDatabase } = options;
+  const { clock, httpAdapter, openDatabase } = options;
+  const apiUrl = normalizeApiUrl(options.apiUrl);
   const http = createHttpClient(apiUrl, httpAdapter);
   const session = new Session({
     ...options,
@@ -69,6 +72,7 @@ export async function openAppData(options: AppDataOptions): Promise<AppData> {
 
   return {
     api,
+    apiUrl,
     cachedApi,
     challengeSync: new ChallengeSync({ ...options, api, cachedApi, session, userDatabase }),
     responseCache,

@@ -7,14 +7,18 @@ import axios, {
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-export function createHttpClient(apiUrl: string, adapter: AxiosAdapter): AxiosInstance {
+/** Removes trailing slashes, so that an API path can be appended. */
+export function normalizeApiUrl(apiUrl: string): string {
   if (!/^https?:\/\/[^/\s]+/.test(apiUrl)) {
     throw new Error(`API address "${apiUrl}" is not an HTTP URL: set EXPO_PUBLIC_API_URL`);
   }
+  return apiUrl.replace(/\/+$/, "");
+}
 
+export function createHttpClient(apiUrl: string, adapter: AxiosAdapter): AxiosInstance {
   const http = axios.create({
     adapter,
-    baseURL: apiUrl.replace(/\/$/, ""),
+    baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     // Reports a timeout as ETIMEDOUT, not as the ECONNABORTED of an aborted request.
     transitional: { clarifyTimeoutError: true },

@@ -20,7 +20,7 @@ import type { CaptureView } from "./viewCapture";
 
 /** Every device dependency of the app. Components read it with `useServices`. */
 export interface Services {
-  /** Base URL of the Toposcope server. */
+  /** Base URL of the Toposcope server, as configured. Build URLs from `AppData.apiUrl`. */
   apiUrl: string;
   backgroundLocation: BackgroundLocationService;
   billing: Billing;

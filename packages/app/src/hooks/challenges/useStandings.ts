@@ -64,8 +64,8 @@ export function useChallengeResults() {
 
 /** Returns whether the WebSocket is connected. */
 function useLiveUpdates(challengeId: string, userId: string | undefined): boolean {
-  const { session } = useAppData();
-  const { apiUrl, clock } = useServices();
+  const { apiUrl, session } = useAppData();
+  const { clock } = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isScreenActive = useIsScreenActive();

@@ -6,8 +6,8 @@ import { useServices } from "../../providers/ServicesContext";
 
 /** `data` is the URI of a local copy, which serves both the player and the share sheet. */
 export function useVideoFile(exportId: string) {
-  const { apiUrl, downloads } = useServices();
-  const { session } = useAppData();
+  const { downloads } = useServices();
+  const { apiUrl, session } = useAppData();
   // A link can supply any ID.
   const safeId = encodeURIComponent(exportId);
 
@@ -15,7 +15,7 @@ export function useVideoFile(exportId: string) {
     queryKey: ["flyoverVideo", safeId],
     queryFn: () =>
       downloads.downloadToCache({
-        url: `${apiUrl.replace(/\/$/, "")}/flyover/${safeId}/video`,
+        url: `${apiUrl}/flyover/${safeId}/video`,
         fileName: `flyover-${safeId}.mp4`,
         getHeaders: async () => ({ Authorization: `Bearer ${await session.getAccessToken()}` }),
       }),
