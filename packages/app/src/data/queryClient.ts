@@ -1,5 +1,6 @@
-import { QueryClient } from "@tanstack/react-query";
+import { onlineManager, QueryClient } from "@tanstack/react-query";
 
+import type { Unsubscribe } from "../services/unsubscribe";
 import type { Revalidation } from "./responseCache";
 
 /**
@@ -27,4 +28,18 @@ export function invalidateApiQueries(queryClient: QueryClient, { path, hasChange
       path.startsWith(pathPrefix) &&
       (hasChanged || meta?.exposesAge === true),
   });
+}
+
+/** Calls `listener` on reconnection and before any query runs, which includes a user's retry. */
+export function subscribeToAttempts(queryClient: QueryClient, listener: () => void): Unsubscribe {
+  const unsubscribeFromQueries = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === "updated" && event.action.type === "fetch") listener();
+  });
+  const unsubscribeFromConnectivity = onlineManager.subscribe((isOnline) => {
+    if (isOnline) listener();
+  });
+  return () => {
+    unsubscribeFromQueries();
+    unsubscribeFromConnectivity();
+  };
 }

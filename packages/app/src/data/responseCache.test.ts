@@ -1,10 +1,15 @@
+import { onlineManager } from "@tanstack/react-query";
+import { AxiosError } from "axios";
+
 import { createFakeServer, TEST_API_URL, type FakeServer } from "../../testing/fakeServer";
 import { openNodeDatabase } from "../../testing/nodeDatabase";
 import type { Database } from "../db/database";
 import { MAP_SCHEMA } from "../db/map/mapSchema";
 import { pinResponses, unpinResponses } from "../db/map/responses";
 import { openMigratedDatabase } from "../db/schema";
+import type { Unsubscribe } from "../services/unsubscribe";
 import { createHttpClient } from "./httpClient";
+import { createQueryClient, subscribeToAttempts } from "./queryClient";
 import { ResponseCache, type Revalidation } from "./responseCache";
 
 const HOUR_MS = 3_600_000;
@@ -79,6 +84,83 @@ it("serves a response that cannot be written", async () => {
   await database.runScript("PRAGMA query_only = ON");
 
   expect(await readBytes("/tiles/a")).toEqual([1]);
+});
+
+describe("with a request that times out", () => {
+  const queryClient = createQueryClient();
+  let systemTimeSpy: jest.SpiedFunction<typeof Date.now>;
+  let unsubscribe: Unsubscribe;
+
+  async function timeOutRequest(runMeanwhile?: () => Promise<unknown>) {
+    server.handlers["GET /tiles/slow"] = async () => {
+      await runMeanwhile?.();
+      throw new AxiosError("Timeout exceeded", AxiosError.ETIMEDOUT);
+    };
+    await expect(cache.read("/tiles/slow")).rejects.toThrow("Timeout exceeded");
+  }
+
+  beforeEach(() => {
+    systemTimeSpy = jest.spyOn(Date, "now").mockReturnValue(0);
+    unsubscribe = subscribeToAttempts(queryClient, () => cache.circuitBreaker.allowRequests());
+  });
+
+  afterEach(() => {
+    systemTimeSpy.mockRestore();
+    unsubscribe();
+  });
+
+  it("fails the next read as a timeout without a request", async () => {
+    await timeOutRequest();
+
+    await expect(cache.read("/tiles/a")).rejects.toMatchObject({ code: "ETIMEDOUT" });
+    expect(server.requests).toEqual(["GET /tiles/slow"]);
+  });
+
+  it("still serves a stored response", async () => {
+    await readBytes("/tiles/a");
+    await timeOutRequest();
+
+    expect(await readBytes("/tiles/a")).toEqual([1]);
+  });
+
+  it.each([200, 404])("keeps sending requests when a %i arrived meanwhile", async (status) => {
+    server.handlers["GET /tiles/b"] = { status };
+    await timeOutRequest(() => Promise.allSettled([cache.read("/tiles/b")]));
+
+    expect(await readBytes("/tiles/a")).toEqual([1]);
+  });
+
+  it("sends requests again after 5 s", async () => {
+    await timeOutRequest();
+    systemTimeSpy.mockReturnValue(5000);
+
+    expect(await readBytes("/tiles/a")).toEqual([1]);
+  });
+
+  it("sends requests again after a response to a revalidation", async () => {
+    server.handlers["GET /tiles/b"] = { body: Uint8Array.of(2) };
+    await readBytes("/tiles/b");
+    nowMs += 25 * HOUR_MS;
+    await timeOutRequest();
+    await readBytes("/tiles/b");
+
+    expect(await readBytes("/tiles/a")).toEqual([1]);
+  });
+
+  it("sends requests again after a reconnection", async () => {
+    await timeOutRequest();
+    onlineManager.setOnline(false);
+    onlineManager.setOnline(true);
+
+    expect(await readBytes("/tiles/a")).toEqual([1]);
+  });
+
+  it("sends the request of a query that starts afterwards", async () => {
+    const query = { queryKey: ["/tiles/a"], queryFn: () => readBytes("/tiles/a"), gcTime: 0 };
+    await timeOutRequest();
+
+    expect(await queryClient.fetchQuery(query)).toEqual([1]);
+  });
 });
 
 describe("with a stale response", () => {

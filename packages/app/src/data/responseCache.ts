@@ -12,6 +12,7 @@ import {
 } from "../db/map/responses";
 import type { Clock } from "../services/clock";
 import type { Unsubscribe } from "../services/unsubscribe";
+import { CircuitBreaker } from "./circuitBreaker";
 import { isResponseStale } from "./freshness";
 
 /** A read records its time only this often, so that panning the map causes no writes. */
@@ -35,6 +36,8 @@ interface ResponseCacheOptions {
 
 /** The read path of all public server data: map.db first, then the network. */
 export class ResponseCache {
+  /** Guards the requests that a read waits for. */
+  readonly circuitBreaker: CircuitBreaker;
   private readonly pendingReads = new Map<string, Promise<StoredResponse>>();
   /** Downloaded responses whose write is still queued. */
   private readonly unsavedResponses = new Map<string, StoredResponse>();
@@ -44,7 +47,9 @@ export class ResponseCache {
   /** Starts at infinity so that the first write after a launch evicts. */
   private bytesSinceEviction = Infinity;
 
-  constructor(private readonly options: ResponseCacheOptions) {}
+  constructor(private readonly options: ResponseCacheOptions) {
+    this.circuitBreaker = new CircuitBreaker(options.http);
+  }
 
   /** Rejects only when `path` is not stored and the request for it fails. */
   read(path: string): Promise<StoredResponse> {
@@ -90,7 +95,9 @@ export class ResponseCache {
   }
 
   private async downloadResponse(path: string): Promise<StoredResponse> {
-    const reply = await this.options.http.get<ArrayBuffer>(path, { responseType: "arraybuffer" });
+    const reply = await this.circuitBreaker.runRequest(() =>
+      this.options.http.get<ArrayBuffer>(path, { responseType: "arraybuffer" }),
+    );
     const response = this.toStoredResponse(path, reply);
 
     this.unsavedResponses.set(path, response);

@@ -3,7 +3,7 @@ import { useEffect, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FailureScreen } from "../components/shell/FailureScreen";
-import { invalidateApiQueries } from "../data/queryClient";
+import { invalidateApiQueries, subscribeToAttempts } from "../data/queryClient";
 import { useStartup } from "../hooks/useStartup";
 import { AppDataContext } from "./AppDataContext";
 
@@ -18,6 +18,12 @@ export function AppDataProvider({ children }: PropsWithChildren) {
       appData?.responseCache.subscribe(
         (revalidation) => void invalidateApiQueries(queryClient, revalidation),
       ),
+    [appData, queryClient],
+  );
+
+  useEffect(
+    () =>
+      subscribeToAttempts(queryClient, () => appData?.responseCache.circuitBreaker.allowRequests()),
     [appData, queryClient],
   );
 
