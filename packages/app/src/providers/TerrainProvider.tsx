@@ -26,6 +26,7 @@ function createRemoteService(client: PageClient<TerrainService>): TerrainService
     planRoute: client.bindMethod("planRoute"),
     snapWaypoint: client.bindMethod("snapWaypoint"),
     analyzeImport: client.bindMethod("analyzeImport"),
+    completeAnalysis: client.bindMethod("completeAnalysis"),
     planFlyover: client.bindMethod("planFlyover"),
   };
 }

@@ -1,7 +1,8 @@
 import { createTerrainService } from "../terrainService";
 import { createSyntheticSource, offsetPoint, type Offset, type SyntheticTerrain } from "../testing";
-import { analyzeImport, analyzePath } from "./analyzePath";
+import { analyzeImport, analyzePath, completeAnalysis, type TerrainSampler } from "./analyzePath";
 import type { PathPoint, PathWay } from "./path";
+import { DEFAULT_ROUTING_PROFILE } from "./route";
 
 const ORIGIN = { lat: 47, lon: 11 };
 const EASY_PATH: PathWay = { kind: "path", sacGrade: 1, structure: null };
@@ -158,5 +159,48 @@ describe("analyzeImport", () => {
       offTrailIndexes: [2],
       sections: [{ kind: "gap" }],
     });
+  });
+});
+
+describe("completeAnalysis", () => {
+  const sampleNoTerrain: TerrainSampler = (points) => Promise.resolve(points.map(() => null));
+
+  async function planWithoutTerrain(path: PathPoint[]) {
+    const analysis = await analyzePath(path, sampleNoTerrain);
+    return { ...analysis, waypoints: [], profile: DEFAULT_ROUTING_PROFILE };
+  }
+
+  it("equals an import that had the terrain", async () => {
+    const segments = [
+      [buildFilePoint(0, null), buildFilePoint(700, null)],
+      [buildFilePoint(900, 1300), buildFilePoint(1400, 1100)],
+    ];
+    const plan = await analyzeImport(segments, sampleNoTerrain);
+
+    expect(await completeAnalysis(plan, sampleRidge)).toEqual(
+      await analyzeImport(segments, sampleRidge),
+    );
+  });
+
+  it("adds avalanche terrain to the sections of the ways", async () => {
+    const plan = await planWithoutTerrain(buildLine([900, 0], { sacGrade: 4 }));
+
+    expect(await completeAnalysis(plan, sampleRidge)).toMatchObject({
+      unknownSlopeM: 0,
+      sections: [{ kind: "difficultTrail", sacGrade: 4 }, { kind: "avalancheTerrain" }],
+    });
+  });
+
+  it("finds no avalanche terrain in a tunnel", async () => {
+    const path = [...buildLine([400, 0]), buildPoint([1600, 0], { structure: "tunnel" })];
+    const plan = await planWithoutTerrain(path);
+
+    expect((await completeAnalysis(plan, sampleRidge))?.avalancheTerrainM).toBe(0);
+  });
+
+  it("resolves to null while the terrain is still missing", async () => {
+    const plan = await planWithoutTerrain(buildLine([900, 0]));
+
+    expect(await completeAnalysis(plan, sampleNoTerrain)).toBeNull();
   });
 });

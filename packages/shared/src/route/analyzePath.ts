@@ -17,7 +17,14 @@ import {
   type RoutePoint,
   type RouteSection,
 } from "./route";
-import { findMaxSlope, isInAvalancheTerrain, isInExtremeTerrain, listSections } from "./sections";
+import { listSegments } from "./routeParts";
+import {
+  describeInterval,
+  findMaxSlope,
+  isInAvalancheTerrain,
+  isInExtremeTerrain,
+  listSections,
+} from "./sections";
 
 const SAMPLE_SPACING_M = 10;
 /** Beyond 300 km the spacing grows instead of the count. */
@@ -51,6 +58,40 @@ export async function analyzeImport(
   const analysis = summarizeParts(await sampleParts(paths, sampleTerrain));
   const waypoints = [analysis.geometry[0]!, analysis.geometry.at(-1)!].map(toLatLon);
   return { ...analysis, waypoints, profile: null };
+}
+
+/**
+ * Adds the terrain that was missing when `plan` was analysed, and keeps its line. Resolves to null
+ * when no more of its terrain is available.
+ */
+export async function completeAnalysis(
+  plan: RoutePlan,
+  sampleTerrain: TerrainSampler,
+): Promise<RoutePlan | null> {
+  const parts = await sampleParts(measurePaths(listSegments(plan)), sampleTerrain);
+  // The same line has the same samples. Known values stay: they account for tunnels and bridges.
+  for (const [index, sample] of parts.flatMap(({ profile }) => profile).entries()) {
+    sample.elevationM = plan.samples[index]?.elevationM ?? sample.elevationM;
+    sample.slopeDeg = plan.samples[index]?.slopeDeg ?? sample.slopeDeg;
+  }
+  const analysis = summarizeParts(parts);
+  if (analysis.unknownSlopeM >= plan.unknownSlopeM) return null;
+
+  const { waypoints, profile, offTrailIndexes } = plan;
+  const waySections = profile ? restoreWaySections(plan, parts[0]!) : [];
+  const sections = [...waySections, ...analysis.sections].sort((a, b) => a.startM - b.startM);
+  return { ...analysis, waypoints, profile, offTrailIndexes, sections };
+}
+
+/** A stored line has no ways, so their sections keep their extent and get the new terrain. */
+function restoreWaySections({ sections }: RoutePlan, { path, profile }: Part): RouteSection[] {
+  return sections
+    .filter(({ kind }) => kind !== "avalancheTerrain" && kind !== "extremeTerrain")
+    .map(({ kind, sacGrade, startM, lengthM }) => ({
+      kind,
+      sacGrade,
+      ...describeInterval(path, profile, { startM, endM: startM + lengthM }),
+    }));
 }
 
 async function sampleParts(

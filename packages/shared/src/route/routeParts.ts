@@ -1,4 +1,4 @@
-import type { Gpx } from "../gpx";
+import type { Gpx, GpxPoint } from "../gpx";
 import type { Route, RoutePlan, RoutePoint } from "./route";
 
 /** Splits a route into its parts on trails or in the imported file, and the lines between them. */
@@ -15,9 +15,13 @@ export function splitGeometry({
 }
 
 /** An imported route gets its original segments back. A planned route is one segment. */
+export function listSegments(plan: RoutePlan): GpxPoint[][] {
+  const segments = plan.profile ? [plan.geometry] : splitGeometry(plan).parts;
+  return segments.map((points) => points.map(toGpxPoint));
+}
+
 export function convertRouteToGpx(route: Route): Gpx {
-  const segments = route.profile ? [route.geometry] : splitGeometry(route).parts;
-  return { name: route.name, segments: segments.map((points) => points.map(toGpxPoint)) };
+  return { name: route.name, segments: listSegments(route) };
 }
 
 function toGpxPoint([lat, lon, elevationM]: RoutePoint) {

@@ -75,7 +75,7 @@ function findIntervals<Point extends MeasuredPoint>(
   return intervals;
 }
 
-function describeInterval(
+export function describeInterval(
   path: MeasuredPoint[],
   profile: ProfileSample[],
   { startM, endM }: Interval,

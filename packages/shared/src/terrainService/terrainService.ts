@@ -19,6 +19,7 @@ import {
 } from "../panorama";
 import {
   analyzeImport,
+  completeAnalysis,
   type PathPoint,
   type PlannedRoute,
   type RoutePlan,
@@ -65,6 +66,8 @@ export type TerrainService = {
   /** Moves a waypoint onto the trail network as `planRoute` would. */
   snapWaypoint: (request: SnapRequest) => Promise<Waypoint>;
   analyzeImport: (segments: PathPoint[][]) => Promise<RoutePlan>;
+  /** Resolves to null when none of the terrain that `plan` lacks is available. */
+  completeAnalysis: (plan: RoutePlan) => Promise<RoutePlan | null>;
   planFlyover: (source: FlyoverSource) => Promise<FlyoverPath>;
 };
 
@@ -122,6 +125,7 @@ export function createTerrainService({
     planRoute: (request) => router.planRoute(request),
     snapWaypoint: (request) => router.snapWaypoint(request),
     analyzeImport: (segments) => analyzeImport(segments, sampleAvailableTerrain),
+    completeAnalysis: (plan) => completeAnalysis(plan, sampleAvailableTerrain),
     planFlyover: (source) => planFlyover(loader, source),
   };
 }

@@ -2,6 +2,7 @@ import type { Route } from "@toposcope/shared/route";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useRouteReanalysis } from "../../hooks/routes/useRouteReanalysis";
 import { usePosition } from "../../hooks/usePosition";
 import {
   CompassButton,
@@ -32,6 +33,7 @@ export function RouteDetail({ route }: { route: Route }) {
   const { collapsedHeight, mapPadding, sheetOverlap, setSheetHeight } = useRouteSheetLayout();
   const view = useRouteView(route, mapRef);
   const reportMapTouch = useRouteFraming(route, mapRef, mapPadding.bottom);
+  useRouteReanalysis(route);
 
   const notices = view.section ? (
     <SectionBar sections={route.sections} section={view.section} onChange={view.showSection} />

@@ -2,7 +2,14 @@ import { buildRoute } from "../../../testing/buildRoute";
 import { openNodeDatabase } from "../../../testing/nodeDatabase";
 import type { Database } from "../database";
 import { openMigratedDatabase } from "../schema";
-import { deleteRoute, getRoute, listRoutes, renameRoute, saveRoute } from "./routes";
+import {
+  deleteRoute,
+  getRoute,
+  listRoutes,
+  renameRoute,
+  replaceRoutePlan,
+  saveRoute,
+} from "./routes";
 import { USER_SCHEMA } from "./userSchema";
 
 const LATER_TIME = "2027-02-01T08:00:00.000Z";
@@ -63,4 +70,28 @@ it("deletes a route", async () => {
   await deleteRoute(database, "route-1");
 
   expect(await listRoutes(database)).toEqual([]);
+});
+
+describe("replaceRoutePlan", () => {
+  const steepPlan = buildRoute({ maxSlopeDeg: 38 });
+
+  it("updates the summary", async () => {
+    await replaceRoutePlan(database, buildRoute(), steepPlan);
+
+    expect(await listRoutes(database)).toMatchObject([{ maxSlopeDeg: 38 }]);
+  });
+
+  it("keeps a later edit", async () => {
+    await saveRoute(database, buildRoute({ updatedAt: LATER_TIME }));
+    await replaceRoutePlan(database, buildRoute(), steepPlan);
+
+    expect(await listRoutes(database)).toMatchObject([{ maxSlopeDeg: 6 }]);
+  });
+
+  it("does not restore a deleted route", async () => {
+    await deleteRoute(database, "route-1");
+    await replaceRoutePlan(database, buildRoute(), steepPlan);
+
+    expect(await listRoutes(database)).toEqual([]);
+  });
 });

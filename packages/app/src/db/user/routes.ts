@@ -7,7 +7,7 @@ import {
   type RouteSummary,
 } from "@toposcope/shared/route";
 
-import type { SqlExecutor } from "../database";
+import type { Database, SqlExecutor } from "../database";
 
 type RouteRow = Omit<Route, keyof RoutePlan> & { plan: string };
 type SummaryRow = Omit<RouteSummary, "outline"> & { outline: string };
@@ -33,6 +33,18 @@ export async function saveRoute(database: SqlExecutor, route: Route): Promise<vo
        updated_at = excluded.updated_at, outline = excluded.outline, plan = excluded.plan`,
     [id, name, ...statistics, createdAt, updatedAt, JSON.stringify(outline), JSON.stringify(plan)],
   );
+}
+
+/** Writes nothing when the route has been edited or deleted since `updatedAt`. */
+export function replaceRoutePlan(
+  database: Database,
+  { id, updatedAt }: Pick<Route, "id" | "updatedAt">,
+  plan: RoutePlan,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const route = await getRoute(transaction, id);
+    if (route?.updatedAt === updatedAt) await saveRoute(transaction, { ...route, ...plan });
+  });
 }
 
 export async function getRoute(database: SqlExecutor, id: string): Promise<Route | null> {
