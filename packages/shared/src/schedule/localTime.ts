@@ -32,6 +32,10 @@ export function getLocalDateTime(
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 export function getLocalDate(instant: Date, timeZone: string): LocalDate {
   return getLocalDateTime(instant, timeZone).date;
 }

@@ -1,7 +1,9 @@
-import { getDaylightWarning, type RoutePlan } from "@toposcope/shared/route";
-import dayjs from "dayjs";
+import type { LatLon } from "@toposcope/shared/geo";
+import { getDaylightWarning, type DaylightWarning, type RoutePlan } from "@toposcope/shared/route";
+import { getDeviceTimeZone, getLocalDateTime } from "@toposcope/shared/schedule";
 import { useTranslation } from "react-i18next";
 
+import { useForecast } from "../../hooks/useForecast";
 import { useFormat } from "../../hooks/useFormat";
 import { useServices } from "../../providers/ServicesContext";
 import { Banner } from "../ui";
@@ -47,15 +49,27 @@ export function SteepnessBanner({
 }
 
 export function DaylightBanner({ plan }: { plan: RoutePlan }) {
-  const { t } = useTranslation();
   const { clock } = useServices();
-  const warning = getDaylightWarning(clock.now(), plan.estMinutes, plan.waypoints.at(-1)!);
+  const destination = plan.waypoints.at(-1)!;
+  const warning = getDaylightWarning(clock.now(), plan.estMinutes, destination);
 
-  if (!warning) return null;
+  return warning && <DaylightWarningBanner warning={warning} destination={destination} />;
+}
+
+function DaylightWarningBanner({
+  warning,
+  destination,
+}: {
+  warning: DaylightWarning;
+  destination: LatLon;
+}) {
+  const { t } = useTranslation();
+  const timeZone = useForecast(destination, null).data?.timeZone ?? getDeviceTimeZone();
+
   const message =
     warning.kind === "afterSunset"
       ? t("routes.daylight.startBy", {
-          latestStart: dayjs(warning.latestStart).format("HH:mm"),
+          latestStart: getLocalDateTime(warning.latestStart, timeZone).time,
         })
       : t("routes.daylight.longerThanDaylight");
   return (
