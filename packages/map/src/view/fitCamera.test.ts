@@ -13,16 +13,23 @@ describe("getPointsCenter", () => {
 });
 
 describe("findFittingZoom", () => {
-  it("fills the width inside the margins", () => {
-    // 1/1024 of the world is 336 points wide at zoom 9.39.
+  it("leaves room for half of a label on either side", () => {
+    // 1/1024 of the world is 272 points wide at zoom 9.09.
     const points = [-1, 1].map((side) => ({ x: 0.5 + side / 2048, y: 0.5, elevationM: 0 }));
 
-    expect(findFittingZoom(buildViewport({ zoom: 15 }), points)).toBeCloseTo(9.35);
+    expect(findFittingZoom(buildViewport({ zoom: 15 }), points)).toBeCloseTo(9.05);
+  });
+
+  it("leaves room for a label above the top point", () => {
+    // 1/1024 of the world is 688 points high at zoom 10.43.
+    const points = [-1, 1].map((side) => ({ x: 0.5, y: 0.5 + side / 2048, elevationM: 0 }));
+
+    expect(findFittingZoom(buildViewport({ zoom: 15 }), points)).toBeCloseTo(10.4);
   });
 
   it("zooms out for a summit that a pitched view would cut off", () => {
     const summit = { x: 0.5, y: 0.5, elevationM: 2000 };
 
-    expect(findFittingZoom(buildViewport({ zoom: 15, pitchDeg: 60 }), [summit])).toBeCloseTo(13.75);
+    expect(findFittingZoom(buildViewport({ zoom: 15, pitchDeg: 60 }), [summit])).toBeCloseTo(13.7);
   });
 });

@@ -1,9 +1,10 @@
 import { fromMercator, normalizeSignedAngle, toMercator, type LatLon } from "@toposcope/shared/geo";
 
 import { createProjection, getPaddedRect, type GroundPoint, type Viewport } from "./projection";
-import { containsPoint, expandRect } from "./screenRect";
+import { containsPoint } from "./screenRect";
 
-const FIT_MARGIN = 32;
+/** Room for the label of a summit on the frame: half of its width, and its three lines above. */
+const FIT_MARGIN = { x: 64, y: 56 };
 const ZOOM_STEP = 0.05;
 
 /** Returns the centre of the points' bounding box, which may cross the antimeridian. */
@@ -18,8 +19,15 @@ export function getPointsCenter(points: LatLon[]): LatLon {
 
 /** Returns the deepest zoom, up to the viewport's own, that shows every point inside the padding. */
 export function findFittingZoom(viewport: Viewport, points: GroundPoint[]): number {
-  const rect = getPaddedRect(viewport);
-  const frame = expandRect(rect, -Math.min(FIT_MARGIN, rect.width / 4, rect.height / 4));
+  const { x, y, width, height } = getPaddedRect(viewport);
+  const marginX = Math.min(FIT_MARGIN.x, width / 4);
+  const marginY = Math.min(FIT_MARGIN.y, height / 4);
+  const frame = {
+    x: x + marginX,
+    y: y + marginY,
+    width: width - 2 * marginX,
+    height: height - 2 * marginY,
+  };
 
   for (let zoom = viewport.camera.zoom; zoom > 0; zoom -= ZOOM_STEP) {
     const { projectPoint } = createProjection({
