@@ -1,4 +1,4 @@
-import { lerp } from "./interpolation";
+import { lerp } from "../math/interpolation";
 import { HORIZON_STEP_DEG } from "./types";
 
 /** Interpolates `Panorama.horizonAltitudesDeg`. `azimuthDeg` may lie outside [0, 360). */

@@ -6,8 +6,9 @@ import {
   toMercator,
   type LatLon,
 } from "../geo";
+import { lerp, smoothstep } from "../math/interpolation";
 import { sampleBilinear } from "../terrain";
-import { lerp, sampleBicubic, smoothstep } from "./interpolation";
+import { sampleBicubic } from "./bicubic";
 import type { Scene, SceneBand } from "./scene";
 import { PANORAMA_RADIUS_M } from "./types";
 

@@ -6,6 +6,7 @@ import {
   toMercator,
   type LatLon,
 } from "../geo";
+import { clamp } from "../math/interpolation";
 import {
   copyTileToGrid,
   createEmptyGrid,
@@ -19,7 +20,6 @@ import {
   type WindowTile,
 } from "../terrain";
 import { listDistanceBands, type DistanceBand } from "./distanceBands";
-import { clamp } from "./interpolation";
 import type { TerrainGapCause } from "./types";
 
 const EYE_HEIGHT_M = 10;

@@ -1,5 +1,5 @@
 import { toRadians } from "../geo";
-import { clamp } from "./interpolation";
+import { clamp } from "../math/interpolation";
 import {
   createRay,
   findBandIndex,

@@ -1,8 +1,8 @@
 import { unprojectFromScreen, type Direction, type Lens, type Pose } from "../finder";
 import { toRadians } from "../geo";
+import { lerp, smoothstep } from "../math/interpolation";
 import { HORIZON_STEP_DEG, sampleHorizon } from "../panorama";
 import { blendColor, createColor, type Color } from "../panorama/image/color";
-import { lerp, smoothstep } from "../panorama/interpolation";
 import type { RgbaImage } from "../terrain";
 
 export interface SyntheticPhoto {

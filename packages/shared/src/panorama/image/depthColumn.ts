@@ -1,5 +1,5 @@
 import { toRadians } from "../../geo";
-import { clamp, lerp, smoothstep } from "../interpolation";
+import { clamp, lerp, smoothstep } from "../../math/interpolation";
 import {
   findBandIndex,
   getTangent,

@@ -1,4 +1,4 @@
-import { clamp, lerp, smoothstep } from "../interpolation";
+import { clamp, lerp, smoothstep } from "../../math/interpolation";
 import { blendColor, createColor, type Color } from "./color";
 import type { Relief } from "./relief";
 

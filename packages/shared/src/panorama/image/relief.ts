@@ -1,5 +1,5 @@
+import { lerp } from "../../math/interpolation";
 import { sampleBilinear } from "../../terrain";
-import { lerp } from "../interpolation";
 import { findBandIndex, getNextBandWeight, getRayColumn, getRayRow, type Ray } from "../ray";
 import type { Scene, SceneBand } from "../scene";
 

@@ -1,5 +1,5 @@
+import { clamp, lerp, smoothstep } from "../../math/interpolation";
 import type { RgbaImage } from "../../terrain";
-import { clamp, lerp, smoothstep } from "../interpolation";
 import { createRay } from "../ray";
 import type { Scene } from "../scene";
 import type { AngularBounds } from "../types";

@@ -1,5 +1,5 @@
 import { toRadians } from "../../geo";
-import { clamp, lerp, smoothstep } from "../interpolation";
+import { clamp, lerp, smoothstep } from "../../math/interpolation";
 import type { Ray } from "../ray";
 import type { Scene } from "../scene";
 import { blendColor, createColor, type Color } from "./color";

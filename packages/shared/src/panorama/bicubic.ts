@@ -1,20 +1,5 @@
 import type { ElevationGrid } from "../terrain";
 
-export function clamp(value: number, min: number, max: number): number {
-  if (value < min) return min;
-  return value > max ? max : value;
-}
-
-export function lerp(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
-
-/** Rises smoothly from 0 at `zeroAt` to 1 at `oneAt`. Either may be the greater. */
-export function smoothstep(zeroAt: number, oneAt: number, value: number): number {
-  const fraction = clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1);
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
 /** Interpolates 4 × 4 pixels by Catmull-Rom splines. Returns NaN when one is missing. */
 export function sampleBicubic(grid: ElevationGrid, column: number, row: number): number {
   const { elevationsM, width } = grid;
