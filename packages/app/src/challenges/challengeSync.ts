@@ -4,12 +4,12 @@ import {
   type ApiClient,
   type ChallengeProgress,
 } from "@toposcope/shared/api";
+import { createTaskQueue } from "@toposcope/shared/taskQueue";
 import { createStore } from "zustand/vanilla";
 
 import { getFetchedAt } from "../data/cachedApi";
 import { getErrorCause } from "../data/errorCause";
 import { SignInRequiredError, type Session } from "../data/session";
-import { createTaskQueue } from "../data/taskQueue";
 import type { Database } from "../db/database";
 import {
   assignClimbOwners,

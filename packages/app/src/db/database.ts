@@ -1,4 +1,4 @@
-import { createTaskQueue } from "../data/taskQueue";
+import { createTaskQueue } from "@toposcope/shared/taskQueue";
 
 export type SqlValue = string | number | Uint8Array | null;
 

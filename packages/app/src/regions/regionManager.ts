@@ -1,6 +1,6 @@
+import { createTaskQueue } from "@toposcope/shared/taskQueue";
 import { createStore } from "zustand/vanilla";
 
-import { createTaskQueue } from "../data/taskQueue";
 import type { MapDatabase } from "../db/map/mapDatabase";
 import { deleteUnusedParts } from "../db/map/regionParts";
 import {

@@ -1,5 +1,6 @@
 import type { CatalogEntry } from "@toposcope/shared/api";
 import { getCircleBbox, getDistanceM } from "@toposcope/shared/geo";
+import { createTaskQueue } from "@toposcope/shared/taskQueue";
 import {
   CATALOG_TILE_ZOOM,
   formatTileKey,
@@ -14,7 +15,6 @@ import {
 } from "@toposcope/shared/tracking";
 import dayjs from "dayjs";
 
-import { createTaskQueue } from "../data/taskQueue";
 import type { Database } from "../db/database";
 import {
   getActivity,

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "@toposcope/shared/taskQueue";
 import { getLiveTotals } from "@toposcope/shared/tracking";
 import {
   formatDuration,
@@ -7,7 +8,6 @@ import {
 } from "@toposcope/shared/units";
 
 import { getErrorCause } from "../data/errorCause";
-import { createTaskQueue } from "../data/taskQueue";
 import { i18n } from "../i18n";
 import type { Clock } from "../services/clock";
 import type {

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "@toposcope/shared/taskQueue";
 import {
   applyFixes,
   createRecordingState,
@@ -8,7 +9,6 @@ import {
 } from "@toposcope/shared/tracking";
 import { createStore } from "zustand/vanilla";
 
-import { createTaskQueue } from "../data/taskQueue";
 import type { Database } from "../db/database";
 import {
   deleteActivity,

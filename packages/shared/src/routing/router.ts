@@ -7,6 +7,7 @@ import {
   type TerrainSampler,
   type Waypoint,
 } from "../route";
+import { createTaskQueue } from "../taskQueue";
 import type { TileReader } from "../tiles";
 import { RoutingNetwork } from "./network";
 import { planLeg, type Leg } from "./planLeg";
@@ -19,7 +20,7 @@ const MAX_RETAINED_EDGE_COUNT = 500_000;
 export class Router {
   private network: RoutingNetwork;
   private previousLegs = new Map<string, Leg>();
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createTaskQueue();
 
   constructor(
     private readonly readTile: TileReader,
@@ -29,13 +30,13 @@ export class Router {
   }
 
   async snapWaypoint({ waypoint, profile }: SnapRequest): Promise<Waypoint> {
-    const snapped = await this.enqueueTask(() => snapWaypoint(this.network, waypoint, profile));
+    const snapped = await this.runSearch(() => snapWaypoint(this.network, waypoint, profile));
     return snapped.waypoint;
   }
 
   async planRoute(request: RouteRequest): Promise<PlannedRoute> {
     validateWaypoints(request.waypoints);
-    const legs = await this.enqueueTask(() => this.planLegs(request));
+    const legs = await this.runSearch(() => this.planLegs(request));
     const path = legs.flatMap(({ points }, index) => (index === 0 ? points : points.slice(1)));
     const waypoints = [legs[0]!.start, ...legs.map(({ end }) => end)];
     const legIndex = legs.findIndex(({ requiredProfile }) => requiredProfile !== null);
@@ -66,15 +67,13 @@ export class Router {
   }
 
   /** Runs one task at a time, because each of them adds tiles to the shared network. */
-  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queueTail.then(() => {
+  private runSearch<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.enqueueTask(() => {
       if (this.network.graph.edgeCount > MAX_RETAINED_EDGE_COUNT) {
         this.network = new RoutingNetwork(this.readTile);
       }
       this.network.clearTileErrors();
       return task();
     });
-    this.queueTail = result.catch(() => undefined);
-    return result;
   }
 }
