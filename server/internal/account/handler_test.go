@@ -28,11 +28,19 @@ func TestUpdateRenamesOnlyTheCurrentUser(t *testing.T) {
 	assert.Equal(t, "Ben", getDisplayName(t, ben))
 }
 
+func TestDisplayNameLengthExcludesSurroundingSpaces(t *testing.T) {
+	anna := apptest.NewServer(t).CreateUser("Anna")
+
+	response := anna.Send(http.MethodPatch, "/account", openapi.AccountUpdate{DisplayName: " Al "})
+
+	assert.Equal(t, http.StatusBadRequest, response.Code)
+}
+
 func TestDisplayNameHasThreeToTwentyFourPrintableCharacters(t *testing.T) {
 	anna := apptest.NewServer(t).CreateUser("Anna")
 
 	for displayName, expectedStatus := range map[string]int{
-		" Al ":                  http.StatusBadRequest,
+		"Al":                    http.StatusBadRequest,
 		"Zoë":                   http.StatusOK,
 		strings.Repeat("山", 24): http.StatusOK,
 		strings.Repeat("a", 25): http.StatusBadRequest,

@@ -32,7 +32,7 @@ func verifyConcurrently(server authServer, code string, requestCount int) map[st
 func TestOnlyTheFirstSignInCreatesTheAccount(t *testing.T) {
 	server := newAuthServer(t)
 
-	first, second := server.signIn(annaEmail), server.signIn(annaEmail)
+	first, second := server.signInAnna(), server.signInAnna()
 
 	assert.True(t, first.IsNewUser)
 	assert.False(t, second.IsNewUser)
@@ -128,7 +128,7 @@ func TestLogContainsNoCodeOrToken(t *testing.T) {
 	slog.SetDefault(slog.New(slog.NewTextHandler(&log, &slog.HandlerOptions{Level: slog.LevelDebug})))
 	server := newAuthServer(t)
 
-	result := server.signIn(annaEmail)
+	result := server.signInAnna()
 	server.getAccountStatus(result.AccessToken)
 	require.NoError(t, server.DB.Exec("DROP TABLE sessions, sign_in_codes").Error)
 	server.sendRefresh(result.RefreshToken)

@@ -52,9 +52,9 @@ func (s authServer) verifyCode(email, code string) *httptest.ResponseRecorder {
 	return s.Send(http.MethodPost, "/auth/verify", openapi.CodeAttempt{Email: email, Code: code})
 }
 
-func (s authServer) signIn(email string) openapi.SignInResult {
+func (s authServer) signInAnna() openapi.SignInResult {
 	s.t.Helper()
-	return apptest.DecodeJSON[openapi.SignInResult](s.t, s.verifyCode(email, s.obtainCode(email)), http.StatusOK)
+	return apptest.DecodeJSON[openapi.SignInResult](s.t, s.verifyCode(annaEmail, s.obtainCode(annaEmail)), http.StatusOK)
 }
 
 func (s authServer) sendRefresh(refreshToken string) *httptest.ResponseRecorder {

@@ -72,7 +72,7 @@ func TestReuseAfterTheSuccessorEndsTheSession(t *testing.T) {
 
 func TestSignOutEndsOnlyThatDevicesSession(t *testing.T) {
 	server := newAuthServer(t)
-	phone, tablet := server.signIn(annaEmail), server.signIn(annaEmail)
+	phone, tablet := server.signInAnna(), server.signInAnna()
 
 	server.Send(http.MethodPost, "/auth/sign-out", openapi.SessionReference{RefreshToken: phone.RefreshToken})
 

@@ -19,10 +19,9 @@ type keyCol struct {
 
 type regionID int32
 
-const (
-	noRegion regionID = 0
-	noSummit          = -1
-)
+const noRegion regionID = 0
+
+const noSummit = -1
 
 // region is connected ground above the sweep's level. Only the fields of a root are current.
 type region struct {
