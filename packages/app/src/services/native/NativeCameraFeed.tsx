@@ -1,3 +1,4 @@
+import { createTaskQueue } from "@toposcope/shared/taskQueue";
 import { CameraView } from "expo-camera";
 import { File } from "expo-file-system";
 import { useImperativeHandle, useRef, useState } from "react";
@@ -12,13 +13,16 @@ export function NativeCameraFeed({ ref, onFocalLength, onError }: CameraFeedProp
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
   const waitUntilReady = useWaitUntil(isReady);
+  // iOS rejects a capture during another, as when a photo coincides with the automatic alignment.
+  const [enqueueCapture] = useState(createTaskQueue);
 
   useImperativeHandle(ref, () => ({
-    async captureFrame({ heightPx, rollDeg }) {
-      await waitUntilReady();
-      if (!cameraRef.current) throw new Error("The camera was unmounted before the capture");
-      return takeFrame(cameraRef.current, heightPx, rollDeg);
-    },
+    captureFrame: ({ heightPx, rollDeg }) =>
+      enqueueCapture(async () => {
+        await waitUntilReady();
+        if (!cameraRef.current) throw new Error("The camera was unmounted before the capture");
+        return takeFrame(cameraRef.current, heightPx, rollDeg);
+      }),
   }));
 
   // The camera takes one picture at a time, so captures wait for the measurement.
