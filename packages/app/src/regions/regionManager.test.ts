@@ -117,6 +117,18 @@ describe("refreshConditions", () => {
     expect(await harness.readBodies()).toMatchObject({ "/forecast": "sunny", "/hut": "open" });
   });
 
+  it("refreshes the next region after one has failed", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    await harness.downloadRegion("sellrain");
+    const replies = [{ status: 500 }, { body: buildArchive({ "/forecast": "storm" }) }];
+    harness.server.handlers[CONDITIONS_REQUEST] = () => replies.shift()!;
+    harness.device.now = new Date("2027-01-15T15:01:00Z");
+
+    await harness.manager.refreshConditions();
+
+    expect(await harness.readBodies()).toMatchObject({ "/forecast": "storm" });
+  });
+
   it("repeats an incomplete refresh", async () => {
     await refreshConditionsAt("15:01", buildArchive({}, false));
 

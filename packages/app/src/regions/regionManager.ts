@@ -106,7 +106,8 @@ export class RegionManager {
     return this.enqueueTask(async () => {
       const now = this.options.clock.now();
       for (const record of this.records.filter((region) => needsConditions(region, now))) {
-        await installConditions(this.options, record);
+        // A region that fails stays outdated, so the next call repeats it.
+        await installConditions(this.options, record).catch(logFailure);
         await this.reloadRecords();
       }
     });
@@ -191,7 +192,7 @@ function needsConditions({ updatedAt, conditionsUpdatedAt }: RegionRecord, now: 
   return Math.abs(now.getTime() - Date.parse(conditionsUpdatedAt)) > MAX_CONDITIONS_AGE_MS;
 }
 
-/** For maintenance writes, whose failure on a full disk must not hide or block the regions. */
+/** For maintenance, whose failure, as on a full disk, must not hide or block the regions. */
 function logFailure(error: unknown): void {
   console.warn("Failed to maintain the offline regions", error);
 }
