@@ -42,15 +42,15 @@ export const legal = {
     link: "Privacy",
     title: "Privacy",
     summary:
-      "Your tracks and what your camera sees stay on your phone. Toposcope has no advertising and no analytics, and talks only to its own server and your app store.",
+      "Your tracks and what your camera sees stay on your phone, unless you share them or export a flyover video. Toposcope has no advertising and no analytics, and talks only to its own server and your app store.",
     sections: [
       {
         heading: "On your phone",
-        text: "Routes, recorded activities, climbed peaks, downloaded maps, settings and your last position are stored on this phone, and can be part of its own backup. Camera pictures are used only to line labels up with the view.",
+        text: "Routes, recorded activities, climbed peaks, downloaded maps, settings and your last position are stored on this phone, and can be part of its own backup. Camera pictures are used only to line labels up with the view, and for photos that you choose to share.",
       },
       {
         heading: "Location",
-        text: "Your position is used on the phone, and in the background only while you record. The server receives the map areas, searches and forecast places that you ask for, which can show roughly where you are. Of these, only region downloads carry your sign-in, so that your plan can be checked. The request log holds neither those places nor your IP address.",
+        text: "Your position is used on the phone, and in the background only while you record. The server receives the map areas, searches and forecast places that you ask for, which can show roughly where you are. Of these, only region downloads carry your sign-in, so that your plan can be checked. The request log holds neither those places nor your IP address. To limit abuse, some requests are counted for about a minute under a hash of your IP address.",
       },
       {
         heading: "If you sign in",
@@ -61,8 +61,12 @@ export const legal = {
         text: "For a verified climb, the server receives the summit, the time and the activity's identifier, but not the track. Leaderboards show your display name and your number of summits to others.",
       },
       {
+        heading: "Offline regions",
+        text: "Choosing or downloading a region sends its rectangle to the server, which keeps no record of who asked for it. While you are online, the app renews the forecasts, snow depths, huts and lifts of your regions every few hours, without your sign-in.",
+      },
+      {
         heading: "Flyover videos",
-        text: "Exporting a video sends that route's line and name to the server. Only you can download the video, and the server deletes it after a time.",
+        text: "Exporting a video sends the line, name and type of that route or activity to the server, with your sign-in but without the times of your track. The server erases the line when the export ends. Only you can download the video, which is deleted after 7 days.",
       },
       {
         heading: "Purchases",
