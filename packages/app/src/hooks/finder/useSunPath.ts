@@ -1,6 +1,12 @@
 import type { LocalDate } from "@toposcope/shared/api";
 import type { Panorama } from "@toposcope/shared/panorama";
-import { addDays, getLocalDate, getLocalDateTime, getLocalNoon } from "@toposcope/shared/schedule";
+import {
+  addDays,
+  getDeviceTimeZone,
+  getLocalDate,
+  getLocalDateTime,
+  getLocalNoon,
+} from "@toposcope/shared/schedule";
 import {
   computeSunPath,
   getSunPosition,
@@ -35,7 +41,7 @@ export function useSunPath(panorama: Panorama | undefined, knownTimeZone?: strin
 
   const sunDay = useMemo((): SunDay | null => {
     if (!panorama || tracedDayOffset === null) return null;
-    const timeZone = knownTimeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const timeZone = knownTimeZone ?? getDeviceTimeZone();
     const now = clock.now();
     const date = addDays(getLocalDate(now, timeZone), tracedDayOffset);
     return {
