@@ -34,3 +34,10 @@ test("the ascent of a trail run is within 15% of its source's 363 m", async () =
 
   expect(Math.abs(ascentM / 363 - 1)).toBeLessThan(0.15);
 });
+
+test("a recording's ascent as a route is within 15% of its 114 m as an activity", async () => {
+  // The walk is flat, but its recorded altitude drops by 110 m and recovers over four minutes.
+  const { ascentM } = await inspectFile("opentracks-flat-walk-noisy-elevation.gpx");
+
+  expect(Math.abs(ascentM / 114 - 1)).toBeLessThan(0.15);
+});
