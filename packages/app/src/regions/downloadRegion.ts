@@ -122,12 +122,12 @@ function sumInstalledBytes(parts: { installedBytes: number }[]): number {
   return parts.reduce((totalBytes, part) => totalBytes + part.installedBytes, 0);
 }
 
-function assertFreeStorage(requiredBytes: number, freeBytes: number): void {
-  const shortfallMb = getShortfallMb(requiredBytes, freeBytes);
+function assertFreeStorage(missingBytes: number, freeBytes: number): void {
+  const shortfallMb = getShortfallMb(missingBytes, freeBytes);
   if (shortfallMb === 0) return;
   throw new RegionError(
     { cause: "storageFull", shortfallMb },
-    `The region needs ${requiredBytes} more bytes, and ${freeBytes} are free`,
+    `The region needs ${missingBytes} more bytes plus overhead, and ${freeBytes} are free`,
   );
 }
 

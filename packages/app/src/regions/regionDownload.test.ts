@@ -144,8 +144,17 @@ describe("low storage", () => {
     await harness.downloadRegion();
 
     expect(harness.getRegions()).toMatchObject([
-      { progress: 0, failure: { cause: "storageFull", shortfallMb: 3 } },
+      { progress: 0, failure: { cause: "storageFull", shortfallMb: 5 } },
     ]);
+  });
+
+  it("refuses a download whose parts fit only without their overhead", async () => {
+    harness.serveParts(FIVE_BODIES);
+    harness.device.freeBytes = 7e6;
+
+    await harness.downloadRegion();
+
+    expect(harness.getRegions()).toMatchObject([{ failure: { shortfallMb: 1 } }]);
   });
 
   describe("when the disk fills during a download", () => {

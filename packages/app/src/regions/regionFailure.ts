@@ -1,6 +1,8 @@
 import { getErrorCause, type ErrorCause } from "../data/errorCause";
 
 const BYTES_PER_MB = 1e6;
+/** Conditions and SQLite's indexes add up to 45% to the stated size of the parts. */
+const STORAGE_OVERHEAD_FACTOR = 1.5;
 
 export type RegionFailure =
   | { cause: "storageFull"; shortfallMb: number }
@@ -16,9 +18,13 @@ export class RegionError extends Error {
   }
 }
 
-/** Rounds up. Returns 0 when `requiredBytes` fit. */
-export function getShortfallMb(requiredBytes: number, freeBytes: number): number {
-  return Math.max(0, Math.ceil((requiredBytes - freeBytes) / BYTES_PER_MB));
+export function getRequiredStorageBytes(sizeBytes: number): number {
+  return sizeBytes * STORAGE_OVERHEAD_FACTOR;
+}
+
+/** Rounds up. Returns 0 when parts of `sizeBytes` fit with their overhead. */
+export function getShortfallMb(sizeBytes: number, freeBytes: number): number {
+  return Math.max(0, Math.ceil((getRequiredStorageBytes(sizeBytes) - freeBytes) / BYTES_PER_MB));
 }
 
 /** `shortfallMb` applies when `error` reports a full disk. */

@@ -6,7 +6,7 @@ import { useRegionCommand } from "../../hooks/regions/useRegionCommand";
 import { useRegionEstimate } from "../../hooks/regions/useRegionEstimate";
 import { useAccessGate } from "../../hooks/useAccessGate";
 import { useFormat } from "../../hooks/useFormat";
-import { getShortfallMb } from "../../regions/regionFailure";
+import { getRequiredStorageBytes, getShortfallMb } from "../../regions/regionFailure";
 import { MAX_REGION_SIDE_M } from "../../regions/selection";
 import { Banner, Button, ErrorBanner, SheetPanel } from "../ui";
 import { EstimateContents, EstimateHeading } from "./EstimateSummary";
@@ -55,7 +55,9 @@ export function EstimatePanel({ bbox, fixedName, onDownloadStart }: EstimatePane
       <Banner
         tone="danger"
         title={t("regions.freeStorage", { shortfallMb })}
-        message={t("regions.picker.storageShort")}
+        message={t("regions.picker.storageShort", {
+          size: format.bytes(getRequiredStorageBytes(sizeBytes)).text,
+        })}
         testID="regions-storage-short"
       />
     );

@@ -29,7 +29,8 @@ export const regions = {
     lifts_other: "{{count, number}} lifts",
     tooLargeTitle: "Area too large",
     tooLarge: "Each side can be up to {{distance}}. Zoom in or drag the corners closer.",
-    storageShort: "This area does not fit on your phone. Make room, or choose a smaller one.",
+    storageShort:
+      "This area needs up to {{size}} on your phone. Make room, or choose a smaller one.",
     download: "Download",
     downloadSize: "Download {{size}}",
   },
