@@ -4,12 +4,10 @@ import { getAzimuthDeg, toDegrees } from "@toposcope/shared/geo";
 
 import { expect, test } from "../fixtures";
 import { dragPanorama, getBoundingBox, readHeadingDeg, waitForPeaks } from "../helpers/finder";
-import { SUMMIT_NAME } from "../helpers/island";
+import { DISTANT_SUMMIT_NAME, SUMMIT_NAME } from "../helpers/island";
 import { skipMapRendering } from "../helpers/mapPage";
 import { findWaypoint } from "../helpers/routes";
 
-/** 24 km from the first view, and visible from it. */
-const TARGET_NAME = "Monte Sorapiana";
 /** The simulated camera's focal length, as a fraction of the height of its picture. */
 const FOCAL_LENGTH_PER_HEIGHT = 24 / 34.6;
 const SLIDER_THUMB_WIDTH = 24;
@@ -36,7 +34,7 @@ test("acceptance check 6: a known summit is labelled within 3° after calibratio
   page,
   phone,
 }) => {
-  const summit = (await searchCatalog({ client: api, query: { q: TARGET_NAME } })).data[0]!;
+  const summit = (await searchCatalog({ client: api, query: { q: DISTANT_SUMMIT_NAME } })).data[0]!;
   const azimuthDeg = getAzimuthDeg(await findWaypoint(api, SUMMIT_NAME), summit);
   const pose = { azimuthDeg, compassErrorDeg: 9 };
   // Fog keeps the automatic alignment from correcting the error.

@@ -64,7 +64,7 @@ test("the season and its layers survive a restart", async ({ page, phone }) => {
   await page.getByTestId("layers-season-winter").click();
   await page.getByTestId("layers-snowDepth").click();
 
-  await page.reload();
+  await phone.restartApp();
 
   await expect(page.getByTestId("map-snow-legend")).toContainText(/\d+ \w{3} \d{4}/);
 });
@@ -78,7 +78,7 @@ test("the steepness filter shows a chip until the next day", async ({ page, phon
   await expect(page.getByTestId("map-filter-chip")).toHaveAccessibleName("NE");
 
   await phone.updateState({ clockOffsetMs: getClockOffsetMs("2027-02-11T00:00:00Z") });
-  await page.reload();
+  await phone.restartApp();
 
   await expect(page.getByTestId("map-steepness-legend")).toBeVisible();
   await expect(page.getByTestId("map-filter-chip")).toBeHidden();

@@ -1,6 +1,8 @@
+import { HOUR_MS } from "@toposcope/shared/units";
+
 import { expect, test } from "../fixtures";
 import { getClockOffsetMs } from "../helpers/clock";
-import { closeSheet, getSearchRows, HOUR_MS, openBySearch } from "../helpers/details";
+import { closeSheet, getSearchRows, openBySearch } from "../helpers/details";
 import { SUMMIT_NAME } from "../helpers/island";
 import { skipMapRendering } from "../helpers/mapPage";
 

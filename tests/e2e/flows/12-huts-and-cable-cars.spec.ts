@@ -1,11 +1,10 @@
 import { getLocalDate, getLocalNoon } from "@toposcope/shared/schedule";
+import { MINUTE_MS } from "@toposcope/shared/units";
 
 import { expect, test } from "../fixtures";
 import { listAreaCableCars, listAreaHuts, openBySearch } from "../helpers/details";
 import { CABLE_CAR_NAME } from "../helpers/island";
 import { skipMapRendering } from "../helpers/mapPage";
-
-const MINUTE_MS = 60_000;
 
 test.beforeEach(({ page }) => skipMapRendering(page));
 

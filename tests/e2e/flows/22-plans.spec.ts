@@ -1,7 +1,7 @@
+import { DAY_MS } from "@toposcope/shared/units";
+
 import { expect, test } from "../fixtures";
 import { purchasePlan } from "../helpers/account";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 for (const { planId, expectedName, expectedTier } of [
   { planId: "monthly", expectedName: "Premium", expectedTier: "premium" },

@@ -4,7 +4,7 @@ test("the chosen units survive a restart", async ({ page, phone }) => {
   await phone.launchApp({ path: "/settings", plan: "free" });
   await page.getByTestId("settings-units-imperial").click();
 
-  await page.reload();
+  await phone.restartApp();
 
   await expect(page.getByText(/within 3\smi/)).toBeVisible();
 });

@@ -41,16 +41,6 @@ test("acceptance check 12: lifetime access unlocks maps and AR, but no download"
   await expect(page.getByTestId("paywall-screen")).toBeVisible();
 });
 
-test("the estimate follows a dragged corner", async ({ page, phone }) => {
-  const readSizeMb = async () => parseFloat(await page.getByTestId("regions-size").innerText());
-  await phone.launchApp({ path: "/regions", plan: "free" });
-  const initialSizeMb = await readSizeMb();
-
-  await dragCorner(page, "southEast", -200, -200);
-
-  await expect.poll(readSizeMb).toBeLessThan(initialSizeMb);
-});
-
 test("too little storage refuses the download with the shortfall", async ({ api, page, phone }) => {
   const { firstView } = (await getCoverage({ client: api })).data;
   const bbox = getCircleBbox(firstView!, 10_000);
@@ -67,14 +57,24 @@ test("an interrupted download resumes after a restart", async ({ page, phone }) 
   page.on("requestfinished", (request) => {
     if (request.url().includes("/regions/parts/")) downloadedUrls.push(request.url());
   });
-  await dropConnectionAfter(page, 60);
+  await dropConnectionAfter(page, 10);
   await phone.launchApp(PICKER_LAUNCH);
+
+  await test.step("the estimate follows a dragged corner", async () => {
+    const readSizeMb = async () => parseFloat(await page.getByTestId("regions-size").innerText());
+    const initialSizeMb = await readSizeMb();
+
+    await dragCorner(page, "southEast", -200, -200);
+
+    await expect.poll(readSizeMb).toBeLessThan(initialSizeMb);
+  });
+
   await page.getByTestId("regions-download").click();
   await expect(page.getByTestId("region-row")).toContainText("Waiting for a connection");
 
   await phone.updateState({ isOnline: false });
   await page.unroute(PART_URL_PATTERN);
-  await page.reload();
+  await phone.restartApp();
   await expect(page.getByTestId("region-row")).toContainText("Waiting for a connection");
   await phone.updateState({ isOnline: true });
 

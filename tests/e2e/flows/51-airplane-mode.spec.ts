@@ -2,35 +2,33 @@ import { getAzimuthDeg } from "@toposcope/shared/geo";
 import { readGpx } from "@toposcope/shared/gpx";
 import type { Route } from "@toposcope/shared/route";
 import { offsetPoint } from "@toposcope/shared/testing";
-import { formatDistance } from "@toposcope/shared/units";
+import { formatDistance, HOUR_MS } from "@toposcope/shared/units";
 
 import { requireVariable } from "../../support/environment";
 import { runInspect } from "../../support/runProgram";
 import { expect, test } from "../fixtures";
-import { closeSheet, HOUR_MS, openBySearch } from "../helpers/details";
+import { closeSheet, openBySearch } from "../helpers/details";
 import { waitForPeaks } from "../helpers/finder";
+import { CABLE_CAR_NAME, DISTANT_SUMMIT_NAME, SUMMIT_NAME, TOWN_NAME } from "../helpers/island";
 import { getMapLabel, waitForMapIdle } from "../helpers/map";
 import { skipMapRendering } from "../helpers/mapPage";
 import { downloadSelection, PICKER_LAUNCH } from "../helpers/regions";
 import { findWaypoint } from "../helpers/routes";
 import { exportGpx, recordTrack } from "../helpers/tracking";
 
-const SUMMIT_NAME = "Großer Valdurn";
-/** 24 km from the summit, and so outside the region. */
-const DISTANT_SUMMIT_NAME = "Monte Sorapiana";
 const LAYER_NAMES = ["trails", "pistes", "touring", "huts", "cableCars", "steepness", "snowDepth"];
 const ALL_LAYERS = {
   winter: false,
   ...Object.fromEntries(LAYER_NAMES.map((name) => [name, true])),
 };
 
-test("every feature works in airplane mode inside a downloaded region", async ({
+test("acceptance check 5: a downloaded region works in airplane mode", async ({
   api,
   page,
   phone,
 }) => {
   const summit = await findWaypoint(api, SUMMIT_NAME);
-  const town = await findWaypoint(api, "Sankt Aurin");
+  const town = await findWaypoint(api, TOWN_NAME);
 
   await test.step("download, go offline, restart, clear the cache and sign out", async () => {
     await skipMapRendering(page);
@@ -53,7 +51,7 @@ test("every feature works in airplane mode inside a downloaded region", async ({
     await page.getByTestId("screen-back").click();
   });
 
-  await test.step("acceptance check 5: the map loads, with every layer", async () => {
+  await test.step("the map loads, with every layer", async () => {
     await waitForMapIdle(page);
 
     await expect(getMapLabel(page, SUMMIT_NAME)).toBeVisible();
@@ -70,13 +68,13 @@ test("every feature works in airplane mode inside a downloaded region", async ({
   });
 
   await test.step("a cable car", async () => {
-    await openBySearch(page, "Valdurnbahn");
+    await openBySearch(page, CABLE_CAR_NAME);
 
     await expect(page.getByTestId("cable-car-season")).toBeVisible();
     await closeSheet(page);
   });
 
-  await test.step("acceptance check 5: a profile loads, with an outdated forecast", async () => {
+  await test.step("a profile loads, with an outdated forecast", async () => {
     await openBySearch(page, SUMMIT_NAME);
 
     await expect(page.getByTestId("peak-article")).toBeVisible();

@@ -17,7 +17,7 @@ test("an export requested offline survives a restart and becomes an MP4", async 
   await phone.updateState({ isOnline: false });
   await page.getByTestId("flyover-export").click();
   await expect(page.getByText("Waiting for signal")).toBeVisible();
-  await page.reload();
+  await phone.restartApp();
   await expect(page.getByText("Waiting for signal")).toBeVisible();
   await expect(page.getByTestId("flyover-title")).toHaveText(TITLE);
 

@@ -38,7 +38,7 @@ test("corrects the sensors by itself, and keeps the correction after a restart",
     const expectedY = (await getBoundingBox(marker)).y;
     await phone.updateState({ isFoggy: true });
 
-    await page.reload();
+    await phone.restartApp();
 
     await expect.poll(async () => (await getBoundingBox(marker)).y).toBeCloseTo(expectedY, 0);
   });

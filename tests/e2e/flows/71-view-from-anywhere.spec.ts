@@ -2,10 +2,15 @@ import { getCoverage } from "@toposcope/shared/api";
 import sharp from "sharp";
 
 import { expect, test } from "../fixtures";
+import { getClockOffsetMs } from "../helpers/clock";
 import { getBoundingBox, pinchPanorama, readFocusedPeakName } from "../helpers/finder";
+import { skipMapRendering } from "../helpers/mapPage";
+
+test.beforeEach(({ page }) => skipMapRendering(page));
 
 test("shows the view from a peak", async ({ page, phone }) => {
-  await phone.launchApp({ path: "/finder", simulator: { isFoggy: true } });
+  const clockOffsetMs = getClockOffsetMs("2027-01-15T12:00:00Z");
+  await phone.launchApp({ path: "/finder", simulator: { clockOffsetMs, isFoggy: true } });
   const title = `From ${await readFocusedPeakName(page)}`;
   await page.getByTestId("finder-peak-card").click();
 
