@@ -35,13 +35,14 @@ async function decodeImage(image: PanoramaImage): Promise<DecodedImage> {
   return decoded;
 }
 
-function useSurroundings(onError: (error: Error) => void): DecodedImage[] {
+function useSurroundings(isFoggy: boolean, onError: (error: Error) => void): DecodedImage[] {
   const position = useSimulatorStore(useShallow(getSimulatedPosition));
   const azimuthDeg = useSimulatorStore(
     (state) => Math.round(getTruePose(state).azimuthDeg / AZIMUTH_STEP_DEG) * AZIMUTH_STEP_DEG,
   );
   const { panorama } = usePanorama(useViewpoint(position));
-  const images = usePanoramaImages(panorama, azimuthDeg, IMAGE_RANGE_DEG, onError);
+  const rangeDeg = isFoggy ? 0 : IMAGE_RANGE_DEG;
+  const images = usePanoramaImages(panorama, azimuthDeg, rangeDeg, onError);
   const [decoded, setDecoded] = useState<DecodedImage[]>([]);
 
   useEffect(() => {
@@ -62,13 +63,13 @@ function encodeFrame(source: HTMLCanvasElement, height: number): CameraFrame {
 export function SimulatedCameraFeed({ ref, onFocalLength, onError }: CameraFeedProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [size, handleLayout] = useLayoutSize();
-  const images = useSurroundings(onError);
+  const isFoggy = useSimulatorStore((state) => state.isFoggy);
+  const images = useSurroundings(isFoggy, onError);
   const pose = useSimulatorStore(useShallow(getTruePose));
   const width = Math.round(size.width * window.devicePixelRatio);
   const height = Math.round(size.height * window.devicePixelRatio);
-  const isFoggy = useSimulatorStore((state) => state.isFoggy);
   const sectorCount = new Set(images.map(({ bounds }) => bounds.startAzimuthDeg)).size;
-  const waitUntilReady = useWaitUntil(sectorCount >= MIN_SECTOR_COUNT);
+  const waitUntilReady = useWaitUntil(isFoggy || sectorCount >= MIN_SECTOR_COUNT);
 
   useImperativeHandle(ref, () => ({
     async captureFrame({ heightPx }) {
