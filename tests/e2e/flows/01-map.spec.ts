@@ -12,13 +12,12 @@ import {
   moveMapCamera,
   tapMapLabel,
   tapMapPoint,
-  waitForMapIdle,
 } from "../helpers/map";
 import { skipMapRendering } from "../helpers/mapPage";
 import { findWaypoint } from "../helpers/routes";
 import { SMALL_VIEWPORT } from "../helpers/screenshot";
 
-test.use({ viewport: SMALL_VIEWPORT, deviceScaleFactor: 0.5 });
+test.use({ viewport: SMALL_VIEWPORT });
 
 /** Resolves once the app has removed the page that lost its context. */
 async function loseWebGlContext(page: Page): Promise<void> {
@@ -105,7 +104,8 @@ test("after a switch to 3D the summit's symbol is at the position marker", async
 
   await page.getByTestId("map-view-mode").click();
   await expect(page.getByTestId("map-view-mode")).toHaveText("2D");
-  await waitForMapIdle(page);
+  // At the default pitch, software rendering draws every tile up to the horizon.
+  await moveMapCamera(page, { pitchDeg: 40 });
 
   const symbol = (await getMapLabel(page, SUMMIT_NAME).locator(".symbol").boundingBox())!;
   const marker = (await getMapFrame(page).locator(".position").boundingBox())!;
