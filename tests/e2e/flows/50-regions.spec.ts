@@ -45,8 +45,9 @@ test("too little storage refuses the download with the shortfall", async ({ api,
   const { firstView } = (await getCoverage({ client: api })).data;
   const bbox = getCircleBbox(firstView!, 10_000);
   const { sizeBytes } = (await estimateRegion({ client: api, query: { bbox } })).data;
+  const freeStorageBytes = 1.5 * sizeBytes - 1.5e6;
 
-  await phone.launchApp({ ...PICKER_LAUNCH, simulator: { freeStorageBytes: sizeBytes - 1.5e6 } });
+  await phone.launchApp({ ...PICKER_LAUNCH, simulator: { freeStorageBytes } });
 
   await expect(page.getByTestId("regions-storage-short")).toContainText("Free 2 MB");
   await expect(page.getByTestId("regions-download")).toBeDisabled();
