@@ -11,6 +11,7 @@ import {
 } from "@toposcope/shared/api";
 import { getCircleBbox, type Bbox } from "@toposcope/shared/geo";
 
+export const HOUR_MS = 3_600_000;
 export const SEARCH_URL_PATTERN = /\/search\?/;
 
 const AREA_RADIUS_M = 30_000;

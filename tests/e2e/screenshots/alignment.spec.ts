@@ -39,6 +39,7 @@ for (const [suffix, viewport] of Object.entries({
       path: "/finder",
       simulator: { isFoggy: true, pose: { compassErrorDeg: 11, pitchErrorDeg: 2 } },
     });
+    await waitForCameraPicture(page);
     await expect(page.getByTestId("finder-not-aligned")).toBeVisible();
     await captureState("declined");
     await phone.updateState({ isFoggy: false });

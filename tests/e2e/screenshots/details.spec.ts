@@ -1,11 +1,11 @@
 import type { Page } from "@playwright/test";
 import type { CableCar } from "@toposcope/shared/api";
 import { getCableCarDay, getLocalDate, getLocalNoon } from "@toposcope/shared/schedule";
-import { HOUR_MS } from "@toposcope/shared/units";
 
 import { expect, test } from "../fixtures";
 import {
   closeSheet,
+  HOUR_MS,
   listAreaCableCars,
   listAreaEntries,
   listAreaHuts,
