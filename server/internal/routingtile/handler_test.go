@@ -3,6 +3,7 @@ package routingtile_test
 import (
 	"bytes"
 	"encoding/binary"
+	"math"
 	"net/http"
 	"testing"
 
@@ -82,4 +83,18 @@ func TestTunnelTakesElevationFromItsEnds(t *testing.T) {
 	riseDm, _ := getLastVertex(t, osm.Tags{"highway": "path", "tunnel": "yes"})
 
 	assert.InDelta(t, 0, riseDm, 1)
+}
+
+func TestSlopeAtTheEquatorComesFromZoom12(t *testing.T) {
+	t.Parallel()
+	server := apptest.NewServer(t)
+	// A wavelength of 120 m, which zoom 11 attenuates. The rise across latitude 0.03 is 40 m in 60 m.
+	getElevationM := func(point orb.Point) float64 { return 1000 + 20*math.Sin(2*math.Pi*(point.Lat()-0.03)*111_320/120) }
+	bounds := orb.Bound{Min: orb.Point{0.026, 0.026}, Max: orb.Point{0.034, 0.034}}
+	terraintest.Import(t, server.DB, server.Objects, terraintest.NewGrid(bounds, 48, getElevationM))
+	osmtest.Import(t, server.DB, osmtest.NewWay(1, osm.Tags{"highway": "path"}, orb.Point{0.03, 0.03}, orb.Point{0.0302, 0.03}))
+
+	values := getTileValues(t, server)
+
+	assert.InDelta(t, 34, values[len(values)-1], 2)
 }

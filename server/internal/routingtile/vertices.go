@@ -14,7 +14,6 @@ import (
 const (
 	// Longer segments are subdivided, so that costs see the terrain between sparse nodes.
 	maxSegmentLengthM   = 60
-	terrainZoom         = 11
 	slopeSampleSpacingM = 30
 )
 
@@ -78,7 +77,9 @@ func subdivideLine(line orb.LineString) []orb.Point {
 
 // sampleVertex computes the slope by Horn's method, as the app does for the steepness overlay.
 func sampleVertex(ctx context.Context, sampler *terrain.Sampler, point orb.Point) (vertex, error) {
-	step := slopeSampleSpacingM / terrain.GetPixelSizeM(min(85, math.Abs(point.Lat())), terrainZoom)
+	latitudeDeg := min(85, math.Abs(point.Lat()))
+	terrainZoom := terrain.GetDeepestZoom(latitudeDeg)
+	step := slopeSampleSpacingM / terrain.GetPixelSizeM(latitudeDeg, terrainZoom)
 	margin := int(math.Ceil(step)) + terrain.CubicMarginCells
 	window, err := sampler.ReadWindow(ctx, terrainZoom, terrain.GetPixelRect(point.Bound(), terrainZoom).Inset(-margin))
 	if err != nil {

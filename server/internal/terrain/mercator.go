@@ -36,6 +36,12 @@ func GetPixelSizeM(latitudeDeg float64, zoom maptile.Zoom) float64 {
 	return 2 * math.Pi * orb.EarthRadius * math.Cos(latitudeDeg*radiansPerDegree) / getWorldSize(zoom)
 }
 
+// GetDeepestZoom returns the first zoom whose pixels at latitudeDeg are at most finestPixelSizeM.
+// The app computes slope at this zoom.
+func GetDeepestZoom(latitudeDeg float64) maptile.Zoom {
+	return maptile.Zoom(max(0, math.Ceil(math.Log2(GetPixelSizeM(latitudeDeg, 0)/finestPixelSizeM))))
+}
+
 // GetTileRect returns the pixels of tile in the grid of its zoom.
 func GetTileRect(tile maptile.Tile) image.Rectangle {
 	return image.Rect(0, 0, TileSize, TileSize).Add(image.Pt(int(tile.X), int(tile.Y)).Mul(TileSize))
