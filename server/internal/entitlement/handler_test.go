@@ -143,7 +143,7 @@ func TestRecheckFindsARefund(t *testing.T) {
 	waitForTier(t, anna, "free")
 }
 
-func TestRecheckRevokesAPurchaseThatTheStoreNoLongerKnows(t *testing.T) {
+func TestRecheckKeepsAPurchaseThatTheStoreDoesNotKnow(t *testing.T) {
 	store := fakeStore{"a": buildState("a", 30)}
 	server := newServer(t, store)
 	anna := server.CreateUser("Anna")
@@ -153,5 +153,9 @@ func TestRecheckRevokesAPurchaseThatTheStoreNoLongerKnows(t *testing.T) {
 
 	runRechecks(t, server)
 
-	waitForTier(t, anna, "free")
+	require.Eventually(t, func() bool {
+		var purchase entitlement.Purchase
+		return server.DB.Take(&purchase).Error == nil && time.Since(purchase.CheckedAt) < time.Hour
+	}, 30*time.Second, 20*time.Millisecond)
+	assert.Equal(t, "premium", getTier(t, anna))
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -60,7 +61,9 @@ func (h *Handler) recheckPurchase(ctx context.Context, purchaseID int64) error {
 	state, err := verifier.RecheckPurchase(ctx, purchase.PurchaseState)
 	switch {
 	case errors.Is(err, ErrUnknownPurchase):
-		purchase.IsRevoked = true
+		// A store reports a refund in the purchase's state. A wrong API address, environment or
+		// package name makes every purchase unknown, so the previous state holds until the next check.
+		slog.ErrorContext(ctx, "store does not know a verified purchase", "store", purchase.Store, "purchase_id", purchaseID)
 	case err != nil:
 		return fmt.Errorf("recheck purchase %d: %w", purchaseID, err)
 	default:

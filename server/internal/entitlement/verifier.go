@@ -12,7 +12,8 @@ import (
 // productIDPrefix precedes the plan's ID in the product IDs of both stores.
 const productIDPrefix = "toposcope."
 
-// ErrUnknownPurchase reports that the store has no purchase with the requested key.
+// ErrUnknownPurchase reports that the configured API has no purchase with the requested key. It
+// refuses a new receipt, and never revokes a verified purchase.
 var ErrUnknownPurchase = NewInvalidReceiptError("the store does not know this purchase")
 
 // Verifier asks one store for the current state of purchases. Its errors are logged, so they must
