@@ -31,8 +31,9 @@ paths:
       tags: [auth]
       summary: Mails a six-digit code, which replaces any earlier one.
       description: >-
-        Answers alike for known and unknown addresses. More than 5 codes an hour for one address, or
-        30 for one client, get 429 rate_limited.
+        Answers alike for known and unknown addresses. More than 5 codes an hour or 10 a day for one
+        address, or 30 an hour for one client, get 429 rate_limited. An address that the mail server
+        refuses gets 422 email_refused.
       requestBody:
         required: true
         content:

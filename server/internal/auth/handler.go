@@ -3,6 +3,7 @@ package auth
 import (
 	"context"
 	"fmt"
+	"net/http"
 	"net/mail"
 	"strings"
 
@@ -14,6 +15,9 @@ import (
 	"toposcope/server/internal/openapi"
 	"toposcope/server/internal/redisdb"
 )
+
+// ErrRecipientRefused is a Mailer's error for an address that the mail server permanently refuses.
+var ErrRecipientRefused = apierror.New(http.StatusUnprocessableEntity, "email_refused", "the mail server refuses this email address")
 
 // Mailer delivers sign-in codes. Its errors are logged, so they must not contain the code.
 type Mailer interface {

@@ -2,6 +2,7 @@ package auth
 
 import (
 	"context"
+	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/go-redis/redis_rate/v10"
@@ -12,6 +13,7 @@ import (
 
 const (
 	maxHourlyCodesPerAddress = 5
+	maxDailyCodesPerAddress  = 10
 	maxHourlyCodesPerClient  = 30
 )
 
@@ -20,5 +22,9 @@ func limitCodeRequests(ctx context.Context, redis *redisdb.Client, email string)
 	if err := ratelimit.CountRequest(ctx, redis, "sign-in client "+client, redis_rate.PerHour(maxHourlyCodesPerClient)); err != nil {
 		return err
 	}
-	return ratelimit.CountRequest(ctx, redis, "sign-in address "+email, redis_rate.PerHour(maxHourlyCodesPerAddress))
+	if err := ratelimit.CountRequest(ctx, redis, "sign-in address "+email, redis_rate.PerHour(maxHourlyCodesPerAddress)); err != nil {
+		return err
+	}
+	dailyLimit := redis_rate.Limit{Rate: maxDailyCodesPerAddress, Burst: maxDailyCodesPerAddress, Period: 24 * time.Hour}
+	return ratelimit.CountRequest(ctx, redis, "daily sign-in address "+email, dailyLimit)
 }

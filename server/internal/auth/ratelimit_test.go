@@ -1,11 +1,14 @@
 package auth_test
 
 import (
+	"crypto/sha256"
 	"fmt"
 	"net/http"
 	"testing"
 
+	"github.com/go-redis/redis_rate/v10"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"toposcope/server/internal/app"
 	"toposcope/server/internal/config"
@@ -23,6 +26,17 @@ func TestAddressLimitHoldsAcrossServers(t *testing.T) {
 
 	assert.Equal(t, http.StatusTooManyRequests, response.Code)
 	assert.NotEmpty(t, response.Header().Get("Retry-After"))
+}
+
+func TestDailyAddressLimitOutlastsTheHourlyLimit(t *testing.T) {
+	server := newAuthServer(t)
+	hourlyKey := server.Redis.BuildKey("requests", fmt.Sprintf("%x", sha256.Sum256([]byte("sign-in address "+annaEmail))))
+	for range 10 {
+		server.obtainCode(annaEmail)
+		require.NoError(t, redis_rate.NewLimiter(server.Redis).Reset(t.Context(), hourlyKey))
+	}
+
+	assert.Equal(t, http.StatusTooManyRequests, server.requestCode(annaEmail).Code)
 }
 
 func TestClientLimit(t *testing.T) {

@@ -3,7 +3,10 @@ package mailer
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"log/slog"
+	"strings"
 	"time"
 
 	"github.com/wneessen/go-mail"
@@ -14,6 +17,8 @@ import (
 
 // sendTimeout is shorter than the app's request timeout, so that the app receives the failure.
 const sendTimeout = 8 * time.Second
+
+const minPermanentReplyCode = 500
 
 const bodyFormat = `Your Toposcope sign-in code is %s
 
@@ -63,8 +68,20 @@ func (m *Mailer) SendSignInCode(ctx context.Context, email, code string) error {
 	}
 	message.Subject(code + " is your Toposcope sign-in code")
 	message.SetBodyString(mail.TypeTextPlain, fmt.Sprintf(bodyFormat, code, auth.CodeLifetime.Minutes()))
-	if err := m.client.DialAndSendWithContext(ctx, message); err != nil {
+	err := m.client.DialAndSendWithContext(ctx, message)
+	if sendErr, isSendError := errors.AsType[*mail.SendError](err); isSendError && isRecipientRefused(sendErr) {
+		slog.WarnContext(ctx, "SMTP server refused a recipient", "reply_code", sendErr.ErrorCode())
+		return auth.ErrRecipientRefused
+	}
+	if err != nil {
 		return fmt.Errorf("send sign-in code through %s: %w", m.client.ServerAddr(), err)
 	}
 	return nil
+}
+
+// isRecipientRefused excludes status class 5.7, such as "relay access denied", whose cause is the
+// SMTP_ settings and not the address.
+func isRecipientRefused(err *mail.SendError) bool {
+	return err.Reason == mail.ErrSMTPRcptTo && err.ErrorCode() >= minPermanentReplyCode &&
+		!strings.HasPrefix(err.EnhancedStatusCode(), "5.7.")
 }

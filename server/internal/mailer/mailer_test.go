@@ -1,6 +1,7 @@
 package mailer_test
 
 import (
+	"errors"
 	"io"
 	"net"
 	"testing"
@@ -9,9 +10,16 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"toposcope/server/internal/auth"
 	"toposcope/server/internal/config"
 	"toposcope/server/internal/mailer"
 )
+
+var refusalsByRecipient = map[string]error{
+	"unknown@example.org":  &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "user unknown"},
+	"deferred@example.org": &smtp.SMTPError{Code: 451, EnhancedCode: smtp.EnhancedCode{4, 3, 0}, Message: "try again later"},
+	"relayed@example.org":  &smtp.SMTPError{Code: 554, EnhancedCode: smtp.EnhancedCode{5, 7, 1}, Message: "relay access denied"},
+}
 
 type message struct {
 	sender, recipient, content string
@@ -30,7 +38,7 @@ func (s *recordingSession) Mail(sender string, _ *smtp.MailOptions) error {
 
 func (s *recordingSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	s.current.recipient = recipient
-	return nil
+	return refusalsByRecipient[recipient]
 }
 
 func (s *recordingSession) Data(reader io.Reader) error {
@@ -71,6 +79,19 @@ func TestCodeIsDelivered(t *testing.T) {
 	assert.Equal(t, "anna@example.org", received.recipient)
 	assert.Contains(t, received.content, "Subject: 012345 is your Toposcope sign-in code")
 	assert.Contains(t, received.content, "expires in 10 minutes")
+}
+
+func TestOnlyAPermanentAddressFailureIsARefusedRecipient(t *testing.T) {
+	settings, _ := startSMTPServer(t)
+	smtpMailer, err := mailer.New(settings)
+	require.NoError(t, err)
+
+	for email, isRefused := range map[string]bool{"unknown@example.org": true, "deferred@example.org": false, "relayed@example.org": false} {
+		err := smtpMailer.SendSignInCode(t.Context(), email, "012345")
+
+		require.Error(t, err, email)
+		assert.Equal(t, isRefused, errors.Is(err, auth.ErrRecipientRefused), email)
+	}
 }
 
 func TestStartTLSNeverFallsBackToPlainText(t *testing.T) {

@@ -21,6 +21,7 @@ export function useCodeRequest(onSent: (email: string) => void) {
     const retryAfterS = isAxiosError(error) && Number(error.response?.headers["retry-after"]);
     if (retryAfterS) return t("signIn.rateLimited", { count: Math.ceil(retryAfterS / 60) });
     if (getApiErrorCode(error) === "invalid_request") return t("signIn.email.invalid");
+    if (getApiErrorCode(error) === "email_refused") return t("signIn.email.refused");
     return error ? getErrorText(error).message : undefined;
   }
 

@@ -12,6 +12,7 @@ export const signIn = {
     placeholder: "name@example.org",
     hint: "New here? This also creates your account.",
     invalid: "Enter an address like name@example.org.",
+    refused: "We could not send mail to this address. Check the spelling.",
     submit: "Send code",
   },
   code: {
