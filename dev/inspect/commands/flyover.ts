@@ -41,6 +41,6 @@ async function buildRequest(
     subtitle: `Route · ${formatDistance(distanceM, "metric").text}`,
     lineStyle: "route",
     unitSystem: "metric",
-    path: await terrainService.planFlyover({ samples, ascentM }),
+    path: await terrainService.planFlyover({ samples, ascentM, requiresCompleteTerrain: true }),
   };
 }

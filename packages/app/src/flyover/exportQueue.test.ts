@@ -1,4 +1,4 @@
-import { createApiClient, type FlyoverRequest } from "@toposcope/shared/api";
+import { createApiClient, type FlyoverPath } from "@toposcope/shared/api";
 
 import { buildRoute } from "../../testing/buildRoute";
 import { createFakeServer, TEST_API_URL, type FakeServer } from "../../testing/fakeServer";
@@ -6,7 +6,7 @@ import { openNodeDatabase } from "../../testing/nodeDatabase";
 import { createHttpClient } from "../data/httpClient";
 import type { Database } from "../db/database";
 import { openMigratedDatabase } from "../db/schema";
-import { findExport, insertExport } from "../db/user/flyoverExports";
+import { findExport, insertExport, type UnplannedRequest } from "../db/user/flyoverExports";
 import { deleteRoute, saveRoute } from "../db/user/routes";
 import { USER_SCHEMA } from "../db/user/userSchema";
 import { syncExports } from "./exportQueue";
@@ -14,19 +14,22 @@ import { syncExports } from "./exportQueue";
 const NOW = new Date("2027-01-15T12:00:00Z");
 const OWNER = { userId: "anna", routeId: "route-1", revision: "1" };
 const QUEUED = { id: "a", status: "queued", progress: 0, expiresAt: "2027-01-22T12:00:00Z" };
-const REQUEST: FlyoverRequest = {
+const PATH: FlyoverPath = { durationS: 15, line: [], keyframes: [] };
+const REQUEST: UnplannedRequest = {
   id: "a",
   title: "Serles",
   subtitle: "",
   lineStyle: "route",
   unitSystem: "metric",
-  path: { durationS: 15, line: [], keyframes: [] },
+  source: { samples: [], ascentM: 900 },
 };
 
 let database: Database;
 let server: FakeServer;
+let planFlyover: jest.Mock<Promise<FlyoverPath>>;
 
 beforeEach(async () => {
+  planFlyover = jest.fn(() => Promise.resolve(PATH));
   server = createFakeServer({ "POST /flyover": { status: 202, body: QUEUED } });
   database = await openMigratedDatabase(() => openNodeDatabase(":memory:"), USER_SCHEMA);
   await saveRoute(database, buildRoute());
@@ -40,7 +43,7 @@ function runSync(userId = OWNER.userId) {
     axios: createHttpClient(TEST_API_URL, server.adapter),
     throwOnError: true,
   });
-  return syncExports({ api, userDatabase: database, userId, onFinish: jest.fn() });
+  return syncExports({ api, userDatabase: database, userId, planFlyover, onFinish: jest.fn() });
 }
 
 it("keeps an export waiting while the server is unreachable", async () => {
@@ -66,6 +69,25 @@ it("keeps an export waiting while the user has too many on the server", async ()
   await runSync();
 
   expect(await findExport(database, OWNER, NOW)).toMatchObject({ status: "waiting" });
+});
+
+it("does not send an export while its terrain cannot be loaded", async () => {
+  planFlyover.mockRejectedValue(new Error("Tile not loaded"));
+
+  await expect(runSync()).rejects.toThrow("Tile not loaded");
+
+  expect(await findExport(database, OWNER, NOW)).toMatchObject({ status: "waiting" });
+});
+
+it("plans the path on complete terrain, once for all attempts", async () => {
+  server.handlers["POST /flyover"] = { status: 429, body: { code: "too_many_exports" } };
+
+  await runSync();
+  await runSync();
+
+  expect(planFlyover.mock.calls).toEqual([
+    [{ samples: [], ascentM: 900, requiresCompleteTerrain: true }],
+  ]);
 });
 
 it("fails an export that the server refuses", async () => {

@@ -3,6 +3,7 @@ import { toMercator, type LatLon } from "../geo";
 import {
   getCellSizeM,
   getDeepestTerrainZoom,
+  listWindowTiles,
   sampleBilinear,
   TERRAIN_TILE_SIZE,
   toGridPosition,
@@ -18,13 +19,23 @@ const MAX_WINDOW_SIZE = 1536;
 /** A camera that is farther from the line is also higher than any mountain. */
 const MAX_MARGIN_M = 20_000;
 
-/** Terrain that cannot be loaded counts as no obstacle, since the map cannot show it either. */
+export interface FlyoverPlanRequest extends FlyoverSource {
+  /**
+   * Rejects when a tile cannot be loaded, as a video needs. Otherwise its terrain counts as no
+   * obstacle, since the map cannot show it either.
+   */
+  requiresCompleteTerrain?: boolean;
+}
+
 export async function planFlyover(
   loader: ElevationLoader,
-  source: FlyoverSource,
+  { requiresCompleteTerrain, ...source }: FlyoverPlanRequest,
 ): Promise<FlyoverPath> {
   const plane = createPlane(source.samples[Math.floor(source.samples.length / 2)]!);
-  const grid = await loader.loadWindow(getTerrainWindow(plane, source.samples));
+  const window = getTerrainWindow(plane, source.samples);
+  if (requiresCompleteTerrain)
+    await Promise.all(listWindowTiles(window).map((tile) => loader.loadTile(tile.address)));
+  const grid = await loader.loadWindow(window);
   const cellSizeM = getCellSizeM(plane.origin.lat, grid.z);
   const origin = toGridPosition(grid, plane.origin);
 

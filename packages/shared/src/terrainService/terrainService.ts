@@ -1,7 +1,7 @@
 import { toByteArray } from "base64-js";
 
 import type { FlyoverPath } from "../api";
-import { planFlyover, type FlyoverSource } from "../flyover";
+import { planFlyover, type FlyoverPlanRequest } from "../flyover";
 import type { LatLon } from "../geo";
 import {
   computeHorizons,
@@ -68,7 +68,7 @@ export type TerrainService = {
   analyzeImport: (segments: PathPoint[][]) => Promise<RoutePlan>;
   /** Resolves to null when none of the terrain that `plan` lacks is available. */
   completeAnalysis: (plan: RoutePlan) => Promise<RoutePlan | null>;
-  planFlyover: (source: FlyoverSource) => Promise<FlyoverPath>;
+  planFlyover: (request: FlyoverPlanRequest) => Promise<FlyoverPath>;
 };
 
 export interface TerrainServiceOptions {
@@ -126,7 +126,7 @@ export function createTerrainService({
     snapWaypoint: (request) => router.snapWaypoint(request),
     analyzeImport: (segments) => analyzeImport(segments, sampleAvailableTerrain),
     completeAnalysis: (plan) => completeAnalysis(plan, sampleAvailableTerrain),
-    planFlyover: (source) => planFlyover(loader, source),
+    planFlyover: (request) => planFlyover(loader, request),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Flyover, FlyoverRequest } from "@toposcope/shared/api";
+import type { FlyoverSource } from "@toposcope/shared/flyover";
 
 import type { SqlExecutor } from "../database";
 
@@ -27,18 +28,23 @@ export interface FlyoverExport extends ExportState {
   title: string;
 }
 
+/** A request whose camera path is planned from `source` when it is sent. */
+export interface UnplannedRequest extends Omit<FlyoverRequest, "path"> {
+  source: FlyoverSource;
+}
+
 export interface UnfinishedExport {
   id: string;
   title: string;
   /** Null once the server has it. */
-  request: FlyoverRequest | null;
+  request: UnplannedRequest | FlyoverRequest | null;
 }
 
 /** Replaces the subject's previous export. */
 export async function insertExport(
   database: SqlExecutor,
   owner: ExportOwner,
-  request: FlyoverRequest,
+  request: UnplannedRequest,
 ): Promise<void> {
   const { userId, routeId = null, activityId = null, revision } = owner;
   await database.run(
@@ -76,8 +82,18 @@ export async function listUnfinishedExports(
   );
   return rows.map(({ request, ...row }) => ({
     ...row,
-    request: request === null ? null : (JSON.parse(request) as FlyoverRequest),
+    request: request === null ? null : (JSON.parse(request) as UnfinishedExport["request"]),
   }));
+}
+
+export async function savePlannedRequest(
+  database: SqlExecutor,
+  request: FlyoverRequest,
+): Promise<void> {
+  await database.run("UPDATE flyover_exports SET request = ? WHERE id = ?", [
+    JSON.stringify(request),
+    request.id,
+  ]);
 }
 
 export async function saveExportState(

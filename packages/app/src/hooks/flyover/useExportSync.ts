@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { syncExports } from "../../flyover/exportQueue";
 import { useAppData } from "../../providers/AppDataContext";
+import { useTerrainService } from "../../providers/TerrainProvider";
 import { showSnackbar } from "../../stores/snackbarStore";
 import { useIsOnline } from "../useIsOnline";
 import { useUser } from "../useUser";
@@ -19,6 +20,7 @@ const RETRY_INTERVAL_MS = 10_000;
 export function useExportSync(): void {
   const { t } = useTranslation();
   const { api, userDatabase } = useAppData();
+  const { planFlyover } = useTerrainService();
   const queryClient = useQueryClient();
   const user = useUser();
   const isOnline = useIsOnline();
@@ -29,6 +31,7 @@ export function useExportSync(): void {
         api,
         userDatabase,
         userId,
+        planFlyover,
         onFinish({ status, title }) {
           const isShown = queryClient
             .getQueryCache()

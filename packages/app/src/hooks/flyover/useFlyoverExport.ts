@@ -18,7 +18,7 @@ export function useFlyoverExport(subject: FlyoverSubject, subtitle: string) {
   const queryClient = useQueryClient();
   const requestAccess = useAccessGate();
   const userId = useUser()?.id;
-  const { title, lineStyle, path } = subject;
+  const { title, lineStyle, source } = subject;
   const content = { ...subject.id, revision: JSON.stringify([title, subtitle, subject.changedAt]) };
 
   const query = useQuery({
@@ -38,7 +38,7 @@ export function useFlyoverExport(subject: FlyoverSubject, subtitle: string) {
     // The gate can sign a user in.
     const user = (await requestAccess({ feature: "flyoverExport" })) && session.getUser();
     if (!user) return;
-    const request = { id: randomUUID(), title, subtitle, lineStyle, unitSystem, path };
+    const request = { id: randomUUID(), title, subtitle, lineStyle, unitSystem, source };
     await insertExport(userDatabase, { ...content, userId: user.id }, request);
   }
 

@@ -25,6 +25,7 @@ interface Description {
 /** A route or an activity, with its camera path. */
 export interface FlyoverSubject extends Description {
   id: FlyoverSubjectId;
+  source: FlyoverSource;
   path: FlyoverPath;
 }
 
@@ -59,7 +60,8 @@ export function useFlyoverSubject(id: FlyoverSubjectId) {
         : await readActivity(userDatabase, id.activityId ?? "");
       if (!stored?.samples.at(-1)?.distanceM) return null;
       const { samples, ascentM, ...description } = stored;
-      return { ...description, id, path: await terrainService.planFlyover({ samples, ascentM }) };
+      const source = { samples, ascentM };
+      return { ...description, id, source, path: await terrainService.planFlyover(source) };
     },
     // The subject cannot change while its flyover is open, but can before the next.
     staleTime: Infinity,
