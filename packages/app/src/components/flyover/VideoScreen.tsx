@@ -6,7 +6,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { isExpiredVideoError } from "../../flyover/downloadFailure";
 import { useShareVideo, useVideoFile } from "../../hooks/flyover/useFlyoverVideo";
+import { useErrorText } from "../../hooks/useErrorText";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { createStyles, radii, spacing } from "../../theme";
@@ -17,17 +19,31 @@ const ASPECT_RATIO = 9 / 16;
 export function VideoScreen({ exportId, title }: { exportId: string; title: string }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { data: uri, isError, refetch } = useVideoFile(exportId);
+  const getErrorText = useErrorText();
+  const { data: uri, error, refetch } = useVideoFile(exportId);
   const sharing = useShareVideo(title);
   const header = { title: t("flyover.video.title"), onBack: router.back };
 
-  if (isError) {
+  if (isExpiredVideoError(error)) {
+    return (
+      <Screen {...header}>
+        <EmptyState
+          icon="film-outline"
+          title={t("flyover.video.expired.title")}
+          message={t("flyover.video.expired.message")}
+          action={{ label: t("flyover.video.expired.action"), onPress: router.back }}
+          testID="flyover-video-expired"
+        />
+      </Screen>
+    );
+  }
+  if (error) {
     return (
       <Screen {...header}>
         <EmptyState
           icon={isOnline ? "alert-circle-outline" : "cloud-offline-outline"}
           title={t("flyover.video.downloadFailed")}
-          message={t(`common.errors.${isOnline ? "unreachable" : "offline"}.message`)}
+          message={getErrorText(error).message}
           action={{ label: t("common.retry"), onPress: () => void refetch() }}
           testID="flyover-download-failed"
         />

@@ -50,6 +50,11 @@ export const flyover = {
     title: "Your video",
     downloading: "Downloading",
     downloadFailed: "The video did not download",
+    expired: {
+      title: "This video has expired",
+      message: "Videos are kept for 7 days. Export the flyover again for a new one.",
+      action: "Back to flyover",
+    },
     unplayable: "No preview on this phone",
     share: "Share video",
   },
