@@ -54,6 +54,20 @@ func TestRunImportKeepsTheVersionWhenItFails(t *testing.T) {
 	assert.Zero(t, version)
 }
 
+func TestRunConditionsImportIncrementsTheVersionOnlyForANewAttribution(t *testing.T) {
+	db := databasetest.Open(t)
+	for _, name := range []string{"monday.tif", "tuesday.tif"} {
+		require.NoError(t, dataset.RunConditionsImport(t.Context(), db, func(tx *database.Tx) error {
+			return dataset.RecordSource(t.Context(), tx, dataset.Source{Kind: "snow", Name: name, Attribution: "Snow service"})
+		}))
+	}
+
+	version, err := dataset.GetVersion(t.Context(), db)
+
+	require.NoError(t, err)
+	assert.EqualValues(t, 1, version)
+}
+
 func TestRecordSourceReplacesASourceOfTheSameName(t *testing.T) {
 	db := databasetest.Open(t)
 	importSource(t, db, dataset.Source{Kind: "osm", Name: "a.pbf"})

@@ -5,6 +5,7 @@ package dataset
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -19,8 +20,8 @@ const configureImportSQL = "SET LOCAL work_mem = '64MB'"
 func RunImport(ctx context.Context, db *gorm.DB, run func(tx *database.Tx) error) error {
 	return database.RunInTransaction(ctx, db, func(tx *database.Tx) error {
 		// The row lock makes other imports wait, and does not block readers.
-		if err := tx.Exec("UPDATE data_version SET version = version + 1").Error; err != nil {
-			return fmt.Errorf("increment data version: %w", err)
+		if err := incrementVersion(tx); err != nil {
+			return err
 		}
 		if err := tx.Exec(configureImportSQL).Error; err != nil {
 			return fmt.Errorf("configure import transaction: %w", err)
@@ -29,7 +30,36 @@ func RunImport(ctx context.Context, db *gorm.DB, run func(tx *database.Tx) error
 	})
 }
 
-// GetVersion returns the number of committed imports.
+// RunConditionsImport is RunImport for data that no cached tile or region part holds. It keeps the
+// data version unless the attributions change, which the cached /coverage response lists.
+func RunConditionsImport(ctx context.Context, db *gorm.DB, run func(tx *database.Tx) error) error {
+	return database.RunInTransaction(ctx, db, func(tx *database.Tx) error {
+		if err := tx.Exec("SELECT FROM data_version FOR UPDATE").Error; err != nil {
+			return fmt.Errorf("lock data version: %w", err)
+		}
+		previousAttributions, err := ListAttributions(ctx, tx.DB)
+		if err != nil {
+			return err
+		}
+		if err := run(tx); err != nil {
+			return err
+		}
+		attributions, err := ListAttributions(ctx, tx.DB)
+		if err != nil || slices.Equal(attributions, previousAttributions) {
+			return err
+		}
+		return incrementVersion(tx)
+	})
+}
+
+func incrementVersion(tx *database.Tx) error {
+	if err := tx.Exec("UPDATE data_version SET version = version + 1").Error; err != nil {
+		return fmt.Errorf("increment data version: %w", err)
+	}
+	return nil
+}
+
+// GetVersion returns the number of committed imports that invalidated the cached responses.
 func GetVersion(ctx context.Context, db *gorm.DB) (int64, error) {
 	var version int64
 	if err := db.WithContext(ctx).Raw("SELECT version FROM data_version").Scan(&version).Error; err != nil {

@@ -47,7 +47,7 @@ func ImportCSV(ctx context.Context, db *gorm.DB, paths []string) (int, error) {
 	if err != nil {
 		return 0, err
 	}
-	return len(reports), dataset.RunImport(ctx, db, func(tx *database.Tx) error {
+	return len(reports), dataset.RunConditionsImport(ctx, db, func(tx *database.Tx) error {
 		for _, report := range reports {
 			if err := SaveReport(ctx, tx, report); err != nil {
 				return err

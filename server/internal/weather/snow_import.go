@@ -24,7 +24,7 @@ type SnowImportOptions struct {
 
 // ImportSnow stores the snow depth rasters at paths and writes its progress to output.
 func ImportSnow(ctx context.Context, db *gorm.DB, paths []string, options SnowImportOptions, output io.Writer) error {
-	return dataset.RunImport(ctx, db, func(tx *database.Tx) error {
+	return dataset.RunConditionsImport(ctx, db, func(tx *database.Tx) error {
 		for _, path := range paths {
 			if err := importSnowRaster(ctx, tx, path, options, output); err != nil {
 				return fmt.Errorf("%s: %w", path, err)
