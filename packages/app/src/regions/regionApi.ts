@@ -9,6 +9,7 @@ import type { Bbox } from "@toposcope/shared/geo";
 import type { TileAddress } from "@toposcope/shared/tiles";
 
 import { RegionError } from "./regionFailure";
+import { retryRequest } from "./retryRequest";
 
 const POLL_INTERVAL_MS = 500;
 const BUILD_STALL_TIMEOUT_MS = 120_000;
@@ -33,7 +34,10 @@ export async function waitForManifest(
   let stalledMs = 0;
 
   while (stalledMs < BUILD_STALL_TIMEOUT_MS) {
-    const { data } = await getRegionPack({ ...request, query: { bbox } });
+    const { data } = await retryRequest(
+      () => getRegionPack({ ...request, query: { bbox } }),
+      request.signal,
+    );
     if ("parts" in data) return data.parts;
 
     stalledMs = data.builtPartCount === builtPartCount ? stalledMs + POLL_INTERVAL_MS : 0;
@@ -52,7 +56,10 @@ export async function fetchPartArchive(
 ): Promise<Uint8Array> {
   for (let attempt = 0; attempt < MAX_PART_ATTEMPT_COUNT; attempt++) {
     const archive = readBody(
-      await getRegionPart({ ...request, ...ARCHIVE_OPTIONS, path: { sha256 } }),
+      await retryRequest(
+        () => getRegionPart({ ...request, ...ARCHIVE_OPTIONS, path: { sha256 } }),
+        request.signal,
+      ),
     );
     if (formatHex(await computeSha256(archive)) === sha256) return archive;
   }
@@ -60,7 +67,12 @@ export async function fetchPartArchive(
 }
 
 export async function fetchConditionsArchive(request: RequestOptions, { x, y }: TileAddress) {
-  return readBody(await getRegionConditions({ ...request, ...ARCHIVE_OPTIONS, path: { x, y } }));
+  return readBody(
+    await retryRequest(
+      () => getRegionConditions({ ...request, ...ARCHIVE_OPTIONS, path: { x, y } }),
+      request.signal,
+    ),
+  );
 }
 
 /** The generated SDK declares every binary body as a Blob, whatever the `responseType`. */

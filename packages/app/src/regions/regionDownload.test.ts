@@ -63,6 +63,15 @@ describe("a download", () => {
     expect(await harness.readBodies()).toMatchObject({ "/a": "A" });
   });
 
+  it("fetches a part again after a 503", async () => {
+    const [request] = harness.serveParts({ "/a": "A" });
+    replyOnce(request!, { status: 503 });
+
+    await harness.downloadRegion();
+
+    expect(await harness.readBodies()).toMatchObject({ "/a": "A" });
+  });
+
   it("fails when a part stays corrupt", async () => {
     const [request] = harness.serveParts({ "/a": "A" });
     harness.server.handlers[request!] = { body: buildArchive({ "/a": "corrupt" }) };

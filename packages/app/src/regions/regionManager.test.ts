@@ -61,11 +61,13 @@ describe("an update", () => {
 
   it("leaves the region usable when it fails", async () => {
     const [request] = harness.serveParts({ "/b": "changed" });
-    harness.server.handlers[request!] = { status: 500 };
+    harness.server.handlers[request!] = { status: 404 };
 
     await harness.updateRegion();
 
-    expect(harness.getRegions()).toMatchObject([{ state: "ready", failure: { cause: "server" } }]);
+    expect(harness.getRegions()).toMatchObject([
+      { state: "ready", failure: { cause: "notFound" } },
+    ]);
     expect(await harness.readBodies()).toEqual(STORED_BODIES);
   });
 
@@ -120,7 +122,7 @@ describe("refreshConditions", () => {
   it("refreshes the next region after one has failed", async () => {
     jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
     await harness.downloadRegion("sellrain");
-    const replies = [{ status: 500 }, { body: buildArchive({ "/forecast": "storm" }) }];
+    const replies = [{ status: 404 }, { body: buildArchive({ "/forecast": "storm" }) }];
     harness.server.handlers[CONDITIONS_REQUEST] = () => replies.shift()!;
     harness.device.now = new Date("2027-01-15T15:01:00Z");
 
