@@ -11,6 +11,7 @@ function buildSources(overrides: Partial<CalibrationSources> = {}): CalibrationS
     calibration: { azimuthDeg: 5, pitchDeg: 0, rollDeg: 0 },
     getFocalLength35mm: () => 26,
     getSensorPose: () => SENSOR_POSE,
+    isSuperseded: () => false,
     alignSkyline: ({ sensorPose }) =>
       Promise.resolve(
         Math.abs(sensorPose.azimuthDeg - TRUE_POSE.azimuthDeg) <= 30
@@ -37,4 +38,8 @@ it("declines when the phone turns by 3° during the capture", async () => {
     .mockReturnValueOnce(SENSOR_POSE);
 
   expect(await measureCalibration(buildSources({ getSensorPose }))).toEqual({ outcome: "moved" });
+});
+
+it("discards an alignment that a manual calibration supersedes", async () => {
+  expect(await measureCalibration(buildSources({ isSuperseded: () => true }))).toBeNull();
 });

@@ -24,13 +24,20 @@ export interface CalibrationSources extends Pick<TerrainService, "alignSkyline">
   calibration: Pose;
   getFocalLength35mm: () => number;
   getSensorPose: () => Pose;
+  /** Whether the user has begun a manual calibration since the measurement started. */
+  isSuperseded: () => boolean;
 }
 
 type CalibrationResult =
   { outcome: "aligned"; calibration: Pose } | { outcome: Exclude<AlignmentOutcome, "aligned"> };
 
-/** Aligns one camera frame, starting from the calibrated pose and then from the sensor's own. */
-export async function measureCalibration(sources: CalibrationSources): Promise<CalibrationResult> {
+/**
+ * Aligns one camera frame, starting from the calibrated pose and then from the sensor's own.
+ * Resolves to null when a manual calibration supersedes the result.
+ */
+export async function measureCalibration(
+  sources: CalibrationSources,
+): Promise<CalibrationResult | null> {
   const { camera, viewpoint, alignSkyline, getSensorPose } = sources;
   const sensorPose = getSensorPose();
   const frame = await camera.captureFrame({
@@ -50,6 +57,7 @@ export async function measureCalibration(sources: CalibrationSources): Promise<C
   ) {
     alignment = await alignSkyline({ ...request, sensorPose });
   }
+  if (sources.isSuperseded()) return null;
   if (!alignment.isAligned) return { outcome: alignment.reason };
   return { outcome: "aligned", calibration: getCalibration(sensorPose, alignment.pose) };
 }

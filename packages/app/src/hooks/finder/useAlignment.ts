@@ -52,13 +52,15 @@ export function useAlignment({
         getFocalLength35mm: () =>
           useFinderStore.getState().focalLength35mm ?? DEFAULT_FOCAL_LENGTH_35MM,
         getSensorPose: () => devicePose.sensorPose.get(),
+        isSuperseded: () =>
+          devicePose.isDragging.get() || useFinderStore.getState().calibration !== calibration,
         alignSkyline,
       });
-      if (result.outcome === "aligned") {
+      if (result?.outcome === "aligned") {
         updateCalibration(result.calibration);
         haptics.playEffect("success");
       }
-      return result.outcome;
+      return result?.outcome;
     },
   });
   const outcome = isError ? "failed" : data;

@@ -20,6 +20,7 @@ export function useDevicePose(position: LatLon | null, lens: Lens, isEnabled: bo
   const updateCalibration = useFinderStore((state) => state.updateCalibration);
   const calibration = useSharedValue({ ...storedCalibration });
   const sensorPose = useSharedValue<Pose>({ azimuthDeg: 0, pitchDeg: 0, rollDeg: 0 });
+  const isDragging = useSharedValue(false);
   const pose = useDerivedValue(() => applyCalibration(sensorPose.get(), calibration.get()));
 
   useEffect(() => {
@@ -34,13 +35,15 @@ export function useDevicePose(position: LatLon | null, lens: Lens, isEnabled: bo
   const gesture = Gesture.Pan()
     .enabled(lens.projection === "perspective")
     .maxPointers(1)
+    .onStart(() => isDragging.set(true))
     .onChange(({ changeX, changeY }) => {
       const drag = { x: changeX, y: changeY };
       calibration.set(dragCalibration(calibration.get(), drag, pose.get().rollDeg, lens));
     })
-    .onEnd(() => scheduleOnRN(updateCalibration, { ...calibration.get() }));
+    .onEnd(() => scheduleOnRN(updateCalibration, { ...calibration.get() }))
+    .onFinalize(() => isDragging.set(false));
 
-  return { pose, sensorPose, gesture };
+  return { pose, sensorPose, isDragging, gesture };
 }
 
 export type DevicePose = ReturnType<typeof useDevicePose>;
