@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { radii, sizes, spacing } from "../../theme";
 import { ElevationChart } from "../charts/ElevationChart";
 import { Skeleton, Text } from "../ui";
@@ -28,10 +29,16 @@ export function SheetHeading({ title, children }: { title: string; children: Rea
 
 export function RouteOverview({ plan, view }: { plan: RoutePlan; view: RouteView }) {
   const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
+  const steepnessBanner = (
+    <SteepnessBanner plan={plan} onOpenSections={() => view.setIsSectionListOpen(true)} />
+  );
 
   return (
     <View style={styles.overview}>
       <RouteStats plan={plan} />
+      {/* A collapsed sheet must not hide the avalanche warning. */}
+      {isShortScreen && steepnessBanner}
       <ElevationChart
         samples={plan.samples}
         cursorDistanceM={view.cursor?.distanceM}
@@ -39,7 +46,7 @@ export function RouteOverview({ plan, view }: { plan: RoutePlan; view: RouteView
         height={isNarrowScreen ? NARROW_CHART_HEIGHT : CHART_HEIGHT}
         testID="route-chart"
       />
-      <SteepnessBanner plan={plan} onOpenSections={() => view.setIsSectionListOpen(true)} />
+      {!isShortScreen && steepnessBanner}
       <DaylightBanner plan={plan} />
     </View>
   );
