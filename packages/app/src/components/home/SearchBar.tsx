@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { useMapStore } from "../../stores/mapStore";
 import { createStyles, radii, shadows, sizes, spacing } from "../../theme";
 import { AccountButton } from "../account/AccountButton";
@@ -10,6 +11,7 @@ import { Icon, Text, Touchable } from "../ui";
 export function SearchBar() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const map = useMap();
   const setCamera = useMapStore((state) => state.setCamera);
 
@@ -23,7 +25,12 @@ export function SearchBar() {
     <MapOverlay style={styles.bar}>
       <Touchable onPress={openSearch} style={styles.field} testID="map-search">
         <Icon name="search" color="caption" />
-        <Text variant="largeBody" color="caption" numberOfLines={1} style={styles.placeholder}>
+        <Text
+          variant={isNarrowScreen ? "body" : "largeBody"}
+          color="caption"
+          numberOfLines={1}
+          style={styles.placeholder}
+        >
           {t("search.placeholder")}
         </Text>
       </Touchable>

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useSyncQueue } from "../../hooks/challenges/useSyncQueue";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { useUser } from "../../hooks/useUser";
 import { createStyles, spacing, useTheme } from "../../theme";
 import { Icon, OfflineIndicator, Text, Touchable, type IconName } from "../ui";
@@ -11,6 +12,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrowScreen = useIsNarrowScreen();
   const user = useUser();
   const { pendingCount } = useSyncQueue();
 
@@ -36,7 +38,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
               aria-label={title}
               aria-selected={isSelected}
               onPress={selectTab}
-              style={styles.tab}
+              style={[styles.tab, isNarrowScreen ? styles.contentWidth : styles.equalWidth]}
               testID={tabBarButtonTestID}
             >
               {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 24 })}
@@ -64,5 +66,8 @@ export function createTabIcon(selectedIcon: IconName, unselectedIcon: IconName) 
 const useStyles = createStyles(({ colors }) => ({
   bar: { backgroundColor: colors.background, borderTopWidth: 1, borderTopColor: colors.border },
   tabs: { flexDirection: "row" },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  tab: { alignItems: "center", gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  equalWidth: { flex: 1 },
+  // In equal columns on a narrow screen, the longest label would touch the screen's edge.
+  contentWidth: { flexGrow: 1, paddingHorizontal: spacing.xs },
 }));
