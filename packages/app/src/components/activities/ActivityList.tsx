@@ -72,7 +72,7 @@ function CurrentMonthTotals({ groups }: { groups: MonthGroup[] }) {
       <Stat
         size="small"
         value={format.number(climbs.length)}
-        label={t("activities.sections.summits")}
+        label={t("activities.summits.countLabel", { count: climbs.length })}
       />
     </StatRow>
   );

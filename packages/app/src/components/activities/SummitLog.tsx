@@ -43,19 +43,26 @@ export function SummitLog() {
   );
 }
 
+function countPeaks(climbs: ClimbedPeak[]): number {
+  return new Set(climbs.map(({ peakId }) => peakId)).size;
+}
+
 function SummitTotals({ climbs }: { climbs: ClimbedPeak[] }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const formatPeakCount = (counted: ClimbedPeak[]) =>
-    format.number(new Set(counted.map(({ peakId }) => peakId)).size);
+  const peakCount = countPeaks(climbs);
   const elevationsM = climbs.flatMap(({ elevationM }) => elevationM ?? []);
 
   return (
     <StatRow style={styles.totals}>
-      <Stat size="small" value={formatPeakCount(climbs)} label={t("activities.sections.summits")} />
       <Stat
         size="small"
-        value={formatPeakCount(climbs.filter(({ verified }) => verified))}
+        value={format.number(peakCount)}
+        label={t("activities.summits.countLabel", { count: peakCount })}
+      />
+      <Stat
+        size="small"
+        value={format.number(countPeaks(climbs.filter(({ verified }) => verified)))}
         label={t("activities.summits.verified")}
       />
       {elevationsM.length > 0 && (

@@ -37,6 +37,8 @@ export const activities = {
   },
   replay: { play: "Play the replay", pause: "Pause the replay", position: "Replay position" },
   summits: {
+    countLabel_one: "Summit",
+    countLabel_other: "Summits",
     verified: "Verified",
     unverified: "Unverified",
     highest: "Highest",
