@@ -1,10 +1,37 @@
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { REPOSITORY_DIRECTORY } from "../../support/runProgram";
 
 export const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+const BACKGROUND_COLORS = { light: "rgb(255, 255, 255)", dark: "rgb(11, 18, 32)" };
+
+type ColorScheme = keyof typeof BACKGROUND_COLORS;
+
+async function emulateColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
+/**
+ * Repeats the change until the app follows it. Chromium drops a media query's change event if
+ * `matches` is read before the next frame, as react-native-web does on each render.
+ */
+async function applyColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  let isRetry = false;
+  await expect(async () => {
+    if (isRetry) await emulateColorScheme(page, colorScheme === "dark" ? "light" : "dark");
+    isRetry = true;
+    await emulateColorScheme(page, colorScheme);
+    const backgroundColor = await page.evaluate(() => document.body.style.backgroundColor);
+    expect(backgroundColor).toBe(BACKGROUND_COLORS[colorScheme]);
+  }).toPass({ timeout: 60_000 });
+}
 
 /**
  * Writes screenshots/NAME-light.png and NAME-dark.png, starting with the page's current scheme so
@@ -17,11 +44,7 @@ export async function captureScreen(
 ): Promise<void> {
   const isDark = await page.evaluate(() => matchMedia("(prefers-color-scheme: dark)").matches);
   for (const colorScheme of isDark ? (["dark", "light"] as const) : (["light", "dark"] as const)) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(async () => {
-      await new Promise(requestAnimationFrame);
-      await new Promise(requestAnimationFrame);
-    });
+    await applyColorScheme(page, colorScheme);
     await waitUntilDrawn?.(page);
     const fileName = `${name}-${colorScheme}.png`;
     await page.screenshot({ path: path.join(REPOSITORY_DIRECTORY, "screenshots", fileName) });
