@@ -39,10 +39,10 @@ for (const [suffix, viewport] of Object.entries({
       path: "/finder",
       simulator: { isFoggy: true, pose: { compassErrorDeg: 11, pitchErrorDeg: 2 } },
     });
-    await waitForCameraPicture(page);
     await expect(page.getByTestId("finder-not-aligned")).toBeVisible();
     await captureState("declined");
     await phone.updateState({ isFoggy: false });
+    await waitForCameraPicture(page);
     await pressButton("Align");
     await expect(page.getByTestId("finder-aligned")).toBeVisible();
     await captureState("aligned");

@@ -1,11 +1,11 @@
 import type { Page } from "@playwright/test";
 import type { CableCar } from "@toposcope/shared/api";
 import { getCableCarDay, getLocalDate, getLocalNoon } from "@toposcope/shared/schedule";
+import { HOUR_MS } from "@toposcope/shared/units";
 
 import { expect, test } from "../fixtures";
 import {
   closeSheet,
-  HOUR_MS,
   listAreaCableCars,
   listAreaEntries,
   listAreaHuts,
@@ -56,6 +56,14 @@ test("peak above the map", async ({ api, page, phone }) => {
   await openBySearch(page, peaks[40]!.name);
   await waitForSheet(page);
   await captureScreen(page, "details-peak-above-map", waitForMapIdle);
+
+  for (const kind of ["hut", "cableCar", "place"] as const) {
+    const [entry] = await listAreaEntries(api, kind);
+    await closeSheet(page);
+    await openBySearch(page, entry!.name);
+    await waitForSheet(page);
+    await captureScreen(page, `details-${kind}-above-map`, waitForMapIdle);
+  }
 });
 
 test.describe("sheets without the map", () => {

@@ -32,6 +32,7 @@ test("planner and saved route", async ({ api, page, phone }) => {
   await page.getByTestId("profile-done").click();
 
   await page.getByTestId("planner-save").click();
+  await page.getByTestId("dialog-confirm").click({ trial: true });
   await captureScreen(page, "planner-save", waitForMapIdle);
   await page.getByTestId("dialog-confirm").click();
   await page.getByTestId("route-screen").getByTestId("route-chart").click();
@@ -75,6 +76,13 @@ test("planner on a small phone", async ({ api, page, phone }) => {
 
   await page.getByTestId("planner-clear").click();
   await captureScreen(page, "planner-small-empty", waitForMapIdle);
+
+  await page.getByTestId("planner-undo").click();
+  await expect(page.getByTestId("route-off-trail")).toBeVisible();
+  await page.getByTestId("planner-save").click();
+  await page.getByTestId("dialog-confirm").click();
+  await expect(page.getByTestId("route-start")).toBeInViewport();
+  await captureScreen(page, "route-small", waitForMapIdle);
 });
 
 test("routes without a connection", async ({ api, page, phone }) => {

@@ -3,6 +3,7 @@ import { searchCatalog, type ApiClient } from "@toposcope/shared/api";
 import type { Route } from "@toposcope/shared/route";
 import { buildTrack, TRACK_START } from "@toposcope/shared/testing";
 import type { TrackFix } from "@toposcope/shared/tracking";
+import { DAY_MS } from "@toposcope/shared/units";
 
 import { runInspect } from "../../support/runProgram";
 import { expect, test } from "../fixtures";
@@ -20,7 +21,6 @@ import {
   startRecording,
 } from "../helpers/tracking";
 
-const DAY_MS = 86_400_000;
 const PACE_MS_PER_M = 1900;
 const SAMPLE_COUNT = 420;
 
