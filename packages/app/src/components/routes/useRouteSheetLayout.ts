@@ -4,7 +4,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { sizes, spacing } from "../../theme";
 
-const COLLAPSED_HEIGHT_RATIO = 0.52;
+const COLLAPSED_HEIGHT_RATIO = 0.5;
 const BUTTON_ROW_HEIGHT = spacing.sm + sizes.mapButton;
 
 export function useRouteSheetLayout() {

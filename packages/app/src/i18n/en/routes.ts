@@ -29,7 +29,7 @@ export const routes = {
   },
   offTrail: {
     title: "{{distance}} off trail",
-    message: "Dotted lines go straight and may be impassable.",
+    message: "Dotted lines may be impassable.",
   },
   daylight: {
     afterSunset: "Ends after sunset",
