@@ -8,21 +8,44 @@
   stroke-linejoin: round;
 }
 
-.flyover.track { stroke: #e11d48; }
+.flyover.track {
+  stroke: #e11d48;
+}
 
-.flyover .ahead-casing { stroke-width: 4.5; stroke-opacity: 0.35; }
+.flyover .ahead-casing {
+  stroke-width: 4.5;
+  stroke-opacity: 0.35;
+}
 
-.flyover .ahead { stroke: #ffffff; stroke-width: 2.5; }
+.flyover .ahead {
+  stroke: #ffffff;
+  stroke-width: 2.5;
+}
 
-.flyover .travelled-casing { stroke: #ffffff; stroke-width: 7.5; }
+.flyover .travelled-casing {
+  stroke: #ffffff;
+  stroke-width: 7.5;
+}
 
-.flyover .travelled { stroke-width: 4.5; }
+.flyover .travelled {
+  stroke-width: 4.5;
+}
 
-.flyover .head-halo { stroke-width: 36; stroke-opacity: 0.22; }
+.flyover .head-halo {
+  stroke-width: 36;
+  stroke-opacity: 0.22;
+}
 
-.flyover .head-casing { stroke: #ffffff; stroke-width: 19; }
+.flyover .head-casing {
+  stroke: #ffffff;
+  stroke-width: 19;
+}
 
-.flyover .head { stroke-width: 13; }
+.flyover .head {
+  stroke-width: 13;
+}
 
 /* The flyover has the camera, so gestures must not reach the map. */
-body:has(.flyover) { pointer-events: none; }
+body:has(.flyover) {
+  pointer-events: none;
+}
