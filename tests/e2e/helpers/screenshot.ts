@@ -6,6 +6,8 @@ import { REPOSITORY_DIRECTORY } from "../../support/runProgram";
 
 export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
+/** Without a GPU, the queued frames of a 3D map can outlast the action timeout. */
+const DRAW_TIMEOUT_MS = 240_000;
 const BACKGROUND_COLORS = { light: "rgb(255, 255, 255)", dark: "rgb(11, 18, 32)" };
 
 type ColorScheme = keyof typeof BACKGROUND_COLORS;
@@ -30,7 +32,7 @@ async function applyColorScheme(page: Page, colorScheme: ColorScheme): Promise<v
     await emulateColorScheme(page, colorScheme);
     const backgroundColor = await page.evaluate(() => document.body.style.backgroundColor);
     expect(backgroundColor).toBe(BACKGROUND_COLORS[colorScheme]);
-  }).toPass({ timeout: 60_000 });
+  }).toPass({ timeout: DRAW_TIMEOUT_MS });
 }
 
 /**
@@ -47,6 +49,9 @@ export async function captureScreen(
     await applyColorScheme(page, colorScheme);
     await waitUntilDrawn?.(page);
     const fileName = `${name}-${colorScheme}.png`;
-    await page.screenshot({ path: path.join(REPOSITORY_DIRECTORY, "screenshots", fileName) });
+    await page.screenshot({
+      path: path.join(REPOSITORY_DIRECTORY, "screenshots", fileName),
+      timeout: DRAW_TIMEOUT_MS,
+    });
   }
 }

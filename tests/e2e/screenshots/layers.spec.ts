@@ -41,3 +41,11 @@ test("two legends on a small phone", async ({ page, phone }) => {
   await moveMapCamera(page, { bearingDeg: 40 });
   await captureScreen(page, "layers-two-legends", waitForMapIdle);
 });
+
+test("steepness without terrain data", async ({ page, phone }) => {
+  await phone.launchApp({ stores: FLAT_MAP_STORES, simulator: { position: { lat: 28, lon: 87 } } });
+  await page.getByTestId("map-layers").click();
+  await page.getByTestId("layers-steepness").click();
+  await page.getByTestId("layers-close").click();
+  await captureScreen(page, "layers-no-data", waitForMapIdle);
+});
