@@ -20,7 +20,7 @@ type PageMessage =
   | { type: "chunk"; text: string; isLast: boolean };
 
 /** The globals through which the functions that run in the page communicate. */
-declare const window: Window & {
+declare const window: Omit<Window, "ReactNativeWebView"> & {
   ReactNativeWebView: { postMessage: (text: string) => Promise<void> };
   fetchTile: (tilePath: string) => Promise<string | null>;
   pendingCall: { resolve: (result: unknown) => void; reject: (error: Error) => void };
@@ -57,11 +57,11 @@ export async function attachPageHost(
 function installHost(tileStore: TileStore): void {
   const chunks: string[] = [];
   window.ReactNativeWebView = {
-    async postMessage(text) {
+    postMessage: async function handleMessage(text: string): Promise<void> {
       const message = JSON.parse(text) as PageMessage;
       if (message.type === "chunk") {
         chunks.push(message.text);
-        if (message.isLast) await window.ReactNativeWebView.postMessage(chunks.splice(0).join(""));
+        if (message.isLast) await handleMessage(chunks.splice(0).join(""));
       }
       if (message.type === "response") window.pendingCall.resolve(message.result);
       if (message.type === "error") window.pendingCall.reject(new Error(message.message));

@@ -11,14 +11,13 @@ import {
 } from "@toposcope/shared/api";
 import { getCircleBbox, type Bbox } from "@toposcope/shared/geo";
 
-export const HOUR_MS = 3_600_000;
 export const SEARCH_URL_PATTERN = /\/search\?/;
 
 const AREA_RADIUS_M = 30_000;
 
 async function getAreaBbox(api: ApiClient): Promise<Bbox> {
   const { data: coverage } = await getCoverage({ client: api });
-  return getCircleBbox(coverage!.firstView!, AREA_RADIUS_M);
+  return getCircleBbox(coverage.firstView!, AREA_RADIUS_M);
 }
 
 /** Lists the entries around the first view, most important first. */
@@ -29,7 +28,7 @@ export async function listAreaEntries(api: ApiClient, kind: CatalogEntry["kind"]
 
 export async function listAreaHuts(api: ApiClient): Promise<Hut[]> {
   const { data: huts } = await listHuts({ client: api, query: { bbox: await getAreaBbox(api) } });
-  return huts!;
+  return huts;
 }
 
 export async function listAreaCableCars(api: ApiClient): Promise<CableCar[]> {
@@ -37,7 +36,7 @@ export async function listAreaCableCars(api: ApiClient): Promise<CableCar[]> {
   const responses = await Promise.all(
     entries.map(({ id }) => getCableCar({ client: api, path: { id } })),
   );
-  return responses.map((response) => response.data!);
+  return responses.map((response) => response.data);
 }
 
 export function getSearchRows(
