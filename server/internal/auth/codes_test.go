@@ -65,7 +65,7 @@ func TestRequestAnswersAlikeForKnownAndUnknownAddresses(t *testing.T) {
 
 func TestCodeIsNotStoredInPlainText(t *testing.T) {
 	server := newAuthServer(t)
-	code := server.obtainCode(annaEmail)
+	code := server.obtainAnnaCode()
 
 	var codeHash []byte
 	require.NoError(t, server.DB.Raw("SELECT code_hash FROM sign_in_codes").Row().Scan(&codeHash))
@@ -76,7 +76,7 @@ func TestCodeIsNotStoredInPlainText(t *testing.T) {
 func TestConcurrentCorrectCodesSignInOnce(t *testing.T) {
 	server := newAuthServer(t)
 
-	counts := verifyConcurrently(server, server.obtainCode(annaEmail), 5)
+	counts := verifyConcurrently(server, server.obtainAnnaCode(), 5)
 
 	assert.Equal(t, 1, counts[""])
 }
@@ -84,7 +84,7 @@ func TestConcurrentCorrectCodesSignInOnce(t *testing.T) {
 func TestFiftyConcurrentWrongCodesUseFiveAttempts(t *testing.T) {
 	server := newAuthServer(t)
 
-	counts := verifyConcurrently(server, getWrongCode(server.obtainCode(annaEmail)), 50)
+	counts := verifyConcurrently(server, getWrongCode(server.obtainAnnaCode()), 50)
 
 	assert.Equal(t, map[string]int{"code_wrong": 5, "code_locked": 45}, counts)
 }
@@ -96,7 +96,7 @@ func TestCorrectCodeIsLockedAfterFiveWrongAttempts(t *testing.T) {
 		wrongAttemptCount int
 		expectedErrorCode string
 	}{{5, "code_locked"}, {4, ""}} {
-		code := server.obtainCode(annaEmail)
+		code := server.obtainAnnaCode()
 		verifyConcurrently(server, getWrongCode(code), test.wrongAttemptCount)
 
 		assert.Equal(t, test.expectedErrorCode, getErrorCode(server.verifyCode(annaEmail, code)))
@@ -107,7 +107,7 @@ func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 	server := newAuthServer(t)
 
 	for age, expectedErrorCode := range map[string]string{"9 minutes": "", "10 minutes": "code_expired"} {
-		code := server.obtainCode(annaEmail)
+		code := server.obtainAnnaCode()
 		require.NoError(t, server.DB.Exec("UPDATE sign_in_codes SET expires_at = expires_at - ?::interval", age).Error)
 
 		assert.Equal(t, expectedErrorCode, getErrorCode(server.verifyCode(annaEmail, code)), age)
@@ -117,7 +117,7 @@ func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 func TestCodeDoesNotSignInAnotherAddress(t *testing.T) {
 	server := newAuthServer(t)
 
-	response := server.verifyCode("ben@example.org", server.obtainCode(annaEmail))
+	response := server.verifyCode("ben@example.org", server.obtainAnnaCode())
 
 	assert.Equal(t, http.StatusUnauthorized, response.Code)
 }

@@ -42,10 +42,10 @@ func (s authServer) requestCode(email string) *httptest.ResponseRecorder {
 	return s.Send(http.MethodPost, "/auth/request", openapi.CodeRequest{Email: email})
 }
 
-func (s authServer) obtainCode(email string) string {
+func (s authServer) obtainAnnaCode() string {
 	s.t.Helper()
-	require.Equal(s.t, http.StatusNoContent, s.requestCode(email).Code)
-	return s.codes[email]
+	require.Equal(s.t, http.StatusNoContent, s.requestCode(annaEmail).Code)
+	return s.codes[annaEmail]
 }
 
 func (s authServer) verifyCode(email, code string) *httptest.ResponseRecorder {
@@ -54,7 +54,7 @@ func (s authServer) verifyCode(email, code string) *httptest.ResponseRecorder {
 
 func (s authServer) signInAnna() openapi.SignInResult {
 	s.t.Helper()
-	return apptest.DecodeJSON[openapi.SignInResult](s.t, s.verifyCode(annaEmail, s.obtainCode(annaEmail)), http.StatusOK)
+	return apptest.DecodeJSON[openapi.SignInResult](s.t, s.verifyCode(annaEmail, s.obtainAnnaCode()), http.StatusOK)
 }
 
 func (s authServer) sendRefresh(refreshToken string) *httptest.ResponseRecorder {

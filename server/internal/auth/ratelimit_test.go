@@ -19,7 +19,7 @@ func TestAddressLimitHoldsAcrossServers(t *testing.T) {
 	first := newAuthServer(t)
 	second := newAuthServer(t, func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Storage = first.Storage })
 	for range 5 {
-		first.obtainCode(annaEmail)
+		first.obtainAnnaCode()
 	}
 
 	response := second.requestCode("Anna@example.org")
@@ -32,7 +32,7 @@ func TestDailyAddressLimitOutlastsTheHourlyLimit(t *testing.T) {
 	server := newAuthServer(t)
 	hourlyKey := server.Redis.BuildKey("requests", fmt.Sprintf("%x", sha256.Sum256([]byte("sign-in address "+annaEmail))))
 	for range 10 {
-		server.obtainCode(annaEmail)
+		server.obtainAnnaCode()
 		require.NoError(t, redis_rate.NewLimiter(server.Redis).Reset(t.Context(), hourlyKey))
 	}
 
