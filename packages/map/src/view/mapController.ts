@@ -118,6 +118,11 @@ export class MapController {
     map.on("webglcontextlost", () => app.emitEvent({ type: "contextLost" }));
     void waitUntilDrawn(map).then(() => app.emitEvent({ type: "drawn" }));
     map.on("idle", () => void this.reportIdle());
+    map.on("error", (event) => {
+      // A vector tile fails in a worker, possibly after the frame that the tile protocol requested.
+      if ("tile" in event) map.triggerRepaint();
+      else console.error(event.error);
+    });
     map.on("pitchend", () => {
       if (!this.state.is3d && map.getTerrain()) this.applyStyle();
     });
