@@ -21,7 +21,7 @@ import type { MapState } from "../mapProtocol";
 import { getPalette } from "./palette";
 import { createTileSources } from "./sources";
 
-export function createStyle(state: MapState): StyleSpecification {
+export function createStyle(state: MapState, retryCount = 0): StyleSpecification {
   const palette = getPalette(state);
   const trails = createTrailLayers(palette, state);
   const skiRoutes = [...createPisteLayers(palette, state), ...createTouringLayers(palette, state)];
@@ -42,7 +42,7 @@ export function createStyle(state: MapState): StyleSpecification {
       "atmosphere-blend": 0,
     },
     sources: {
-      ...createTileSources(state),
+      ...createTileSources(state, retryCount),
       world: { type: "geojson", data: WORLD_OUTLINE },
       areas: { type: "geojson", data: toAreaCollection(state.areas) },
       lines: { type: "geojson", data: toLineCollection(state.lines) },

@@ -13,7 +13,10 @@ function createTileUrls(sourceId: string, ...dependencies: unknown[]): string[] 
   return [`${TILE_PROTOCOL}://${sourceId}/{z}/{x}/{y}?${query}`];
 }
 
-export function createTileSources({ colorScheme, layers, steepnessFilter, unitSystem }: MapState) {
+export function createTileSources(
+  { colorScheme, layers, steepnessFilter, unitSystem }: MapState,
+  retryCount = 0,
+) {
   const elevationSource = { type: "raster-dem", encoding: "terrarium" } as const;
 
   return {
@@ -22,11 +25,15 @@ export function createTileSources({ colorScheme, layers, steepnessFilter, unitSy
     hillshade: { ...elevationSource, tiles: createTileUrls("hillshade"), maxzoom: 12 },
     relief: {
       type: "raster",
-      tiles: createTileUrls("relief", colorScheme, layers.winter),
+      tiles: createTileUrls("relief", colorScheme, layers.winter, retryCount),
       maxzoom: 12,
     },
-    steepness: { type: "raster", tiles: createTileUrls("steepness", steepnessFilter), maxzoom: 15 },
-    snowDepth: { type: "raster", tiles: createTileUrls("snowDepth"), maxzoom: 10 },
+    steepness: {
+      type: "raster",
+      tiles: createTileUrls("steepness", steepnessFilter, retryCount),
+      maxzoom: 15,
+    },
+    snowDepth: { type: "raster", tiles: createTileUrls("snowDepth", retryCount), maxzoom: 10 },
     contours: {
       type: "vector",
       tiles: createTileUrls("contours", unitSystem),

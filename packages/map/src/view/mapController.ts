@@ -39,6 +39,7 @@ export class MapController {
   private readonly labels: LabelOverlay;
   private readonly markers: MarkerOverlay;
   private readonly flyoverPlayer: FlyoverPlayer;
+  private retryCount = 0;
 
   static async start(app: Endpoint<MapAppMethods, MapEvent>, state: MapState, camera: MapCamera) {
     const tiles = createAppTiles(app);
@@ -98,8 +99,12 @@ export class MapController {
 
   retryFailedTiles(): void {
     if (!this.tiles.resetFailures()) return;
-    for (const sourceId of Object.keys(createTileSources(this.state))) {
-      this.map.refreshTiles(sourceId);
+    // MapLibre 5.24 throws on drawing a failed raster tile during `refreshTiles`, because the tile
+    // has no texture. Raster sources reload through a new URL instead.
+    this.retryCount++;
+    this.applyStyle();
+    for (const [sourceId, { type }] of Object.entries(createTileSources(this.state))) {
+      if (type !== "raster") this.map.refreshTiles(sourceId);
     }
   }
 
@@ -143,7 +148,7 @@ export class MapController {
   /** The terrain stays raised until a switch to 2D has levelled the camera. */
   private applyStyle(): void {
     const is3d = this.state.is3d || this.map.getPitch() > 0;
-    const style = createStyle({ ...this.state, is3d });
+    const style = createStyle({ ...this.state, is3d }, this.retryCount);
     // The style diff of MapLibre 5.24 throws when the terrain is among the differences.
     if (is3d !== Boolean(this.map.getTerrain())) this.map.setTerrain(style.terrain ?? null);
     this.map.setStyle(style, { validate: false });
