@@ -53,8 +53,7 @@ func newMigrationProvider(ctx context.Context, db *gorm.DB) (*goose.Provider, er
 	if err != nil {
 		return nil, err
 	}
-	return goose.NewProvider(goose.DialectPostgres, pool, migrations.Files,
-		goose.WithSessionLocker(locker), goose.WithAllowOutofOrder(true))
+	return goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
 }
 
 func checkPostGIS(ctx context.Context, pool *sql.DB) error {
