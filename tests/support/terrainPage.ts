@@ -57,11 +57,11 @@ export async function attachPageHost(
 function installHost(tileStore: TileStore): void {
   const chunks: string[] = [];
   window.ReactNativeWebView = {
-    postMessage: async function handleMessage(text: string): Promise<void> {
+    async postMessage(text) {
       const message = JSON.parse(text) as PageMessage;
       if (message.type === "chunk") {
         chunks.push(message.text);
-        if (message.isLast) await handleMessage(chunks.splice(0).join(""));
+        if (message.isLast) await window.ReactNativeWebView.postMessage(chunks.splice(0).join(""));
       }
       if (message.type === "response") window.pendingCall.resolve(message.result);
       if (message.type === "error") window.pendingCall.reject(new Error(message.message));
