@@ -5,7 +5,7 @@ import path from "node:path";
 
 import sirv from "sirv";
 
-import { REPOSITORY_DIRECTORY, runProgram } from "../support/runProgram";
+import { buildPages, REPOSITORY_DIRECTORY, runProgram } from "../support/runProgram";
 import { provideTestServer } from "../support/testServer";
 
 /** Returns the directory of the web export. APP_DIRECTORY names an existing one. */
@@ -13,7 +13,7 @@ async function exportApp(): Promise<string> {
   if (process.env.APP_DIRECTORY)
     return path.resolve(REPOSITORY_DIRECTORY, process.env.APP_DIRECTORY);
 
-  await runProgram("npm", ["run", "build", "-w", "@toposcope/map"]);
+  await buildPages();
   await runProgram(
     "npm",
     ["exec", "-w", "@toposcope/dev", "--", "expo", "export", "--platform", "web", "--no-minify"],

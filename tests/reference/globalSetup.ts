@@ -1,4 +1,5 @@
 import { getReferencePath } from "../support/environment";
+import { buildPages } from "../support/runProgram";
 import { startTestServer, type TestServer } from "../support/testServer";
 
 const REGION_DIRECTORIES = {
@@ -8,6 +9,7 @@ const REGION_DIRECTORIES = {
 
 /** Starts a server for each region whose variable does not already name one. */
 export default async function startRegionServers(): Promise<() => Promise<void>> {
+  await buildPages();
   const servers: TestServer[] = [];
   for (const [variableName, relativePath] of Object.entries(REGION_DIRECTORIES)) {
     const regionDirectory = getReferencePath(relativePath);

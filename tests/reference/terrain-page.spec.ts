@@ -3,7 +3,7 @@ import type { LatLon } from "@toposcope/shared/geo";
 
 import { getChromiumOptions } from "../support/chromium";
 import { getReferencePath, readReferenceJson, requireVariable } from "../support/environment";
-import { runInspect, runProgram } from "../support/runProgram";
+import { runInspect } from "../support/runProgram";
 import { callTerrainPage, openTerrainPage } from "../support/terrainPage";
 
 const POINTS_FILE = "reference/slope.json";
@@ -14,7 +14,6 @@ test("the terrain page decodes the same elevations as Node", async () => {
     ["terrain", getReferencePath(POINTS_FILE)],
     apiUrl,
   );
-  await runProgram("npm", ["run", "build", "-w", "@toposcope/map"]);
   const browser = await chromium.launch(getChromiumOptions());
   const page = await openTerrainPage(browser, apiUrl);
 
