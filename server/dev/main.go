@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -68,6 +69,8 @@ func run(ctx context.Context) error {
 	if err := loadData(ctx, storage, devSettings.RegionDirectory, os.Stdout); err != nil {
 		return err
 	}
+	// An idle process would keep the memory of the import until its next garbage collection.
+	debug.FreeOSMemory()
 	if err := samplechallenges.Load(ctx, storage.DB, time.Now()); err != nil {
 		return err
 	}
