@@ -6,6 +6,7 @@ import (
 	"context"
 	"database/sql"
 	"errors"
+	"io/fs"
 	"net/url"
 	"os"
 	"strconv"
@@ -53,8 +54,14 @@ func Create(t testing.TB) string {
 
 type migrator struct{}
 
+// Hash covers the file names, which hold the versions, as well as the contents.
 func (migrator) Hash() (string, error) {
-	return common.HashDirs(migrations.Files, "*.sql", ".")
+	fileNames, err := fs.Glob(migrations.Files, "*.sql")
+	if err != nil {
+		return "", err
+	}
+	contentHash, err := common.HashDirs(migrations.Files, "*.sql", ".")
+	return common.NewRecursiveHash(common.Field("names", fileNames), common.Field("content", contentHash)).String(), err
 }
 
 func (migrator) Migrate(ctx context.Context, _ *sql.DB, template pgtestdb.Config) error {
