@@ -32,7 +32,7 @@ func TestCheckSchemaAcceptsAMigratedDatabase(t *testing.T) {
 
 func TestCheckSchemaReportsAPendingMigration(t *testing.T) {
 	db := databasetest.Open(t)
-	require.NoError(t, db.Exec("DELETE FROM goose_db_version WHERE version_id = 2").Error)
+	require.NoError(t, db.Exec("DELETE FROM goose_db_version WHERE version_id = (SELECT max(version_id) FROM goose_db_version)").Error)
 
 	assert.ErrorContains(t, database.CheckSchema(t.Context(), db), "toposcope migrate")
 }
