@@ -1,6 +1,6 @@
 import type { FlyoverKeyframe, FlyoverPath, FlyoverPoint } from "../api";
+import { interpolatePosition } from "../geo";
 import { lerp } from "../math";
-import { interpolatePosition } from "../tracking/fix";
 import { findInterval } from "./series";
 
 /** The lens of the exported video: a vertical field of view of 66° at 9:16. */

@@ -4,6 +4,7 @@ import {
   getCircleBbox,
   getDestination,
   getDistanceM,
+  interpolatePosition,
   normalizeAzimuth,
   normalizeSignedAngle,
   toMercator,
@@ -55,4 +56,10 @@ it("converts latitude 66.5133° to Mercator y 0.25", () => {
 
 it("converts Mercator y 0.25 to latitude 66.5133°", () => {
   expect(fromMercator({ x: 0.5, y: 0.25 }).lat).toBeCloseTo(66.5133, 3);
+});
+
+it("interpolates a position the shorter way across the antimeridian", () => {
+  const position = interpolatePosition({ lat: 0, lon: 179 }, { lat: 4, lon: -177 }, 0.5);
+
+  expect(position).toEqual({ lat: 2, lon: -179 });
 });

@@ -1,3 +1,4 @@
+import { lerp } from "../math";
 import { normalizeAzimuth, normalizeSignedAngle, toDegrees, toRadians } from "./angle";
 
 export interface LatLon {
@@ -44,5 +45,13 @@ export function getDestination(origin: LatLon, azimuthDeg: number, distanceM: nu
   return {
     lat: toDegrees(Math.asin(sinLat)),
     lon: normalizeSignedAngle(origin.lon + toDegrees(lonDeltaRad)),
+  };
+}
+
+/** `fraction` is 0 at `from` and 1 at `to`. Takes the shorter way across the antimeridian. */
+export function interpolatePosition(from: LatLon, to: LatLon, fraction: number): LatLon {
+  return {
+    lat: lerp(from.lat, to.lat, fraction),
+    lon: normalizeSignedAngle(from.lon + normalizeSignedAngle(to.lon - from.lon) * fraction),
   };
 }

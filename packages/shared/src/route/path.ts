@@ -1,6 +1,5 @@
-import { getDistanceM, type LatLon } from "../geo";
+import { getDistanceM, interpolatePosition, type LatLon } from "../geo";
 import { clamp, lerp } from "../math";
-import { interpolatePosition } from "../tracking/fix";
 import type { SacGrade } from "./route";
 import { findSampleIndex } from "./samples";
 

@@ -1,4 +1,4 @@
-import { getDistanceM, normalizeSignedAngle, type LatLon } from "../geo";
+import { getDistanceM, interpolatePosition, type LatLon } from "../geo";
 import { lerp } from "../math";
 
 export const ACTIVITY_TYPES = ["hike", "ski", "climb", "bike", "other"] as const;
@@ -17,14 +17,6 @@ export interface Fix extends LatLon {
 /** A fix of a track. Nothing connects two fixes with different segment indexes. */
 export interface TrackFix extends Fix {
   segmentIndex: number;
-}
-
-/** `fraction` is 0 at `from` and 1 at `to`. Takes the shorter way across the antimeridian. */
-export function interpolatePosition(from: LatLon, to: LatLon, fraction: number): LatLon {
-  return {
-    lat: lerp(from.lat, to.lat, fraction),
-    lon: normalizeSignedAngle(from.lon + normalizeSignedAngle(to.lon - from.lon) * fraction),
-  };
 }
 
 /** Interpolates position, elevation and time. */

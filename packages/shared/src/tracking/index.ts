@@ -1,6 +1,5 @@
 export {
   ACTIVITY_TYPES,
-  interpolatePosition,
   splitIntoSegments,
   type ActivityType,
   type Fix,

@@ -1,7 +1,7 @@
-import { getDistanceM, type LatLon } from "../geo";
+import { getDistanceM, interpolatePosition, type LatLon } from "../geo";
 import { lerp } from "../math";
 import { findSampleAt } from "../route";
-import { interpolatePosition, type Fix } from "./fix";
+import type { Fix } from "./fix";
 import { projectOntoSegment } from "./lineSegment";
 import type { RouteIndex } from "./routeIndex";
 

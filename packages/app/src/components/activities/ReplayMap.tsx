@@ -1,9 +1,5 @@
-import type { LatLon } from "@toposcope/shared/geo";
-import {
-  getTrackPosition,
-  interpolatePosition,
-  type TrackSample,
-} from "@toposcope/shared/tracking";
+import { interpolatePosition, type LatLon } from "@toposcope/shared/geo";
+import { getTrackPosition, type TrackSample } from "@toposcope/shared/tracking";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
