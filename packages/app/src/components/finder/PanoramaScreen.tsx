@@ -4,8 +4,8 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { useForecast } from "../../hooks/details/useForecast";
 import { useAccessGate } from "../../hooks/useAccessGate";
-import { useForecast } from "../../hooks/useForecast";
 import { useFormat } from "../../hooks/useFormat";
 import { useIs3dLocked } from "../paywall/useIs3dLocked";
 import { useLimitTexts } from "../paywall/useLimitTexts";

@@ -6,7 +6,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useForecast } from "../../hooks/useForecast";
+import { useForecast } from "../../hooks/details/useForecast";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
 import { fonts, spacing } from "../../theme";

@@ -3,7 +3,7 @@ import type { LatLon } from "@toposcope/shared/geo";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useForecast } from "../../hooks/useForecast";
+import { useForecast } from "../../hooks/details/useForecast";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
 import { useTerrainSample } from "../../hooks/useTerrainSample";

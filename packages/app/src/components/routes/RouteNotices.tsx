@@ -3,7 +3,7 @@ import { getDaylightWarning, type DaylightWarning, type RoutePlan } from "@topos
 import { getDeviceTimeZone, getLocalDateTime } from "@toposcope/shared/schedule";
 import { useTranslation } from "react-i18next";
 
-import { useForecast } from "../../hooks/useForecast";
+import { useForecast } from "../../hooks/details/useForecast";
 import { useFormat } from "../../hooks/useFormat";
 import { useServices } from "../../providers/ServicesContext";
 import { Banner } from "../ui";
