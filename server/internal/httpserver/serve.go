@@ -22,9 +22,10 @@ func Serve(ctx context.Context, listener net.Listener, handler http.Handler) err
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       readTimeout,
 		IdleTimeout:       idleTimeout,
+		ConnState:         recordHijack,
 	}
 	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(listener) }()
+	go func() { serveErrors <- server.Serve(writeTimeoutListener{listener}) }()
 	select {
 	case err := <-serveErrors:
 		return fmt.Errorf("serve on %s: %w", listener.Addr(), err)
