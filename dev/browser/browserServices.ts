@@ -19,6 +19,7 @@ import {
   simulatedLockScreen,
 } from "./simulatedBackground";
 import { attachDatabaseToWindow, openSimulatedDatabase } from "./simulatedDatabase";
+import { applyFontScale } from "./simulatedFontScale";
 import { loadFirstView, simulatedLocation } from "./simulatedLocation";
 import { simulatedConnectivity, simulatedHttpAdapter } from "./simulatedNetwork";
 import { simulatedOrientation } from "./simulatedOrientation";
@@ -31,6 +32,8 @@ export function createBrowserServices(): Services {
   attachBackgroundToWindow();
   attachDatabaseToWindow();
   attachArrowKeys();
+  const { fontScale } = useSimulatorStore.getState();
+  if (fontScale !== 1) applyFontScale(fontScale);
   const apiUrl = useSimulatorStore.getState().apiUrl ?? getApiUrl(window.location.hostname);
   void loadFirstView(apiUrl);
 

@@ -34,6 +34,8 @@ export interface SimulatorState {
   firstView: FirstView | null;
   /** While set, the clock stands at this time. */
   fixedTimeMs: number | null;
+  /** The system's text size. Read at launch, by a browser. */
+  fontScale: number;
   /** At 0, every database write fails. */
   freeStorageBytes: number;
   /** "searching" delivers no fix; "disabled" reports that location services are off. */
@@ -63,6 +65,7 @@ export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
   clockOffsetMs: 0,
   firstView: null,
   fixedTimeMs: null,
+  fontScale: 1,
   freeStorageBytes: 41e9,
   gps: "available",
   isFoggy: false,

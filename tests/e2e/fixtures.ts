@@ -39,8 +39,10 @@ function buildStorageEntries(options: LaunchOptions): [string, string][] {
   const { plan = "lifetime", simulator } = options;
   const stores = { ...DEFAULT_STORES, ...options.stores };
   const purchases = buildPurchases(plan, new Date());
+  const apiUrl = requireVariable("API_URL");
+  const fontScale = Number(process.env.SCREENSHOT_FONT_SCALE ?? 1);
   const entries: [string, object][] = [
-    [SIMULATOR_STORAGE_KEY, { apiUrl: requireVariable("API_URL"), purchases, ...simulator }],
+    [SIMULATOR_STORAGE_KEY, { apiUrl, fontScale, purchases, ...simulator }],
     ...Object.entries(stores).map(([key, state]): [string, object] => [key, { state }]),
   ];
   return entries.map(([key, value]) => [key, JSON.stringify(value)]);
