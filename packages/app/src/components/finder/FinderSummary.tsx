@@ -1,12 +1,12 @@
 import { PANORAMA_RADIUS_M, type VisiblePeak } from "@toposcope/shared/panorama";
 import { useTranslation } from "react-i18next";
 
+import { useLimitTexts } from "../../hooks/entitlement/useLimitTexts";
+import { useUnlockedPeaks } from "../../hooks/entitlement/useUnlockedPeaks";
 import { isPanoramaComplete, type PanoramaState } from "../../hooks/finder/usePanorama";
 import { useErrorText } from "../../hooks/useErrorText";
 import { useFormat } from "../../hooks/useFormat";
 import type { FinderMode } from "../../stores/finderStore";
-import { useLimitTexts } from "../paywall/useLimitTexts";
-import { useUnlockedPeaks } from "../paywall/useUnlockedPeaks";
 import { PeakRow, StatusRow } from "./SummaryRows";
 
 export interface FinderSummaryProps {

@@ -7,6 +7,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useUnlockedPeaks } from "../../hooks/entitlement/useUnlockedPeaks";
 import { useAlignment } from "../../hooks/finder/useAlignment";
 import { useDevicePose } from "../../hooks/finder/useDevicePose";
 import { useFinderLayout } from "../../hooks/finder/useFinderLayout";
@@ -22,7 +23,6 @@ import type { CameraFeedHandle } from "../../services/cameraFeed";
 import { openPeakList } from "../../stores/peakListStore";
 import { spacing } from "../../theme";
 import { UnlockPeaksChip } from "../paywall/UnlockChips";
-import { useUnlockedPeaks } from "../paywall/useUnlockedPeaks";
 import { PeakSheet } from "../peak/PeakSheet";
 import { RidgeIllustration } from "../ui";
 import { CameraBackground } from "./CameraBackground";

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { useForecast } from "../../hooks/details/useForecast";
+import { useIs3dLocked } from "../../hooks/entitlement/useIs3dLocked";
+import { useLimitTexts } from "../../hooks/entitlement/useLimitTexts";
 import { useAccessGate } from "../../hooks/useAccessGate";
 import { useFormat } from "../../hooks/useFormat";
-import { useIs3dLocked } from "../paywall/useIs3dLocked";
-import { useLimitTexts } from "../paywall/useLimitTexts";
 import { EmptyState, Screen } from "../ui";
 import { FinderView } from "./FinderView";
 

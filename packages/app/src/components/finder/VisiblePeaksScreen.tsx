@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 import { FlatList, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useUnlockedPeaks } from "../../hooks/entitlement/useUnlockedPeaks";
 import { useFormat } from "../../hooks/useFormat";
 import { usePeakListStore, type PeakListRequest } from "../../stores/peakListStore";
 import { createStyles, radii, spacing } from "../../theme";
 import { joinFacts } from "../details/detailText";
 import { UnlockPeaksChip } from "../paywall/UnlockChips";
-import { useUnlockedPeaks } from "../paywall/useUnlockedPeaks";
 import { SearchField } from "../search/SearchField";
 import { EmptyState, ListRow, Screen, Text } from "../ui";
 

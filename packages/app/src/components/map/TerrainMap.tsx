@@ -11,11 +11,11 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
+import { useIs3dLocked } from "../../hooks/entitlement/useIs3dLocked";
 import { useSteepnessFilter } from "../../hooks/useSteepnessFilter";
 import { useMapLayers, useMapStore } from "../../stores/mapStore";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { createStyles, useTheme } from "../../theme";
-import { useIs3dLocked } from "../paywall/useIs3dLocked";
 import { MapAttribution } from "./MapAttribution";
 import { createMapConnection } from "./mapConnection";
 import { Is3dLockedContext, MapContext, type TerrainMapHandle } from "./MapContext";

@@ -2,10 +2,10 @@ import { isFeatureUnlimited, type LimitedFeature } from "@toposcope/shared/entit
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useLimitTexts } from "../../hooks/entitlement/useLimitTexts";
 import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
 import { spacing } from "../../theme";
 import { Icon, Text } from "../ui";
-import { useLimitTexts } from "./useLimitTexts";
 
 const BENEFITS = ["distantMap", "offlineRegion", "saveRoute"] as const;
 

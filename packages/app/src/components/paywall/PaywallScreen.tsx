@@ -6,6 +6,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useCloseWhenUnlocked } from "../../hooks/entitlement/useCloseWhenUnlocked";
 import { usePurchase } from "../../hooks/entitlement/usePurchase";
 import { useGateScreen } from "../../hooks/useGateScreen";
 import { useServices } from "../../providers/ServicesContext";
@@ -16,7 +17,6 @@ import { OutcomeBanner } from "./OutcomeBanner";
 import { PaywallIntroduction } from "./PaywallIntroduction";
 import { PlanList } from "./PlanList";
 import { PurchaseButton } from "./PurchaseButton";
-import { useCloseWhenUnlocked } from "./useCloseWhenUnlocked";
 
 /** The `feature` parameter names the limit that opened the screen. */
 export function PaywallScreen() {

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useLimitTexts } from "../../hooks/entitlement/useLimitTexts";
 import { useAccessGate } from "../../hooks/useAccessGate";
 import { Chip } from "../ui";
-import { useLimitTexts } from "./useLimitTexts";
 
 export function Unlock3dChip() {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { Platform, StyleSheet, View } from "react-native";
 import { isPurchaseOwnedElsewhere } from "../../data/entitlementSync";
 import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
 import { useAccountEntitlementCheck } from "../../hooks/entitlement/useEntitlementChecks";
+import { useLimitTexts } from "../../hooks/entitlement/useLimitTexts";
 import { spacing } from "../../theme";
 import { formatDate } from "../details/detailText";
 import { openLink } from "../details/openLink";
 import { SummitIllustration } from "../illustrations/SummitIllustration";
-import { useLimitTexts } from "../paywall/useLimitTexts";
 import { Banner, Button, Card, Text } from "../ui";
 
 const SUBSCRIPTIONS_URL =

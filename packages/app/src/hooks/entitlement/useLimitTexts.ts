@@ -1,6 +1,6 @@
 import { FREE_ROUTE_COUNT, FREE_VIEW_RADIUS_M } from "@toposcope/shared/entitlement";
 
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../useFormat";
 
 /** The free tier's limits as interpolation values. The radius is rounded: "5 km" or "3 mi". */
 export function useLimitTexts() {

@@ -3,9 +3,9 @@ import { router, useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
-import type { StoreOutcome } from "../../hooks/entitlement/usePurchase";
 import { showSnackbar } from "../../stores/snackbarStore";
+import { useEntitlement } from "./useEntitlement";
+import type { StoreOutcome } from "./usePurchase";
 
 /** Closes the paywall once its limit is lifted, which a pending purchase can do at any time. */
 export function useCloseWhenUnlocked(feature: LimitedFeature | null, outcome?: StoreOutcome): void {

@@ -2,7 +2,7 @@ import { FREE_VIEW_RADIUS_M, isActionAllowed } from "@toposcope/shared/entitleme
 import type { Panorama } from "@toposcope/shared/panorama";
 import { useMemo } from "react";
 
-import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
+import { useEntitlement } from "./useEntitlement";
 
 /** Returns the visible peaks that the plan lets the Finder name, and the number of the others. */
 export function useUnlockedPeaks(panorama: Panorama | undefined) {

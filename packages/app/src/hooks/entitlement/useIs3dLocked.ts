@@ -1,9 +1,9 @@
 import { FREE_VIEW_RADIUS_M, isActionAllowed } from "@toposcope/shared/entitlement";
 import { getDistanceM, type LatLon } from "@toposcope/shared/geo";
 
-import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
-import { useCoverage } from "../../hooks/useCoverage";
 import { usePositionStore } from "../../stores/positionStore";
+import { useCoverage } from "../useCoverage";
+import { useEntitlement } from "./useEntitlement";
 
 /** Whether the plan limits a map at `mapCenter` to 2D. Without any position, the first view counts as one. */
 export function useIs3dLocked(mapCenter: LatLon): boolean {
