@@ -1,8 +1,8 @@
 /** Starts the development server and Expo, and stops both when either exits. */
 import { spawn, spawnSync, type ChildProcess } from "node:child_process";
-import { once } from "node:events";
 import path from "node:path";
 
+import { buildPages } from "./buildPages";
 import { compileDevServer, SERVER_DIRECTORY, waitUntilHealthy } from "./devServer";
 
 const LOOPBACK_HOSTS = ["127.0.0.1", "localhost"];
@@ -22,12 +22,6 @@ function superviseChild(child: ChildProcess): ChildProcess {
     stopChildren();
   });
   return child;
-}
-
-async function buildPages(): Promise<void> {
-  const build = spawn("npm", ["run", "-s", "build", "-w", "@toposcope/map"], { stdio: "inherit" });
-  await once(build, "exit");
-  if (build.exitCode !== 0) throw new Error("The WebView pages did not build.");
 }
 
 function startExpo(): ChildProcess {

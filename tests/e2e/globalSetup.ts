@@ -5,7 +5,8 @@ import path from "node:path";
 
 import sirv from "sirv";
 
-import { buildPages, REPOSITORY_DIRECTORY, runProgram } from "../support/runProgram";
+import { buildPages } from "../../scripts/buildPages";
+import { REPOSITORY_DIRECTORY, runProgram } from "../support/runProgram";
 import { provideTestServer } from "../support/testServer";
 
 /** Returns the directory of the web export. APP_DIRECTORY names an existing one. */

@@ -1,5 +1,5 @@
+import { buildPages } from "../../scripts/buildPages";
 import { getReferencePath } from "../support/environment";
-import { buildPages } from "../support/runProgram";
 import { startTestServer, type TestServer } from "../support/testServer";
 
 const REGION_DIRECTORIES = {

@@ -26,8 +26,3 @@ export async function runInspect<Output>(args: string[], apiUrl?: string): Promi
   const output = await runProgram("npm", ["run", "-s", "inspect", "--", ...args], variables);
   return JSON.parse(output) as Output;
 }
-
-/** Builds the WebView pages into packages/map/dist. */
-export async function buildPages(): Promise<void> {
-  await runProgram("npm", ["run", "build", "-w", "@toposcope/map"]);
-}
