@@ -2,7 +2,7 @@ export * from "./camera";
 export * from "./dragCalibration";
 export * from "./labelLayout";
 export { getMaxLabelLengthPx, type LabelSide } from "./labelRow";
-export { MAX_LABEL_COUNT, selectLabelledPeaks } from "./labelSelection";
+export { getNeighborDistancesPx, MAX_LABEL_COUNT, selectLabelledPeaks } from "./labelSelection";
 export * from "./labelText";
 export * from "./outlines";
 export * from "./pose";

@@ -9,7 +9,7 @@ import {
   type LabelLayout,
   type LabelViewport,
 } from "./labelLayout";
-import { selectLabelledPeaks } from "./labelSelection";
+import { getNeighborDistancesPx, selectLabelledPeaks } from "./labelSelection";
 import type { Pose } from "./pose";
 
 const LABEL_LENGTH_PX = 160;
@@ -247,5 +247,21 @@ describe("layOutLabels for any peaks and pose", () => {
 
       expect(second).toEqual(first);
     });
+  });
+});
+
+describe("getNeighborDistancesPx", () => {
+  it("measures to the nearest label on each side, across north", () => {
+    const peaks = [1, 358, 7, 90].map((azimuthDeg) => buildPeak({ azimuthDeg }));
+
+    const { left, right } = getNeighborDistancesPx(peaks[0]!, peaks, 570);
+
+    expect([left, right].map(Math.round)).toEqual([27, 55]);
+  });
+
+  it("returns Infinity for the only label", () => {
+    const peak = buildPeak({});
+
+    expect(getNeighborDistancesPx(peak, [peak], 570)).toEqual({ left: Infinity, right: Infinity });
   });
 });

@@ -1,4 +1,4 @@
-import { normalizeSignedAngle, toDegrees, toRadians } from "../geo";
+import { normalizeAzimuth, normalizeSignedAngle, toRadians } from "../geo";
 import type { VisiblePeak } from "../panorama";
 
 /** The angle of every label above the horizon. */
@@ -17,6 +17,11 @@ function compareByPriority(a: VisiblePeak, b: VisiblePeak): number {
   return b.importance - a.importance || b.elevationM - a.elevationM || (a.id < b.id ? -1 : 1);
 }
 
+/** Returns the least distance between the axes of two labels whose azimuths differ by `angleDeg`. */
+function getAxisDistancePx(angleDeg: number, focalPx: number): number {
+  return toRadians(angleDeg) * focalPx * MIN_SPACING_SCALE * Math.sin(toRadians(LABEL_SLANT_DEG));
+}
+
 /**
  * Returns the peaks that get a label, most important first. Labels are parallel and start on one
  * line, so overlap depends only on azimuth. The selection therefore holds for every pose, and
@@ -27,8 +32,7 @@ export function selectLabelledPeaks(
   focalPx: number,
   thicknessPx: number,
 ): VisiblePeak[] {
-  const spacingPx = (thicknessPx + LABEL_GAP_PX) / Math.sin(toRadians(LABEL_SLANT_DEG));
-  const spacingDeg = toDegrees(spacingPx / (focalPx * MIN_SPACING_SCALE));
+  const spacingDeg = (thicknessPx + LABEL_GAP_PX) / getAxisDistancePx(1, focalPx);
   const selectedPeaks: VisiblePeak[] = [];
   for (const peak of [...peaks].sort(compareByPriority)) {
     const isOverlapping = selectedPeaks.some(
@@ -37,4 +41,19 @@ export function selectLabelledPeaks(
     if (!isOverlapping) selectedPeaks.push(peak);
   }
   return selectedPeaks;
+}
+
+/** Returns the distances from the axis of the label of `peak` to those of its two neighbours. */
+export function getNeighborDistancesPx(
+  peak: VisiblePeak,
+  labelledPeaks: VisiblePeak[],
+  focalPx: number,
+): { left: number; right: number } {
+  const clockwiseAnglesDeg = labelledPeaks
+    .filter((other) => other !== peak)
+    .map((other) => normalizeAzimuth(other.azimuthDeg - peak.azimuthDeg));
+  return {
+    left: getAxisDistancePx(360 - Math.max(...clockwiseAnglesDeg), focalPx),
+    right: getAxisDistancePx(Math.min(...clockwiseAnglesDeg), focalPx),
+  };
 }

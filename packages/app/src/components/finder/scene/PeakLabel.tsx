@@ -11,8 +11,6 @@ import { MAX_LABEL_FONT_SCALE, type PeakLabelContent } from "./usePeakLabels";
 
 const MARKER_SIZE = 9;
 const LEADER_WIDTH = 1.5;
-/** Half of the least gap between two labels: more would take touches from a neighbour. */
-const HIT_SLOP = { top: 1, bottom: 1, left: 12, right: 12 };
 
 interface PeakLabelProps {
   content: PeakLabelContent;
@@ -50,7 +48,7 @@ export const PeakLabel = memo(function PeakLabel({
       <Animated.View style={[styles.anchor, { top: -thicknessPx / 2 }, pillStyle]}>
         <Touchable
           aria-label={`${peak.name}, ${elevation}`}
-          hitSlop={HIT_SLOP}
+          hitSlop={content.hitSlop}
           onPress={() => onPress(peak)}
           style={[styles.pill, pillSize, isFocused && styles.focused]}
           testID={`finder-label-${peak.id}`}

@@ -44,8 +44,8 @@ export const SceneOverlay = memo(function SceneOverlay({
           <View style={styles.ring} />
         </DirectionAnchor>
       )}
-      <PeakLabels {...labelProps} />
       {sunDay && <SunMarkers sunDay={sunDay} pose={pose} lens={lens} insets={insets} />}
+      <PeakLabels {...labelProps} />
     </View>
   );
 });
