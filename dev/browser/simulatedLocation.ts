@@ -19,6 +19,9 @@ export const simulatedLocation: LocationService = {
       },
       { equalityFn: shallow, fireImmediately: true },
     ),
+
+  /** Simulates a user who switches location services on and returns. */
+  openSettings: () => Promise.resolve(updateSimulator({ gps: "available" })),
 };
 
 export function getSimulatedPosition({ position, firstView }: SimulatorState): Position | null {

@@ -35,7 +35,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     haptics: { playEffect: doNothing },
     httpAdapter: createFakeServer().adapter,
     keyValueStorage: createMemoryStorage(),
-    location: { watchPosition: () => doNothing },
+    location: { watchPosition: () => doNothing, openSettings: () => Promise.resolve() },
     lockScreen: buildLockScreen(),
     openDatabase: () => openNodeDatabase(":memory:"),
     orientation: {

@@ -18,6 +18,7 @@ const POSITION: Position = { lat: 47.3128, lon: 11.3863, altitudeM: 2334, accura
 function buildLocation() {
   const location = {
     watchCount: 0,
+    openSettings: () => Promise.resolve(),
     watchPosition: (onPosition: (position: Position) => void) => {
       location.watchCount++;
       onPosition(POSITION);

@@ -16,4 +16,6 @@ export interface LocationService {
     onPosition: (position: Position) => void,
     onError: (error: Error) => void,
   ) => Unsubscribe;
+  /** Opens the system settings at the switch for location services, or as near to it as possible. */
+  openSettings: () => Promise<void>;
 }

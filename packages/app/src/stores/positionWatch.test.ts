@@ -1,4 +1,6 @@
 import type { Clock } from "../services/clock";
+import type { LocationService } from "../services/locationService";
+import type { Unsubscribe } from "../services/unsubscribe";
 import { usePositionStore } from "./positionStore";
 import { subscribeToPosition } from "./positionWatch";
 
@@ -10,8 +12,24 @@ function buildClock(time: string): Clock {
 
 function buildLocation() {
   const stopWatch = jest.fn();
-  return { stopWatch, watchPosition: jest.fn(() => stopWatch) };
+  const watchPosition = jest.fn<Unsubscribe, Parameters<LocationService["watchPosition"]>>(
+    () => stopWatch,
+  );
+  return { stopWatch, watchPosition, openSettings: () => Promise.resolve() };
 }
+
+/** Subscribes for five seconds to a location service whose first watch fails. */
+function watchAfterFailure() {
+  const location = buildLocation();
+  const unsubscribe = subscribeToPosition(location, buildClock("08:00"));
+  const [, onError] = location.watchPosition.mock.calls[0]!;
+  onError(new Error("Location services are disabled"));
+  jest.advanceTimersByTime(5000);
+  unsubscribe();
+  return location;
+}
+
+jest.useFakeTimers();
 
 it("starts one watch for two subscribers", () => {
   const location = buildLocation();
@@ -48,4 +66,14 @@ it.each([
     position: expectedPosition,
     lastKnownPosition: POSITION,
   });
+});
+
+it("restarts a failed watch once", () => {
+  expect(watchAfterFailure().watchPosition).toHaveBeenCalledTimes(2);
+});
+
+it("clears the error while the restarted watch waits for its first fix", () => {
+  watchAfterFailure();
+
+  expect(usePositionStore.getState().error).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useLocationSettings } from "../../hooks/useLocationSettings";
 import type { Permission } from "../../hooks/usePermission";
 import { EmptyState, Screen } from "../ui";
 
@@ -11,10 +12,11 @@ function getCause({ state }: Permission) {
 /** Explains why there is no position: the permission is missing, or location services are off. */
 export function LocationRequired({ permission }: { permission: Permission }) {
   const { t } = useTranslation();
+  const openLocationSettings = useLocationSettings();
   const cause = getCause(permission);
   const action = {
-    label: cause === "blocked" ? t("common.openSettings") : t("finder.allowLocation"),
-    onPress: permission.requestOrOpenSettings,
+    label: t(cause === "notGranted" ? "finder.allowLocation" : "common.openSettings"),
+    onPress: cause === "disabled" ? openLocationSettings : permission.requestOrOpenSettings,
     testID: "finder-allow-location",
   };
 
@@ -24,7 +26,7 @@ export function LocationRequired({ permission }: { permission: Permission }) {
         icon="location"
         title={t(`finder.location.${cause}.title`)}
         message={t(`finder.location.${cause}.message`)}
-        action={cause === "disabled" ? undefined : action}
+        action={action}
       />
     </Screen>
   );

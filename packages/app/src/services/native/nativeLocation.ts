@@ -1,4 +1,5 @@
 import * as Location from "expo-location";
+import { Linking, Platform } from "react-native";
 
 import type { LocationService, Position } from "../locationService";
 import { toSeaLevelAltitudeM } from "./seaLevelAltitude";
@@ -16,6 +17,10 @@ export const nativeLocation: LocationService = {
     const pendingSubscription = startWatch(onPosition, onError).catch(onError);
     return () => void pendingSubscription.then((subscription) => subscription?.remove());
   },
+  openSettings: () =>
+    Platform.OS === "android"
+      ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+      : Linking.openSettings(),
 };
 
 async function startWatch(
