@@ -20,17 +20,23 @@ function getMaxFontScale(element: HTMLElement): number {
   return Infinity;
 }
 
-/** Desktop Chromium needs `--blink-settings=textSizeAdjustEnabled=true`. */
+function getScaledStyle(element: HTMLElement, fontScale: number) {
+  const { fontSize, lineHeight } = getComputedStyle(element);
+  const scale = Math.min(fontScale, getMaxFontScale(element));
+  return { fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})` };
+}
+
 export function applyFontScale(fontScale: number): void {
   const updateDimensions = () => Object.assign(Dimensions.get("window"), { fontScale });
   updateDimensions();
   Dimensions.addEventListener("change", updateDimensions);
 
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
-      if (element.style.getPropertyValue("text-size-adjust")) continue;
-      const percent = 100 * Math.min(fontScale, getMaxFontScale(element));
-      element.style.setProperty("text-size-adjust", `${percent}%`);
-    }
-  }).observe(document.body, { childList: true, subtree: true });
+    const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].filter(
+      ({ style }) => !style.fontSize.startsWith("calc"),
+    );
+    // Every style is read before the first is changed, because nested text inherits its size.
+    const styles = elements.map((element) => getScaledStyle(element, fontScale));
+    elements.forEach((element, index) => Object.assign(element.style, styles[index]));
+  }).observe(document.body, { attributeFilter: ["style"], childList: true, subtree: true });
 }

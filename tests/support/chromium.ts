@@ -22,7 +22,6 @@ export function getChromiumOptions(compositor: "software" | "gpu" = "software"):
       ...(compositor === "software" ? ["--disable-gpu-compositing"] : []),
       "--disable-gpu-rasterization",
       "--disable-quic",
-      "--blink-settings=textSizeAdjustEnabled=true",
     ],
   };
 }
