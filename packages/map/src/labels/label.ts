@@ -39,4 +39,6 @@ export interface LabelMetrics {
   width: number;
   height: number;
   anchorY: number;
+  /** The part of `height` that a symbol takes. */
+  symbolHeight: number;
 }

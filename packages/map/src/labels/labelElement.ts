@@ -60,13 +60,19 @@ export function measureLabel(label: Label): LabelMetrics {
         width: Math.max(width, MIN_PEAK_WIDTH),
         height: height + PEAK_SYMBOL_HEIGHT,
         anchorY: height + PEAK_SYMBOL_HEIGHT - 3,
+        symbolHeight: PEAK_SYMBOL_HEIGHT,
       };
     case "hut":
-      return { width, height: height + HUT_SYMBOL_HEIGHT, anchorY: HUT_SYMBOL_HEIGHT / 2 };
+      return {
+        width,
+        height: height + HUT_SYMBOL_HEIGHT,
+        anchorY: HUT_SYMBOL_HEIGHT / 2,
+        symbolHeight: HUT_SYMBOL_HEIGHT,
+      };
     case "contour":
-      return { width, height, anchorY: height / 2 };
+      return { width, height, anchorY: height / 2, symbolHeight: 0 };
     default:
-      return { width, height, anchorY: label.baseline ? height + 2 : height / 2 };
+      return { width, height, anchorY: label.baseline ? height + 2 : height / 2, symbolHeight: 0 };
   }
 }
 
@@ -99,4 +105,8 @@ export function createLabelElement(label: Label): HTMLElement {
 
 export function setSummitCount(element: HTMLElement, summitCount: number): void {
   element.lastElementChild!.textContent = summitCount > 0 ? `+${formatNumber(summitCount)}` : "";
+}
+
+export function setTextOffset(element: HTMLElement, offsetY: number): void {
+  element.style.setProperty("--text-offset", `${offsetY}px`);
 }

@@ -2,11 +2,12 @@ import { toMercator } from "@toposcope/shared/geo";
 import type { Map as MapLibreMap } from "maplibre-gl";
 
 import type { MapFeature, MapState, ScreenPoint } from "../mapProtocol";
+import { listMarkers } from "../view/markers";
 import { getPaddedRect } from "../view/projection";
 import { containsPoint, expandRect } from "../view/screenRect";
 import { readViewport } from "../view/viewport";
 import type { Label } from "./label";
-import { createLabelElement, measureLabel, setSummitCount } from "./labelElement";
+import { createLabelElement, measureLabel, setSummitCount, setTextOffset } from "./labelElement";
 import { listLineLabels } from "./lineLabels";
 import { getLabelPose, placeLabels, type PlacedLabel } from "./placement";
 import { listPointLabels } from "./pointLabels";
@@ -16,10 +17,21 @@ const PLACEMENT_INTERVAL_MS = 200;
 const EDGE_MARGIN = 4;
 const TAP_MARGIN = 8;
 const MAX_CLUSTER_ZOOM = 10.5;
+/** Matches `.marker.pin` in page.css. */
+const PIN_HEAD_HEIGHT = 18;
 const LABEL_SOURCE_IDS = ["map", "peaks", "contours"];
 
 function getElementKey({ key, detail, isSelected }: Label): string {
   return [key, detail, isSelected].join();
+}
+
+/** Leaves out the cursor, which moves too fast for labels to avoid it. */
+function listMarkerPoints(state: MapState, scene: Scene): ScreenPoint[] {
+  return listMarkers(state).flatMap((marker) => {
+    const point = marker.style !== "cursor" && scene.projectPoint(toMercator(marker));
+    if (!point) return [];
+    return { x: point.x, y: marker.style === "pin" ? point.y - PIN_HEAD_HEIGHT : point.y };
+  });
 }
 
 /**
@@ -64,16 +76,15 @@ export class LabelOverlay {
     window.clearTimeout(this.timerId);
     this.timerId = undefined;
 
-    const { padding, coveredRects, markers } = this.getState();
+    const state = this.getState();
+    const { padding, coveredRects } = state;
     const scene = this.getScene();
     this.candidates ??= this.listCandidates();
     this.placedLabels = placeLabels(this.candidates, {
       scene,
       frame: expandRect(getPaddedRect({ ...readViewport(this.map), padding }), -EDGE_MARGIN),
       coveredRects,
-      markerPoints: markers
-        .filter(({ style }) => style === "waypoint")
-        .flatMap((marker) => scene.projectPoint(toMercator(marker)) ?? []),
+      markerPoints: listMarkerPoints(state, scene),
       measureLabel,
       visibleKeys: new Set(this.placedLabels.map(({ label }) => label.key)),
     });
@@ -97,13 +108,14 @@ export class LabelOverlay {
     const hasClusters = this.map.getZoom() < MAX_CLUSTER_ZOOM;
     const staleElements = this.elements;
     this.elements = new Map();
-    for (const { label, hiddenSummitCount } of this.placedLabels) {
+    for (const { label, pose, textOffsetY, hiddenSummitCount } of this.placedLabels) {
       const key = getElementKey(label);
       const element =
         staleElements.get(key) ?? this.container.appendChild(createLabelElement(label));
       staleElements.delete(key);
       this.elements.set(key, element);
       setSummitCount(element, hasClusters ? hiddenSummitCount : 0);
+      setTextOffset(element, textOffsetY / pose.scale);
     }
     staleElements.forEach((element) => element.remove());
   }

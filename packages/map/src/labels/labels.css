@@ -39,6 +39,8 @@
 }
 
 .label .text {
+  position: relative;
+  top: var(--text-offset);
   white-space: pre;
   text-align: center;
   text-shadow:

@@ -13,7 +13,7 @@ const OPTIONS: PlacementOptions = {
   frame: { x: 0, y: 0, width: 400, height: 800 },
   coveredRects: [],
   markerPoints: [],
-  measureLabel: () => ({ width: 100, height: 40, anchorY: 40 }),
+  measureLabel: () => ({ width: 100, height: 40, anchorY: 40, symbolHeight: 12 }),
   visibleKeys: new Set(),
 };
 
@@ -50,16 +50,33 @@ describe("placeLabels", () => {
     expect(listPlacedKeys([buildPeak("main", 200, 2)], { coveredRects })).toEqual([]);
   });
 
-  it("omits a label under a waypoint marker", () => {
-    const markerPoints = [{ x: 260, y: 380 }];
+  it("omits a label whose text cannot move clear of a marker", () => {
+    const markerPoints = [{ x: 260, y: 365 }];
 
     expect(listPlacedKeys([buildPeak("main", 200, 2)], { markerPoints })).toEqual([]);
   });
 
-  it("keeps the label of the summit that a waypoint marks", () => {
-    const markerPoints = [{ x: 201, y: 400 }];
+  it("keeps the selected label under a marker", () => {
+    const labels = [buildPeak("main", 200, 2, { isSelected: true })];
 
-    expect(listPlacedKeys([buildPeak("main", 200, 2)], { markerPoints })).toEqual(["main"]);
+    expect(listPlacedKeys(labels, { markerPoints: [{ x: 260, y: 365 }] })).toEqual(["main"]);
+  });
+
+  it("lifts a summit's text above the marker on its symbol", () => {
+    const options = { ...OPTIONS, markerPoints: [{ x: 201, y: 400 }] };
+
+    expect(placeLabels([buildPeak("main", 200, 2)], options)[0]?.textOffsetY).toBe(-3);
+  });
+
+  it.each([
+    [402, -20],
+    [398, 20],
+  ])("moves a town's name off a marker at y = %d by %d", (y, expectedOffsetY) => {
+    const labels = [buildPeak("town", 200, 2, { style: "town" })];
+    const measureLabel = () => ({ width: 100, height: 14, anchorY: 7, symbolHeight: 0 });
+    const options = { ...OPTIONS, measureLabel, markerPoints: [{ x: 210, y }] };
+
+    expect(placeLabels(labels, options)[0]?.textOffsetY).toBe(expectedOffsetY);
   });
 
   it("gives the space of a label behind a ridge to the next one", () => {

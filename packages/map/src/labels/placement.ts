@@ -4,6 +4,7 @@ import type { ScreenPoint, ScreenRect } from "../mapProtocol";
 import type { ProjectedPoint } from "../view/projection";
 import { containsPoint, containsRect, expandRect, intersectsRect } from "../view/screenRect";
 import type { Label, LabelMetrics } from "./label";
+import { findTextOffsetY } from "./markerAvoidance";
 import type { Scene } from "./scene";
 
 export interface LabelPose extends ProjectedPoint {
@@ -18,6 +19,8 @@ interface PosedLabel {
 
 export interface PlacedLabel extends PosedLabel {
   rect: ScreenRect;
+  /** Moves the text clear of a marker. The symbol stays at the anchor. */
+  textOffsetY: number;
   /** For a peak, the number of unlabelled summits around it. */
   hiddenSummitCount: number;
 }
@@ -27,7 +30,7 @@ export interface PlacementOptions {
   /** Labels lie wholly inside this rectangle. */
   frame: ScreenRect;
   coveredRects: ScreenRect[];
-  /** The centres of the waypoint markers. */
+  /** The centres of the markers. */
   markerPoints: ScreenPoint[];
   measureLabel: (label: Label) => LabelMetrics;
   /** Labels that already show need less room, so that they do not flicker as the map moves. */
@@ -37,9 +40,6 @@ export interface PlacementOptions {
 const GAP = 14;
 const VISIBLE_LABEL_GAP = 8;
 const CONTROL_GAP = 4;
-/** Matches `.marker.waypoint` in page.css. */
-const MARKER_RADIUS = 14;
-const MAX_MARKED_ANCHOR_DISTANCE = 4;
 const MIN_REPEAT_DISTANCE = 260;
 const MIN_SCALE = 0.84;
 
@@ -70,6 +70,18 @@ function getLabelRect({ x, y, scale, angleRad }: LabelPose, metrics: LabelMetric
   return { x: x - width / 2, y: centerY - height / 2, width, height };
 }
 
+/** Returns null when a marker covers the text wherever it moves. The selection always shows. */
+function layOutLabel({ label, pose }: PosedLabel, options: PlacementOptions) {
+  const metrics = options.measureLabel(label);
+  const rect = getLabelRect(pose, metrics);
+  const symbolHeight = metrics.symbolHeight * pose.scale;
+  const textOffsetY = findTextOffsetY(label, rect, symbolHeight, options.markerPoints);
+  if (textOffsetY === undefined) return label.isSelected ? { rect, textOffsetY: 0 } : null;
+
+  const y = rect.y + Math.min(0, textOffsetY);
+  return { rect: { ...rect, y, height: rect.height + Math.abs(textOffsetY) }, textOffsetY };
+}
+
 function getDistance(first: ScreenPoint, second: ScreenPoint): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
@@ -95,13 +107,6 @@ function isRepeated({ label, pose }: PosedLabel, placedLabels: PlacedLabel[]): b
   );
 }
 
-/** A marker on a summit or hut replaces that label's symbol, and leaves its name readable. */
-function isUnderMarker({ label, pose }: PosedLabel, rect: ScreenRect, marker: ScreenPoint) {
-  const hasSymbol = label.style === "peak" || label.style === "hut";
-  if (hasSymbol && getDistance(pose, marker) <= MAX_MARKED_ANCHOR_DISTANCE) return false;
-  return containsPoint(expandRect(rect, MARKER_RADIUS), marker);
-}
-
 /** Adds every summit in view that has no label to the nearest peak that has one. */
 function countHiddenSummits(candidates: PosedLabel[], placedLabels: PlacedLabel[]): void {
   const peaks = placedLabels.filter(({ label }) => label.style === "peak");
@@ -118,23 +123,24 @@ function countHiddenSummits(candidates: PosedLabel[], placedLabels: PlacedLabel[
 
 /** Chooses the labels to show: whole, in sight, clear of controls, markers and each other. */
 export function placeLabels(labels: Label[], options: PlacementOptions): PlacedLabel[] {
-  const { scene, frame, markerPoints, measureLabel, visibleKeys } = options;
+  const { scene, frame, visibleKeys } = options;
   const coveredRects = options.coveredRects.map((rect) => expandRect(rect, CONTROL_GAP));
   const candidates = rankLabels(labels, options);
   const placedLabels: PlacedLabel[] = [];
 
   for (const candidate of candidates) {
     const { label, pose } = candidate;
-    const rect = getLabelRect(pose, measureLabel(label));
+    const layout = layOutLabel(candidate, options);
+    if (!layout) continue;
+    const { rect } = layout;
     const clearRect = expandRect(rect, visibleKeys.has(label.key) ? VISIBLE_LABEL_GAP : GAP);
 
     if (!containsRect(frame, rect)) continue;
     if (coveredRects.some((coveredRect) => intersectsRect(coveredRect, rect))) continue;
-    if (markerPoints.some((marker) => isUnderMarker(candidate, rect, marker))) continue;
     if (placedLabels.some((placed) => intersectsRect(placed.rect, clearRect))) continue;
     if (label.baseline && isRepeated(candidate, placedLabels)) continue;
     if (!label.isSelected && scene.isBehindTerrain(label.anchor)) continue;
-    placedLabels.push({ label, pose, rect, hiddenSummitCount: 0 });
+    placedLabels.push({ label, pose, ...layout, hiddenSummitCount: 0 });
   }
 
   countHiddenSummits(candidates, placedLabels);

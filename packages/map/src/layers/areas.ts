@@ -1,7 +1,7 @@
 import type { Feature, FeatureCollection } from "geojson";
 import type { LayerSpecification } from "maplibre-gl";
 
-import type { MapArea } from "../mapProtocol";
+import type { MapArea, MapState } from "../mapProtocol";
 import { ROUND_LINE } from "../style/expressions";
 import type { Palette } from "../style/palette";
 
@@ -21,7 +21,8 @@ export function toAreaCollection(areas: MapArea[]): FeatureCollection {
   return { type: "FeatureCollection", features: areas.map(toAreaFeature) };
 }
 
-export function createAreaLayers(palette: Palette): LayerSpecification[] {
+export function createAreaLayers(palette: Palette, { areas }: MapState): LayerSpecification[] {
+  if (areas.length === 0) return [];
   return [
     {
       id: "area-fills",

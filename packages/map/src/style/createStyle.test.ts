@@ -24,4 +24,13 @@ describe("createStyle", () => {
     expect(listLayerIds({})).toContain(layerId);
     expect(listLayerIds({ [name]: false })).not.toContain(layerId);
   });
+
+  it("has layers only for the line styles in use", () => {
+    const { layers } = createStyle({ ...buildMapState(), lines: [{ style: "route", points: [] }] });
+
+    expect(layers.map(({ id }) => id).filter((id) => /^(lines|liveLines)-/.test(id))).toEqual([
+      "lines-route-track-offTrail",
+      "lines-route",
+    ]);
+  });
 });

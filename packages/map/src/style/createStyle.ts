@@ -1,4 +1,4 @@
-import type { StyleSpecification } from "maplibre-gl";
+import type { LayerSpecification, StyleSpecification } from "maplibre-gl";
 
 import { createAreaLayers, toAreaCollection } from "../layers/areas";
 import { createBoundaryLayers } from "../layers/boundaries";
@@ -21,10 +21,32 @@ import type { MapState } from "../mapProtocol";
 import { getPalette } from "./palette";
 import { createTileSources } from "./sources";
 
-export function createStyle(state: MapState, retryCount = 0): StyleSpecification {
+export function createLayers(state: MapState): LayerSpecification[] {
   const palette = getPalette(state);
   const trails = createTrailLayers(palette, state);
   const skiRoutes = [...createPisteLayers(palette, state), ...createTouringLayers(palette, state)];
+
+  return [
+    ...createWorldLayers(palette),
+    ...createReliefLayers(),
+    ...createLandCoverLayers(palette),
+    ...createSnowDepthLayers(state),
+    ...createHillshadeLayers(palette),
+    ...createSteepnessLayers(state),
+    ...createContourLayers(palette),
+    ...createWaterLayers(palette),
+    ...createBoundaryLayers(palette),
+    ...createRoadLayers(palette),
+    ...(state.layers.winter ? [...trails, ...skiRoutes] : [...skiRoutes, ...trails]),
+    ...createLiftLayers(palette, state),
+    ...createAreaLayers(palette, state),
+    ...createLineLayers(state),
+    ...createPeakLayers(),
+  ];
+}
+
+export function createStyle(state: MapState, retryCount = 0): StyleSpecification {
+  const palette = getPalette(state);
 
   return {
     version: 8,
@@ -48,22 +70,6 @@ export function createStyle(state: MapState, retryCount = 0): StyleSpecification
       lines: { type: "geojson", data: toLineCollection(state.lines) },
       liveLines: { type: "geojson", data: toLineCollection(state.liveLines) },
     },
-    layers: [
-      ...createWorldLayers(palette),
-      ...createReliefLayers(),
-      ...createLandCoverLayers(palette),
-      ...createSnowDepthLayers(state),
-      ...createHillshadeLayers(palette),
-      ...createSteepnessLayers(state),
-      ...createContourLayers(palette),
-      ...createWaterLayers(palette),
-      ...createBoundaryLayers(palette),
-      ...createRoadLayers(palette),
-      ...(state.layers.winter ? [...trails, ...skiRoutes] : [...skiRoutes, ...trails]),
-      ...createLiftLayers(palette, state),
-      ...createAreaLayers(palette),
-      ...createLineLayers(),
-      ...createPeakLayers(),
-    ],
+    layers: createLayers(state),
   };
 }

@@ -1,16 +1,15 @@
 import { toMercator, type LatLon } from "@toposcope/shared/geo";
 import type { Map as MapLibreMap } from "maplibre-gl";
 
-import { DEFAULT_PITCH_DEG, type CameraMove, type FitOptions, type MapState } from "../mapProtocol";
+import type { CameraMove, FitOptions, MapState } from "../mapProtocol";
 import { findFittingZoom, getPointsCenter } from "./fitCamera";
+import { getMaxPitchDeg } from "./pitchLimit";
 import type { TileProvider } from "./tileProvider";
 import { readViewport } from "./viewport";
 
 const EASE_DURATION_MS = 700;
 const MAX_FIT_ZOOM = 15;
-const MAX_FIT_POINT_COUNT = 200;
 const CENTER_ELEVATION_TOLERANCE_M = 10;
-export const MAX_PITCH_DEG = 80;
 
 export class CameraController {
   /** The target of the running move, which a further move completes rather than abandons. */
@@ -25,6 +24,7 @@ export class CameraController {
     map.on("movestart", ({ originalEvent }) => {
       if (originalEvent) this.isCommanded = false;
     });
+    map.on("pitchend", () => this.applyPitchLimit());
     map.on("sourcedata", ({ sourceId, isSourceLoaded }) => {
       if (sourceId === "mesh" && isSourceLoaded) this.clampCenterToGround();
     });
@@ -37,7 +37,8 @@ export class CameraController {
   }
 
   moveCamera({ durationMs = EASE_DURATION_MS, ...move }: CameraMove): void {
-    const { is3d, padding } = this.getState();
+    const state = this.getState();
+    this.applyPitchLimit();
     this.target = this.isCommanded && this.map.isMoving() ? { ...this.target, ...move } : move;
     this.isCommanded = true;
 
@@ -45,26 +46,18 @@ export class CameraController {
       ...readViewport(this.map).camera,
       ...this.target,
     };
-    const options = { center, zoom, bearing: bearingDeg, pitch: is3d ? pitchDeg : 0, padding };
+    const pitch = Math.min(pitchDeg, getMaxPitchDeg(state));
+    const options = { center, zoom, bearing: bearingDeg, pitch, padding: state.padding };
     // Easing to a place off screen would load every tile on the way.
     const isJump = durationMs === 0 || !this.map.getBounds().contains(center);
     if (isJump) this.map.jumpTo(options);
     else this.map.easeTo({ ...options, duration: durationMs });
   }
 
-  applyViewMode(): void {
-    this.map.setMaxPitch(MAX_PITCH_DEG);
-    this.moveCamera({ pitchDeg: DEFAULT_PITCH_DEG });
-  }
-
   async fitPoints(points: LatLon[], options: FitOptions): Promise<void> {
     if (points.length === 0) return;
     const { maxZoom = MAX_FIT_ZOOM, durationMs, ...orientation } = options;
-    const stride = Math.ceil(points.length / MAX_FIT_POINT_COUNT);
-    const samples = points.filter(
-      (_, index) => index % stride === 0 || index === points.length - 1,
-    );
-    const center = getPointsCenter(samples);
+    const center = getPointsCenter(points);
 
     const findZoom = (centerElevationM: number, elevationsM: number[]) => {
       const viewport = readViewport(this.map);
@@ -73,7 +66,7 @@ export class CameraController {
       if (!is3d) camera.pitchDeg = 0;
       return findFittingZoom(
         { ...viewport, camera, centerElevationM, padding },
-        samples.map((point, index) => ({
+        points.map((point, index) => ({
           ...toMercator(point),
           elevationM: elevationsM[index] ?? 0,
         })),
@@ -83,13 +76,19 @@ export class CameraController {
     let zoom = findZoom(0, []);
     if (this.getState().is3d) {
       const [centerElevationM = 0, ...elevationsM] = await Promise.all(
-        [center, ...samples].map(
+        [center, ...points].map(
           async (point) => (await this.tiles.loadElevationM(point, zoom)) ?? 0,
         ),
       );
       zoom = findZoom(centerElevationM, elevationsM);
     }
     this.moveCamera({ ...orientation, center, zoom, durationMs });
+  }
+
+  /** A lower limit takes effect once the camera has eased down to it. */
+  private applyPitchLimit(): void {
+    const maxPitchDeg = Math.max(getMaxPitchDeg(this.getState()), this.map.getPitch());
+    if (maxPitchDeg !== this.map.getMaxPitch()) this.map.setMaxPitch(maxPitchDeg);
   }
 
   /** After `easeTo`, MapLibre keeps the centre at the elevation that it knew during the move. */

@@ -1,25 +1,27 @@
 import { toMercator, type LatLon } from "@toposcope/shared/geo";
-import type { GeoJSONSource, Map as MapLibreMap } from "maplibre-gl";
+import type { GeoJSONSource } from "maplibre-gl";
 
 import type { Endpoint } from "../bridge";
 import { LabelOverlay } from "../labels/labelOverlay";
 import { createScene, type Scene } from "../labels/scene";
 import { toAreaCollection } from "../layers/areas";
 import { LINE_SOURCE_IDS, toLineCollection } from "../layers/lines";
-import type {
-  MapAppMethods,
-  MapCamera,
-  MapEvent,
-  MapFeature,
-  MapState,
-  ScreenPoint,
+import {
+  DEFAULT_PITCH_DEG,
+  type MapAppMethods,
+  type MapCamera,
+  type MapEvent,
+  type MapFeature,
+  type MapState,
+  type ScreenPoint,
 } from "../mapProtocol";
-import { createStyle } from "../style/createStyle";
+import { createLayers, createStyle } from "../style/createStyle";
 import { getPalette } from "../style/palette";
 import { createTileSources } from "../style/sources";
 import { createAppTiles, type AppTiles } from "./appTiles";
+import type { BatchingMap } from "./batchingMap";
 import { CameraController } from "./cameraController";
-import { createMap, waitUntilDrawn } from "./createMap";
+import { createMap } from "./createMap";
 import { findLift } from "./findLift";
 import { FlyoverPlayer } from "./flyoverPlayer";
 import { listenForCameraChanges, listenForPresses } from "./gestures";
@@ -35,7 +37,7 @@ function applyPageColors(state: MapState): void {
 /** Keeps a MapLibre map, its labels and its markers in line with a `MapState`. */
 export class MapController {
   readonly camera: CameraController;
-  private readonly map: MapLibreMap;
+  private readonly map: BatchingMap;
   private readonly labels: LabelOverlay;
   private readonly markers: MarkerOverlay;
   private readonly flyoverPlayer: FlyoverPlayer;
@@ -61,11 +63,15 @@ export class MapController {
     const getState = () => this.state;
     applyPageColors(state);
     // A failed tile schedules no frame, and MapLibre reports idle only after a frame.
-    registerTileProtocol(tiles, getState, () => this.map.triggerRepaint());
+    registerTileProtocol(tiles, getState, () => this.map.scheduleTileRepaint());
     this.map = createMap(state, camera);
     this.camera = new CameraController(this.map, this.tiles, getState);
     this.labels = new LabelOverlay(this.map, getState, () => this.getScene());
-    this.markers = new MarkerOverlay(this.map, app.emitEvent);
+    this.markers = new MarkerOverlay(this.map, {
+      getScene: () => this.getScene(),
+      findGroundPoint: (point) => this.findGroundPoint(point),
+      emitEvent: app.emitEvent,
+    });
     this.flyoverPlayer = new FlyoverPlayer(this.map, getState, () => this.getScene());
     this.forwardEvents();
   }
@@ -80,17 +86,20 @@ export class MapController {
     }
     if (hasChanged("areas")) this.getSource("areas").setData(toAreaCollection(state.areas));
     if (hasChanged("markers", "position", "selection")) this.markers.applyState(state);
-    if (hasChanged("colorScheme", "unitSystem", "is3d", "layers", "steepnessFilter", "selection")) {
+    if (
+      hasChanged("colorScheme", "unitSystem", "is3d", "layers", "steepnessFilter", "selection") ||
+      this.hasStaleLayers()
+    ) {
       this.applyStyle();
     }
-    if (hasChanged("is3d")) this.camera.applyViewMode();
+    if (hasChanged("is3d")) this.camera.moveCamera({ pitchDeg: DEFAULT_PITCH_DEG });
     if (state.flyover) this.flyoverPlayer.showCurrentFrame();
     else if (hasChanged("padding")) this.camera.moveCamera({});
     if (hasChanged("unitSystem", "layers", "selection", "coveredRects")) {
       this.labels.invalidateCandidates();
       this.labels.updatePlacement();
     }
-    if (hasChanged("markers")) this.labels.schedulePlacement();
+    if (hasChanged("markers", "position")) this.labels.schedulePlacement();
   }
 
   projectPoint(point: LatLon): ScreenPoint | null {
@@ -121,11 +130,11 @@ export class MapController {
     });
     map.on("render", () => document.body.setAttribute("aria-busy", "true"));
     map.on("webglcontextlost", () => app.emitEvent({ type: "contextLost" }));
-    void waitUntilDrawn(map).then(() => app.emitEvent({ type: "drawn" }));
+    void map.waitUntilDrawn().then(() => app.emitEvent({ type: "drawn" }));
     map.on("idle", () => void this.reportIdle());
     map.on("error", (event) => {
       // A vector tile fails in a worker, possibly after the frame that the tile protocol requested.
-      if ("tile" in event) map.triggerRepaint();
+      if ("tile" in event) map.scheduleTileRepaint();
       else console.error(event.error);
     });
     map.on("pitchend", () => {
@@ -152,7 +161,11 @@ export class MapController {
     // The style diff of MapLibre 5.24 throws when the terrain is among the differences.
     if (is3d !== Boolean(this.map.getTerrain())) this.map.setTerrain(style.terrain ?? null);
     this.map.setStyle(style, { validate: false });
-    if (!is3d) this.map.setMaxPitch(0);
+  }
+
+  private hasStaleLayers(): boolean {
+    const layerIds = createLayers(this.state).map(({ id }) => id);
+    return layerIds.join() !== this.map.getLayersOrder().join();
   }
 
   private getSource(sourceId: "lines" | "liveLines" | "areas"): GeoJSONSource {

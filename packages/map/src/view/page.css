@@ -12,12 +12,20 @@ canvas {
 }
 
 .marker {
+  position: absolute;
+  top: -22px;
+  left: -22px;
   display: grid;
   place-items: center;
   width: 44px;
   height: 44px;
   border-radius: 50%;
   pointer-events: none;
+  will-change: transform;
+}
+
+.marker.occluded {
+  opacity: 0.55;
 }
 
 .marker span {

@@ -1,12 +1,8 @@
-import { addProtocol, setMaxParallelImageRequests } from "maplibre-gl";
+import { addProtocol } from "maplibre-gl";
 
 import type { MapState } from "../mapProtocol";
 import { TILE_PROTOCOL, type TileSourceId } from "../style/sources";
-import { createBatcher } from "./batching";
 import type { TileProvider } from "./tileProvider";
-
-const MAX_BATCH_DELAY_MS = 2500;
-const MAX_BATCH_SIZE = 128;
 
 function parseTileUrl(url: string) {
   const [, sourceId, z, x, y] = url.split(/[/?]+/);
@@ -27,20 +23,18 @@ async function loadTileData(
   return createImageBitmap(new ImageData(tile.data, tile.width, tile.height));
 }
 
-/** Answers MapLibre's tile requests in batches: each arrival redraws the terrain's textures. */
+/** Answers MapLibre's tile requests from `tiles`. */
 export function registerTileProtocol(
   tiles: TileProvider,
   getState: () => MapState,
   onFailure: () => void,
 ): void {
-  const batchLoad = createBatcher(MAX_BATCH_DELAY_MS);
-  setMaxParallelImageRequests(MAX_BATCH_SIZE);
-
   addProtocol(TILE_PROTOCOL, async ({ url, type }) => {
     try {
-      return { data: await batchLoad(loadTileData(tiles, url, getState())) };
+      return { data: await loadTileData(tiles, url, getState()) };
     } catch (error) {
-      onFailure();
+      // MapLibre has marked the tile as failed by the next task.
+      setTimeout(onFailure);
       // With status 404, MapLibre draws an image tile's parent in its place.
       throw type === "image" ? Object.assign(new Error(String(error)), { status: 404 }) : error;
     }

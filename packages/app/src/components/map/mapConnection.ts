@@ -1,5 +1,6 @@
 import { BridgeClosedError } from "@toposcope/map/bridge";
 import type { MapCamera, MapMethods, MapState } from "@toposcope/map/mapProtocol";
+import type { LatLon } from "@toposcope/shared/geo";
 import { createStore } from "zustand";
 
 import type { Page } from "../../hooks/usePage";
@@ -7,6 +8,8 @@ import type { MapSnapshot, TerrainMapHandle } from "./MapContext";
 
 type MapPage = Page<MapMethods>;
 type CameraCommand = (page: MapPage) => Promise<void>;
+
+const MAX_FIT_POINT_COUNT = 200;
 
 export type MapConnection = ReturnType<typeof createMapConnection>;
 
@@ -24,6 +27,12 @@ function getChanges(previous: MapState, next: MapState): Partial<MapState> {
   );
 }
 
+/** Keeps evenly spaced points and the last one, which is enough to frame a line. */
+function samplePoints(points: LatLon[]): LatLon[] {
+  const stride = Math.ceil(points.length / MAX_FIT_POINT_COUNT);
+  return points.filter((_, index) => index % stride === 0 || index === points.length - 1);
+}
+
 /** Holds the camera of one `TerrainMap` across the pages that it loads, and sends to the current. */
 export function createMapConnection(initialCamera: MapCamera) {
   const snapshotStore = createStore<MapSnapshot>(() => ({ camera: initialCamera, status: null }));
@@ -39,7 +48,9 @@ export function createMapConnection(initialCamera: MapCamera) {
     easeTo: (move) => sendCommand((page) => page.request("moveCamera", move)),
     jumpTo: (camera) => handle.easeTo({ ...camera, durationMs: 0 }),
     fitPoints: (points, options) =>
-      sendCommand((page) => page.request("fitPoints", { ...options, points })),
+      sendCommand((page) =>
+        page.request("fitPoints", { ...options, points: samplePoints(points) }),
+      ),
     fitBounds: ([west, south, east, north], options) =>
       handle.fitPoints(
         [south, north].flatMap((lat) => [west, east].map((lon) => ({ lat, lon }))),
