@@ -8,6 +8,8 @@ export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 /** Without a GPU, the queued frames of a 3D map can outlast the action timeout. */
 const DRAW_TIMEOUT_MS = 240_000;
+/** An iPhone keyboard with suggestions: 253 points at a height of 568, and 336 at 844. */
+const KEYBOARD_HEIGHT = "calc(30vh + 83px)";
 const BACKGROUND_COLORS = { light: "rgb(255, 255, 255)", dark: "rgb(11, 18, 32)" };
 
 type ColorScheme = keyof typeof BACKGROUND_COLORS;
@@ -54,4 +56,17 @@ export async function captureScreen(
       timeout: DRAW_TIMEOUT_MS,
     });
   }
+}
+
+/** Captures the app as `KeyboardAvoidingView` lays it out above a keyboard, and checks the field. */
+export async function captureWithKeyboard(page: Page, name: string): Promise<void> {
+  const style = await page.addStyleTag({
+    content: `#root { box-sizing: border-box; border-bottom: ${KEYBOARD_HEIGHT} solid #8e939c; }`,
+  });
+  const field = page.locator("input:focus");
+  // A native scroll view does this when the keyboard opens.
+  await field.scrollIntoViewIfNeeded();
+  await expect(field).toBeInViewport({ ratio: 0.99 });
+  await captureScreen(page, name);
+  await style.evaluate((element: HTMLElement) => element.remove());
 }

@@ -13,7 +13,7 @@ import {
   requestCode,
 } from "../helpers/account";
 import { moveMapCamera, waitForMapIdle } from "../helpers/map";
-import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
+import { captureScreen, captureWithKeyboard, SMALL_VIEWPORT } from "../helpers/screenshot";
 
 /** Shows the whole of a scrolling screen. */
 const TALL_VIEWPORT = { width: 390, height: 1688 };
@@ -73,6 +73,28 @@ test("sign-in", async ({ api, page, phone }) => {
   await requestCode(page, newEmail);
   await codeField.fill(readMailedCode(newEmail));
   await captureState(page, "sign-in-name", "Choose a name");
+});
+
+test("forms above the keyboard", async ({ page, phone }) => {
+  const email = createEmail();
+  await phone.launchApp({ path: "/settings" });
+  await page.getByTestId("settings-sign-in").click();
+  await captureWithKeyboard(page, "keyboard-email");
+
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await page.keyboard.press("Enter");
+  await page.getByTestId("sign-in-email").focus();
+  await captureWithKeyboard(page, "keyboard-email-small");
+  await requestCode(page, email);
+  await page.getByTestId("sign-in-code").focus();
+  await captureWithKeyboard(page, "keyboard-code-small");
+  await page.getByTestId("sign-in-code").fill(readMailedCode(email));
+  await page.getByTestId("sign-in-save-name").waitFor();
+  await captureWithKeyboard(page, "keyboard-name-small");
+
+  await page.getByTestId("screen-close").click();
+  await page.getByTestId("settings-rename").click();
+  await captureWithKeyboard(page, "keyboard-dialog-small");
 });
 
 test("paywall", async ({ page, phone }) => {

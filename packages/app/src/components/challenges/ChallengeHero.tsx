@@ -6,7 +6,7 @@ import { View } from "react-native";
 import type { RemainingTime, Target } from "../../challenges/challengeStatus";
 import { useFormat } from "../../hooks/useFormat";
 import { createStyles, radii, spacing } from "../../theme";
-import { Chip, Text } from "../ui";
+import { Chip, FontScaleLimit, Text } from "../ui";
 import { ChallengePicture } from "./ChallengePicture";
 import { SegmentedProgress } from "./SegmentedProgress";
 
@@ -31,24 +31,26 @@ export function ChallengeHero(props: ChallengeHeroProps) {
     <View style={styles.card}>
       <ChallengePicture targets={targets} />
       <View style={styles.chips}>
-        <Chip
-          tone="surface"
-          icon={remainingTime ? "time-outline" : "flag-outline"}
-          label={
-            remainingTime
-              ? t(`challenges.remaining.${remainingTime.unit}`, { count: remainingTime.count })
-              : t("challenges.closed")
-          }
-          testID="challenge-remaining-time"
-        />
-        {leaderboard?.ownEntry && (
+        <FontScaleLimit>
           <Chip
             tone="surface"
-            icon="trophy-outline"
-            label={t("challenges.rank", { rank: format.number(leaderboard.ownEntry.rank) })}
-            testID="challenge-rank"
+            icon={remainingTime ? "time-outline" : "flag-outline"}
+            label={
+              remainingTime
+                ? t(`challenges.remaining.${remainingTime.unit}`, { count: remainingTime.count })
+                : t("challenges.closed")
+            }
+            testID="challenge-remaining-time"
           />
-        )}
+          {leaderboard?.ownEntry && (
+            <Chip
+              tone="surface"
+              icon="trophy-outline"
+              label={t("challenges.rank", { rank: format.number(leaderboard.ownEntry.rank) })}
+              testID="challenge-rank"
+            />
+          )}
+        </FontScaleLimit>
       </View>
       <View style={styles.summary}>
         <Text variant="smallTitle" color="onInverse" role="heading" testID="challenge-title">

@@ -36,6 +36,7 @@ export function LeaderboardRow({ displayName, count, rank, isOwn }: LeaderboardR
       <View style={[styles.rank, { backgroundColor: medalColor }]}>
         <Text
           variant="control"
+          maxFontSizeMultiplier={1.3}
           color={isOwn ? "success" : "caption"}
           style={[styles.digits, medalColor !== undefined && styles.medalText]}
         >
@@ -43,14 +44,14 @@ export function LeaderboardRow({ displayName, count, rank, isOwn }: LeaderboardR
         </Text>
       </View>
       <Avatar displayName={displayName} size={32} isMuted={!isOwn} />
-      <Text variant="row" numberOfLines={1} style={styles.name}>
+      <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.name}>
         {name}
       </Text>
       <View style={styles.score}>
         <Text variant="heading" style={styles.digits}>
           {count}
         </Text>
-        <Text variant="caption" style={styles.unit}>
+        <Text variant="caption" allowFontScaling={false} style={styles.unit}>
           {t("challenges.leaderboard.peaks", { count })}
         </Text>
       </View>

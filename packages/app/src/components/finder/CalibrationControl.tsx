@@ -30,7 +30,7 @@ export function CalibrationControl() {
   return (
     <View style={styles.control}>
       <View style={styles.labelRow}>
-        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+        <Text variant="caption" numberOfLines={1} style={styles.label}>
           {!(isNarrowScreen && showsPitch) && t("finder.calibration")}
         </Text>
         <Touchable

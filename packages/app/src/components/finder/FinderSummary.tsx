@@ -82,6 +82,7 @@ export function FinderSummary({
   if (peak) return <PeakRow peak={peak} onPress={() => onPeakPress(peak)} />;
   return (
     <StatusRow
+      isSingleLine
       icon="scan-outline"
       title={t("finder.noPeaksInView.title")}
       message={t(`finder.noPeaksInView.${mode}`)}

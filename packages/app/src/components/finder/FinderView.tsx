@@ -24,7 +24,7 @@ import { openPeakList } from "../../stores/peakListStore";
 import { spacing } from "../../theme";
 import { UnlockPeaksChip } from "../paywall/UnlockChips";
 import { PeakSheet } from "../peak/PeakSheet";
-import { RidgeIllustration } from "../ui";
+import { FontScaleLimit, RidgeIllustration } from "../ui";
 import { CameraBackground } from "./CameraBackground";
 import { FinderBanner } from "./FinderBanner";
 import { FinderButtons } from "./FinderButtons";
@@ -135,50 +135,52 @@ export function FinderView({ viewpoint, modeControl, title, timeZone }: FinderVi
         </View>
       </GestureDetector>
 
-      <FinderHeader {...camera} onLayout={onLayout.header}>
-        <FinderTitleRow
-          title={title}
-          target={target}
-          pose={camera.pose}
-          onClearTarget={clearTarget}
-        />
-        <FinderBanner
-          panoramaState={panoramaState}
-          modeControl={modeControl}
-          alignmentOutcome={alignment.outcome}
-          usesCompass={isActive && usesCompass}
-        />
-        {lockedPeakCount > 0 && <UnlockPeaksChip lockedPeakCount={lockedPeakCount} />}
-      </FinderHeader>
-
-      <View style={[styles.corner, { bottom: insets.bottom }]} onLayout={onLayout.corner}>
-        <FinderButtons
-          modeControl={modeControl}
-          sunControl={sunControl}
-          hasTerrain={panorama !== undefined}
-          isSharingPhoto={photo.isSharing}
-          onSharePhoto={() => photo.sharePhoto(photoName)}
-          onFollowCompass={hasCompass && !usesCompass ? panoramaPose.followCompass : undefined}
-        />
-      </View>
-
-      <View style={[styles.footer, footerPadding]} onLayout={onLayout.footer}>
-        {sunDay ? (
-          <SunCard sunDay={sunDay} sunControl={sunControl} onLookAt={lookAt} />
-        ) : (
-          <FinderCard
-            panoramaState={panoramaState}
-            mode={mode}
-            modeControl={modeControl}
-            alignment={alignment}
-            focusedPeakId={focusedPeakId}
-            onPeakPress={setOpenedPeak}
-            onListPress={() => panorama && openPeakList({ panorama, onSelect: selectTarget })}
+      <FontScaleLimit>
+        <FinderHeader {...camera} onLayout={onLayout.header}>
+          <FinderTitleRow
+            title={title}
+            target={target}
+            pose={camera.pose}
+            onClearTarget={clearTarget}
           />
-        )}
-      </View>
+          <FinderBanner
+            panoramaState={panoramaState}
+            modeControl={modeControl}
+            alignmentOutcome={alignment.outcome}
+            usesCompass={isActive && usesCompass}
+          />
+          {lockedPeakCount > 0 && <UnlockPeaksChip lockedPeakCount={lockedPeakCount} />}
+        </FinderHeader>
 
-      {panorama && <GapNotice panorama={panorama} pose={camera.pose} insets={insets} />}
+        <View style={[styles.corner, { bottom: insets.bottom }]} onLayout={onLayout.corner}>
+          <FinderButtons
+            modeControl={modeControl}
+            sunControl={sunControl}
+            hasTerrain={panorama !== undefined}
+            isSharingPhoto={photo.isSharing}
+            onSharePhoto={() => photo.sharePhoto(photoName)}
+            onFollowCompass={hasCompass && !usesCompass ? panoramaPose.followCompass : undefined}
+          />
+        </View>
+
+        <View style={[styles.footer, footerPadding]} onLayout={onLayout.footer}>
+          {sunDay ? (
+            <SunCard sunDay={sunDay} sunControl={sunControl} onLookAt={lookAt} />
+          ) : (
+            <FinderCard
+              panoramaState={panoramaState}
+              mode={mode}
+              modeControl={modeControl}
+              alignment={alignment}
+              focusedPeakId={focusedPeakId}
+              onPeakPress={setOpenedPeak}
+              onListPress={() => panorama && openPeakList({ panorama, onSelect: selectTarget })}
+            />
+          )}
+        </View>
+
+        {panorama && <GapNotice panorama={panorama} pose={camera.pose} insets={insets} />}
+      </FontScaleLimit>
       {openedPeak && <PeakSheet peak={openedPeak} onClose={() => setOpenedPeak(null)} />}
       {isActive && <StatusBar style="light" />}
     </View>

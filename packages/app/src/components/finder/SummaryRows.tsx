@@ -38,18 +38,25 @@ interface StatusRowProps {
   message: string;
   /** Without an icon the row shows a spinner. */
   icon?: IconName;
+  /** Keeps the height of a `PeakRow`, for a state that alternates with one. */
+  isSingleLine?: boolean;
   onRetry?: () => void;
 }
 
-export function StatusRow({ title, message, icon, onRetry }: StatusRowProps) {
+export function StatusRow({ title, message, icon, isSingleLine, onRetry }: StatusRowProps) {
   const { t } = useTranslation();
+  const numberOfLines = isSingleLine ? 1 : undefined;
 
   return (
     <View aria-live="polite" style={styles.row} testID="finder-status">
       {icon ? <Icon name={icon} size={24} color="caption" /> : <Spinner />}
       <View style={styles.text}>
-        <Text variant="row">{title}</Text>
-        <Text variant="caption">{message}</Text>
+        <Text variant="row" numberOfLines={numberOfLines}>
+          {title}
+        </Text>
+        <Text variant="caption" numberOfLines={numberOfLines}>
+          {message}
+        </Text>
       </View>
       {onRetry && (
         <IconButton

@@ -20,13 +20,13 @@ export function LegalLinks({ firstAction }: { firstAction?: Action }) {
       {links.map(({ label, onPress, isLoading, testID }, index) => (
         <Fragment key={label}>
           {index > 0 && (
-            <Text variant="label" color="caption" aria-hidden>
+            <Text variant="label" color="caption" allowFontScaling={false} aria-hidden>
               ·
             </Text>
           )}
           <Touchable disabled={isLoading} onPress={onPress} style={styles.link} testID={testID}>
             {isLoading && <Spinner color="primary" />}
-            <Text variant="label" color="primary">
+            <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
           </Touchable>

@@ -31,7 +31,12 @@ export function PurchaseButton({ plan, feature, ...buttonProps }: PurchaseButton
         testID="paywall-purchase"
         {...buttonProps}
       />
-      <Text variant="caption" color={keepsLimit ? "warning" : "caption"} align="center">
+      <Text
+        variant="caption"
+        color={keepsLimit ? "warning" : "caption"}
+        align="center"
+        maxFontSizeMultiplier={1.4}
+      >
         {keepsLimit ? t("paywall.lifetimeKeepsLimit") : t(`paywall.${offer}.terms`, { priceText })}
       </Text>
     </View>

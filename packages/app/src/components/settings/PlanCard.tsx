@@ -1,7 +1,7 @@
 import { getGracePeriodEnd } from "@toposcope/shared/entitlement";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { isPurchaseOwnedElsewhere } from "../../data/entitlementSync";
 import { useEntitlement } from "../../hooks/entitlement/useEntitlement";
@@ -17,10 +17,13 @@ const SUBSCRIPTIONS_URL =
   Platform.OS === "android"
     ? "https://play.google.com/store/account/subscriptions"
     : "https://apps.apple.com/account/subscriptions";
+/** With less room for the text, the button moves beneath it. */
+const MIN_TEXT_WIDTH = 120;
 
 export function PlanCard() {
   const { t } = useTranslation();
   const { tier, trial } = useEntitlement();
+  const { fontScale } = useWindowDimensions();
   const description = usePlanDescription();
   const { data: syncResult } = useAccountEntitlementCheck();
 
@@ -30,7 +33,7 @@ export function PlanCard() {
         <SummitIllustration minSkyHeight={40} />
       </View>
       <View style={styles.content}>
-        <View accessible style={styles.text}>
+        <View accessible style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="heading" testID="settings-plan">
             {t(`settings.plan.names.${trial ? "trial" : tier}`)}
           </Text>
@@ -85,6 +88,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexShrink: 1 },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
 });

@@ -19,7 +19,9 @@ export function ProfileCard() {
       <View style={styles.identity}>
         <Avatar displayName={user?.displayName} size={52} />
         <View style={styles.text}>
-          <Text variant="heading">{user?.displayName ?? t("settings.signedOut.title")}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.5}>
+            {user?.displayName ?? t("settings.signedOut.title")}
+          </Text>
           <Text variant="caption" numberOfLines={user ? 1 : undefined} ellipsizeMode="middle">
             {user?.email ?? t("settings.signedOut.message")}
           </Text>

@@ -15,7 +15,8 @@ interface SignInStepProps extends ComponentProps<typeof Screen> {
 
 /** The frame of each sign-in step. */
 export function SignInStep({ title, message, children, ...screenProps }: SignInStepProps) {
-  const isShortScreen = useWindowDimensions().height < MIN_ILLUSTRATED_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height < MIN_ILLUSTRATED_HEIGHT * fontScale;
 
   return (
     <Screen {...screenProps} title={isShortScreen ? title : undefined} testID="sign-in-screen">

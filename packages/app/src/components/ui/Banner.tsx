@@ -62,7 +62,13 @@ export function Banner({
       </Text>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action} testID={action.testID}>
-          <Text variant="label" color={tone} align="center" style={styles.actionLabel}>
+          <Text
+            variant="label"
+            color={tone}
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>

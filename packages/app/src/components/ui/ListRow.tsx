@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { createStyles, radii, spacing } from "../../theme";
 import { Icon, type IconName } from "./Icon";
@@ -42,6 +42,7 @@ export function ListRow({
   testID,
 }: ListRowProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   const content = (
     <>
@@ -55,7 +56,7 @@ export function ListRow({
         <Text
           variant="row"
           color={isDestructive ? "danger" : "text"}
-          numberOfLines={truncatesTitle ? 2 : undefined}
+          numberOfLines={truncatesTitle ? Math.ceil(2 * fontScale) : undefined}
         >
           {title}
         </Text>

@@ -41,7 +41,12 @@ export function ScreenHeader({ title, onBack, onClose, actions }: ScreenHeaderPr
       )}
       <View style={styles.title}>
         {title !== undefined && (
-          <Text variant={isLarge ? "largeTitle" : "smallTitle"} role="heading" numberOfLines={1}>
+          <Text
+            variant={isLarge ? "largeTitle" : "smallTitle"}
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
         )}

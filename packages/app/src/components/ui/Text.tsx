@@ -1,10 +1,12 @@
+import { use } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { typography, useTheme, type ColorName, type TextVariant } from "../../theme";
+import { MaxFontScaleContext } from "./FontScaleLimit";
 
-/** System text scaling doubles small text, and stops enlarging a title at this size. */
+/** System text scaling adds at most this many points: a caption doubles, a title grows less. */
+const MAX_FONT_SIZE_INCREASE = 12;
 const MAX_SCALED_FONT_SIZE = 40;
-const MAX_FONT_SCALE = 2;
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   largeBody: "textSecondary",
@@ -23,11 +25,16 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = "body", color, align, style, ...props }: TextProps) {
   const { colors } = useTheme();
   const variantStyle = typography[variant];
+  const maxFontSize = Math.min(
+    variantStyle.fontSize + MAX_FONT_SIZE_INCREASE,
+    MAX_SCALED_FONT_SIZE,
+  );
+  const maxFontScale = Math.min(maxFontSize / variantStyle.fontSize, use(MaxFontScaleContext));
   const colorName = color ?? DEFAULT_COLORS[variant] ?? "text";
 
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[variantStyle, { color: colors[colorName], textAlign: align }, style]}
       {...props}
     />

@@ -10,6 +10,7 @@ export { Divider } from "./Divider";
 export { EmptyState } from "./EmptyState";
 export { ErrorBanner } from "./ErrorBanner";
 export { ErrorState } from "./ErrorState";
+export { FontScaleLimit } from "./FontScaleLimit";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { ListRow } from "./ListRow";

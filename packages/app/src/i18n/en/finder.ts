@@ -25,7 +25,7 @@ export const finder = {
   noPeaks: { title: "No peaks in sight", message: "Try a higher or more open spot." },
   noPeaksInView: {
     title: "No peaks this way",
-    camera: "Turn and point at the skyline.",
+    camera: "Point at the skyline.",
     panorama: "Drag to look around.",
   },
   peakDistance: "{{distance}} away",
