@@ -21,7 +21,7 @@ export function hasSignal(status: RecordingStatus): boolean {
   return status === "recording" || status === "autoPaused";
 }
 
-/** Null without a route, and until the first fix. */
+/** Null without a route, until the first fix, and beyond the end of a completed route. */
 export function getRecordingGuidance({ route, state }: Recording): Guidance | null {
   if (!route || !state.routeProgress || !state.lastFix) return null;
   return getGuidance(route, state.routeProgress, state.lastFix, state.statistics.totals);

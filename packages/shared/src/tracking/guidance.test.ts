@@ -23,7 +23,7 @@ function buildRoute(legs: TrackLeg[], { ascentM = 0, estMinutes = 24 } = {}): Ro
   });
 }
 
-function followRoute(route: RouteIndex, fixes: Fix[]): Guidance {
+function followRoute(route: RouteIndex, fixes: Fix[]): Guidance | null {
   const { state } = applyFixes(createRecordingState("hike", TRACK_START.t), fixes, route);
   return getGuidance(route, state.routeProgress!, state.lastFix!, state.statistics.totals);
 }
@@ -49,6 +49,13 @@ describe("on a loop", () => {
 
   it("arrives after the whole loop", () => {
     expect(followRoute(LOOP, buildTrack(LOOP_LEGS))).toEqual({ kind: "arrived" });
+  });
+
+  it("starts at the beginning after being joined near its end", () => {
+    const start = { ...TRACK_START, ...offsetPoint(TRACK_START, [150, 0]) };
+    const fixes = buildTrack([buildLeg(270, 150), buildLeg(0, 200)], { start });
+
+    expect(followRoute(LOOP, fixes)).toMatchObject({ remainingDistanceM: matchWithinFive(1800) });
   });
 
   it("rejoins ahead after a shortcut", () => {
@@ -87,6 +94,23 @@ describe("on an out-and-back route", () => {
   });
 });
 
+it.each([
+  ["back along the route", 180],
+  ["on another path", 90],
+])("ends after arriving and leaving %s", (_direction, azimuthDeg) => {
+  const fixes = buildTrack([buildLeg(0, 1000), buildLeg(azimuthDeg, 300)]);
+
+  expect(followRoute(buildRoute([buildLeg(0, 1000)]), fixes)).toBeNull();
+});
+
+it("leads to a later part of the route once that is the nearest", () => {
+  expect(followRoute(LOOP, buildTrack([buildLeg(0, 230), buildLeg(90, 400)]))).toEqual({
+    kind: "offRoute",
+    azimuthDeg: matchWithinFive(90),
+    distanceM: matchWithinFive(100),
+  });
+});
+
 it("leads back to the route from 80 m beside it", () => {
   expect(followRoute(LOOP, buildTrack([buildLeg(0, 200), buildLeg(270, 80)]))).toEqual({
     kind: "offRoute",
@@ -98,13 +122,13 @@ it("leads back to the route from 80 m beside it", () => {
 it("stays on the route when the fix's accuracy explains the offset", () => {
   const fix = { ...TRACK_START, ...offsetPoint(TRACK_START, [-80, 0]), t: TRACK_START.t + 9000 };
 
-  expect(followRoute(LOOP, [TRACK_START, { ...fix, acc: 40 }]).kind).toBe("onRoute");
+  expect(followRoute(LOOP, [TRACK_START, { ...fix, acc: 40 }])?.kind).toBe("onRoute");
 });
 
 it("is approaching, not off route, before the route is joined", () => {
   const start = { ...TRACK_START, ...offsetPoint(TRACK_START, [-300, 0]) };
 
-  expect(followRoute(LOOP, [start]).kind).toBe("approaching");
+  expect(followRoute(LOOP, [start])?.kind).toBe("approaching");
 });
 
 it("subtracts the ascent that is done", () => {

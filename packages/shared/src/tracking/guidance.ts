@@ -2,10 +2,11 @@ import { getAzimuthDeg, getDistanceM, type LatLon } from "../geo";
 import { lerp } from "../math";
 import { ASCENT_MINUTES_PER_M, findSampleAt, WALKING_MINUTES_PER_M } from "../route";
 import type { RouteIndex } from "./routeIndex";
-import type { RouteProgress } from "./routeProgress";
+import { isRouteComplete, WAYPOINT_RADIUS_M, type RouteProgress } from "./routeProgress";
 import type { TrackTotals } from "./statistics";
 
-const WAYPOINT_RADIUS_M = 20;
+/** Guidance ends at this distance from the end of a completed route. */
+const ARRIVAL_RADIUS_M = 100;
 /** The direction is that of the first vertex at least this far ahead. */
 const LOOK_AHEAD_M = 30;
 /** The metres of distance that take as long as one metre of ascent. */
@@ -29,17 +30,21 @@ export type Guidance =
   | { kind: "approaching" | "offRoute"; azimuthDeg: number; distanceM: number }
   | { kind: "arrived" };
 
+/** Returns null once the user has completed the route and moved on. */
 export function getGuidance(
   route: RouteIndex,
-  { distanceM, routePoint, isOnRoute }: RouteProgress,
+  progress: RouteProgress,
   position: LatLon,
   totals: Pick<TrackTotals, "distanceM" | "ascentM" | "durationS">,
-): Guidance {
+): Guidance | null {
+  const { distanceM, routePoint, isOnRoute } = progress;
+  const offsetM = getDistanceM(position, routePoint);
+  if (isRouteComplete(route, progress) && offsetM > ARRIVAL_RADIUS_M) return null;
   if (!isOnRoute || distanceM === null) {
     return {
       kind: distanceM === null ? "approaching" : "offRoute",
       azimuthDeg: getAzimuthDeg(position, routePoint),
-      distanceM: getDistanceM(position, routePoint),
+      distanceM: offsetM,
     };
   }
 

@@ -1,6 +1,9 @@
 import { getDistanceM, type LatLon } from "../geo";
 import { toLatLon, type ElevationSample, type RoutePlan, type RoutePoint } from "../route";
 
+/** A waypoint is a point of the geometry, apart from rounding. */
+const WAYPOINT_TOLERANCE_M = 1;
+
 export interface RouteVertex extends ElevationSample {
   index: number;
   /** From the start of the route. */
@@ -22,7 +25,7 @@ export function createRouteIndex(
   let vertex = vertices[0]!;
   const waypoints = route.waypoints.map((waypoint, index) => {
     const isLast = index === route.waypoints.length - 1;
-    vertex = isLast ? vertices.at(-1)! : findNearestVertex(vertices.slice(vertex.index), waypoint);
+    vertex = isLast ? vertices.at(-1)! : findWaypointVertex(vertices, vertex.index, waypoint);
     return { number: index + 1, name: waypoint.name ?? null, vertex };
   });
   return { vertices, waypoints, estMinutes: route.estMinutes };
@@ -32,20 +35,23 @@ export function createRouteIndex(
 function listVertices(geometry: RoutePoint[], totalAscentM: number): RouteVertex[] {
   let distanceM = 0;
   let ascentM = 0;
-  const vertices = geometry.map((point, index) => {
-    const previous = geometry[index - 1] ?? point;
-    const elevationM = point[2];
-    distanceM += getDistanceM(toLatLon(previous), toLatLon(point));
-    ascentM += elevationM === null ? 0 : Math.max(0, elevationM - (previous[2] ?? elevationM));
-    return { ...toLatLon(point), elevationM, index, distanceM, ascentM };
+  let previous: RouteVertex | undefined;
+  const vertices = geometry.map(([lat, lon, elevationM], index) => {
+    if (previous) distanceM += getDistanceM(previous, { lat, lon });
+    if (elevationM !== null)
+      ascentM += Math.max(0, elevationM - (previous?.elevationM ?? elevationM));
+    previous = { lat, lon, elevationM, index, distanceM, ascentM };
+    return previous;
   });
   const scale = ascentM > 0 ? totalAscentM / ascentM : 0;
-  return vertices.map((vertex) => ({ ...vertex, ascentM: vertex.ascentM * scale }));
+  for (const vertex of vertices) vertex.ascentM *= scale;
+  return vertices;
 }
 
-/** Of equally near vertices, returns the first. */
-function findNearestVertex(vertices: RouteVertex[], point: LatLon): RouteVertex {
-  return vertices.reduce((nearest, vertex) =>
-    getDistanceM(vertex, point) < getDistanceM(nearest, point) ? vertex : nearest,
-  );
+/** Returns the first vertex from `startIndex` at `waypoint`, which a route can pass several times. */
+function findWaypointVertex(vertices: RouteVertex[], startIndex: number, waypoint: LatLon) {
+  for (let index = startIndex; index < vertices.length; index++) {
+    if (getDistanceM(vertices[index]!, waypoint) <= WAYPOINT_TOLERANCE_M) return vertices[index]!;
+  }
+  return vertices[startIndex]!;
 }
