@@ -49,6 +49,7 @@ export interface ClimbVerifierOptions {
 export class ClimbVerifier {
   private readonly enqueueTask = createTaskQueue();
   private readonly listeners = new Set<(check: SummitCheck) => void>();
+  private isRecheckQueued = false;
 
   constructor(private readonly options: ClimbVerifierOptions) {}
 
@@ -69,9 +70,13 @@ export class ClimbVerifier {
     return this.checkActivities(listUncheckedActivities);
   }
 
-  /** Checks tracks from their first fix again, for a catalogue that has changed. */
+  /** Checks tracks from their first fix again. Each changed catalogue tile calls it, so calls coalesce. */
   recheckActivities(startedSince: Date): Promise<void> {
+    if (this.isRecheckQueued) return this.waitUntilIdle();
+
+    this.isRecheckQueued = true;
     return this.checkActivities(async (database) => {
+      this.isRecheckQueued = false;
       await resetCheckedFixCounts(database, startedSince);
       return listUncheckedActivities(database);
     });

@@ -13,15 +13,16 @@ export function useLiveTrack(recording: Recording | null): LiveTrack {
   const activityId = recording?.activityId;
   const [loaded, setLoaded] = useState({ activityId, track: EMPTY_LIVE_TRACK });
   const track = loaded.activityId === activityId ? loaded.track : EMPTY_LIVE_TRACK;
-  const fixCount = recording?.state.fixCount ?? 0;
+  // Stays true while fixes arrive during a long read, so that reads never overlap.
+  const isBehind = track.fixCount < (recording?.state.fixCount ?? 0);
 
   useEffect(() => {
-    if (!activityId || track.fixCount >= fixCount || !isScreenActive) return;
+    if (!activityId || !isBehind || !isScreenActive) return;
     listFixes(userDatabase, activityId, { firstIndex: track.fixCount }).then(
       (fixes) => setLoaded({ activityId, track: extendLiveTrack(track, fixes) }),
       (error) => console.warn(`Failed to read the fixes of activity ${activityId}`, error),
     );
-  }, [activityId, fixCount, isScreenActive, track, userDatabase]);
+  }, [activityId, isBehind, isScreenActive, track, userDatabase]);
 
   return track;
 }
