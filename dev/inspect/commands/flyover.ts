@@ -7,7 +7,7 @@ import { randomUUID } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import { parse } from "node:path";
 
-import { readGpxFromDisk } from "../gpxFile";
+import { readRouteFile } from "../gpxFile";
 import { printJson } from "../json";
 import { signInWithPremium } from "../premiumLogin";
 import { renderVideo } from "../renderVideo";
@@ -33,8 +33,8 @@ async function buildRequest(
   gpxPath: string,
   terrainService: TerrainService,
 ): Promise<FlyoverRequest> {
-  const { name, segments } = await readGpxFromDisk(gpxPath);
-  const { samples, distanceM, ascentM } = await terrainService.analyzeImport(segments);
+  const { name, plan } = await readRouteFile(gpxPath, terrainService);
+  const { samples, distanceM, ascentM } = plan;
   return {
     id: randomUUID(),
     title: [...(name || parse(gpxPath).name)].slice(0, MAX_ROUTE_NAME_LENGTH).join(""),

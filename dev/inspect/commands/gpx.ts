@@ -1,6 +1,7 @@
+import { listSegments } from "@toposcope/shared/route";
 import { Command } from "commander";
 
-import { readGpxFromDisk } from "../gpxFile";
+import { readRouteFile } from "../gpxFile";
 import { printJson } from "../json";
 import { runInSession } from "../session";
 
@@ -10,9 +11,10 @@ export const gpxCommand = new Command("gpx")
   .action(printGpxSummary);
 
 async function printGpxSummary(filePath: string): Promise<void> {
-  const { segments } = await readGpxFromDisk(filePath);
-  const { geometry, distanceM, ascentM } = await runInSession(({ terrainService }) =>
-    terrainService.analyzeImport(segments),
+  const { plan } = await runInSession(({ terrainService }) =>
+    readRouteFile(filePath, terrainService),
   );
-  printJson({ segmentCount: segments.length, pointCount: geometry.length, distanceM, ascentM });
+  const { geometry, distanceM, ascentM } = plan;
+  const segmentCount = listSegments(plan).length;
+  printJson({ segmentCount, pointCount: geometry.length, distanceM, ascentM });
 }

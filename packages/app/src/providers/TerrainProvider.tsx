@@ -25,7 +25,8 @@ function createRemoteService(client: PageClient<TerrainService>): TerrainService
     sampleTerrain: client.bindMethod("sampleTerrain"),
     planRoute: client.bindMethod("planRoute"),
     snapWaypoint: client.bindMethod("snapWaypoint"),
-    analyzeImport: client.bindMethod("analyzeImport"),
+    readRouteGpx: client.bindMethod("readRouteGpx"),
+    readTrackGpx: client.bindMethod("readTrackGpx"),
     completeAnalysis: client.bindMethod("completeAnalysis"),
     planFlyover: client.bindMethod("planFlyover"),
   };

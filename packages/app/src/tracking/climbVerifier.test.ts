@@ -1,5 +1,6 @@
 import type { CatalogEntry } from "@toposcope/shared/api";
 import { buildTrack, offsetPoint, TRACK_START } from "@toposcope/shared/testing";
+import { readTrackGpx, writeTrackGpx } from "@toposcope/shared/tracking";
 
 import {
   ACTIVITY_ID,
@@ -37,9 +38,9 @@ async function recordTraverse(fields = {}) {
 }
 
 async function importTraverse() {
-  const points = TRAVERSE.map((fix) => ({ ...fix, elevationM: fix.ele, timeMs: fix.t }));
+  const track = readTrackGpx(writeTrackGpx("Traverse", TRAVERSE));
   const fields = { id: ACTIVITY_ID, name: "Traverse", type: "hike" } as const;
-  await importActivity(harness.database, { name: null, segments: [points] }, fields);
+  await importActivity(harness.database, track, fields);
   await harness.climbVerifier.checkPendingActivities();
 }
 
@@ -84,6 +85,16 @@ it("verifies a peak that the catalogue gains later", async () => {
   await harness.climbVerifier.recheckActivities(new Date("2027-01-01T00:00:00Z"));
 
   expect(await listClimbs(harness.database)).toMatchObject([{ verified: true }]);
+});
+
+it("checks a track once when three catalogue tiles change together", async () => {
+  await importTraverse();
+  const listener = jest.fn();
+  harness.climbVerifier.subscribe(listener);
+
+  await Promise.all([1, 2, 3].map(() => harness.climbVerifier.recheckActivities(new Date(0))));
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 it("does not verify a climb from mock locations", async () => {

@@ -138,7 +138,9 @@ export class Recorder {
       const endedAt = isInterrupted && state.lastFix ? new Date(state.lastFix.t) : clock.now();
       const { totals } = pauseRecordingState(state, endedAt.getTime()).statistics;
       const fixes = await listFixes(database, activityId);
-      await finishActivity(database, activityId, { totals, fixes, endedAt });
+      await database.runTransaction((transaction) =>
+        finishActivity(transaction, activityId, { totals, fixes, endedAt }),
+      );
       this.store.setState({ recording: null });
       return activityId;
     });

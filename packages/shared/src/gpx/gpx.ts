@@ -15,7 +15,7 @@ export interface Gpx {
 }
 
 export type GpxErrorCode =
-  "tooLarge" | "notGpx" | "truncated" | "malformed" | "invalidPoint" | "noPoints";
+  "tooLarge" | "notGpx" | "truncated" | "malformed" | "invalidPoint" | "noPoints" | "noTimes";
 
 export class GpxError extends Error {
   override name = "GpxError";

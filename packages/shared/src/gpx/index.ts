@@ -1,4 +1,5 @@
 export * from "./fileName";
 export * from "./gpx";
+export * from "./gpxFile";
 export * from "./readGpx";
 export * from "./writeGpx";

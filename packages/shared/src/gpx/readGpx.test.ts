@@ -1,4 +1,5 @@
-import { readGpx, readGpxFile } from "./readGpx";
+import { createGpxReader, readGpxFile } from "./gpxFile";
+import { readGpx } from "./readGpx";
 
 const POINT = '<trkpt lat="47" lon="11"/>';
 
@@ -11,7 +12,10 @@ function readPoint(children: string) {
 }
 
 function readText(text: string) {
-  return readGpxFile({ sizeBytes: text.length, readText: () => Promise.resolve(text) });
+  return readGpxFile(
+    { sizeBytes: text.length, readText: () => Promise.resolve(text) },
+    createGpxReader(readGpx),
+  );
 }
 
 it("reads the position, elevation and time of a point", () => {
@@ -83,11 +87,19 @@ it.each([
   await expect(readText(text)).rejects.toMatchObject({ code });
 });
 
+it("reports the line of an invalid point", async () => {
+  await expect(readText(buildTrack('\n\n<trkpt lat="91" lon="11"/>'))).rejects.toMatchObject({
+    lineNumber: 3,
+  });
+});
+
 it("refuses a file above 50 MB without reading it", async () => {
   const file = {
     sizeBytes: 50_000_001,
     readText: () => Promise.reject(new Error("File was read")),
   };
 
-  await expect(readGpxFile(file)).rejects.toMatchObject({ code: "tooLarge" });
+  await expect(readGpxFile(file, createGpxReader(readGpx))).rejects.toMatchObject({
+    code: "tooLarge",
+  });
 });

@@ -1,25 +1,11 @@
 import { SaxesParser } from "saxes";
 
-import { GpxError, MAX_GPX_SIZE_BYTES, type Gpx, type GpxPoint } from "./gpx";
+import { GpxError, type Gpx, type GpxPoint } from "./gpx";
 
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const DATE_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+)(Z|[+-]\d\d:?\d\d)?$/;
 /** Devices write values such as −32768 and 1e25 for "no elevation". */
 const MAX_ABSOLUTE_ELEVATION_M = 9000;
-
-export interface GpxFile {
-  sizeBytes: number;
-  readText: () => Promise<string>;
-}
-
-/** As `readGpx`, but refuses a file above `MAX_GPX_SIZE_BYTES` without reading it. */
-export async function readGpxFile({ sizeBytes, readText }: GpxFile): Promise<Gpx> {
-  if (sizeBytes > MAX_GPX_SIZE_BYTES) {
-    const limitMb = MAX_GPX_SIZE_BYTES / 1e6;
-    throw new GpxError("tooLarge", `The file has ${sizeBytes} bytes; the limit is ${limitMb} MB`);
-  }
-  return readGpx(await readText());
-}
 
 /**
  * Reads GPX 1.0 or 1.1 as a stream, in any element order and namespace. Returns the non-empty

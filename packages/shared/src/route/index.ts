@@ -7,6 +7,7 @@ export * from "./outline";
 export type { PathPoint, PathWay } from "./path";
 export * from "./request";
 export * from "./route";
+export * from "./routeGpx";
 export * from "./routeName";
 export * from "./routeParts";
 export * from "./samples";

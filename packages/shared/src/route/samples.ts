@@ -1,3 +1,8 @@
+import { getDistanceM, type LatLon } from "../geo";
+
+/** Points that are nearer to each other than this add nothing visible to a line on the map. */
+export const MIN_LINE_SPACING_M = 5;
+
 interface Measured {
   distanceM: number;
 }
@@ -20,4 +25,19 @@ export function findSampleAt<Sample extends Measured>(
   distanceM: number,
 ): Sample | undefined {
   return samples[findSampleIndex(samples, distanceM)];
+}
+
+/** Keeps both ends of a line, and between them points at least `spacingM` apart. */
+export function thinPoints<Point extends LatLon>(
+  points: Point[],
+  spacingM = MIN_LINE_SPACING_M,
+  measureDistanceM: (from: Point, to: Point) => number = getDistanceM,
+): Point[] {
+  let lastKept = points[0]!;
+  return points.filter((point, index) => {
+    const isEnd = index === 0 || index === points.length - 1;
+    if (!isEnd && measureDistanceM(lastKept, point) < spacingM) return false;
+    lastKept = point;
+    return true;
+  });
 }

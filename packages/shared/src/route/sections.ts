@@ -3,7 +3,7 @@ import { isAvalancheTerrain, MAX_AVALANCHE_SLOPE_DEG } from "../terrain";
 import type { ProfileSample } from "./elevationProfile";
 import { slicePath, type MeasuredPoint, type PathWay } from "./path";
 import { SAC_GRADES, type RouteSection, type SacGrade, type SectionKind } from "./route";
-import { findSampleIndex } from "./samples";
+import { findSampleIndex, thinPoints } from "./samples";
 
 /** Stretches of one kind that are nearer to each other than this are listed as one section. */
 const MAX_INTERRUPTION_M = 100;
@@ -87,7 +87,7 @@ export function describeInterval(
   return {
     startM,
     lengthM: endM - startM,
-    points: slicePath(path, startM, endM).map(({ lat, lon }) => ({ lat, lon })),
+    points: thinPoints(slicePath(path, startM, endM)).map(({ lat, lon }) => ({ lat, lon })),
     minElevationM: findExtreme(elevationsM, Math.min),
     maxElevationM: findExtreme(elevationsM, Math.max),
     maxSlopeDeg: findMaxSlope(samples),

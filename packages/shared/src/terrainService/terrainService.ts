@@ -3,6 +3,7 @@ import { toByteArray } from "base64-js";
 import type { FlyoverPath } from "../api";
 import { planFlyover, type FlyoverPlanRequest } from "../flyover";
 import type { LatLon } from "../geo";
+import { createGpxReader, type GpxReader } from "../gpx";
 import {
   computeHorizons,
   computePanorama,
@@ -18,9 +19,9 @@ import {
   type Summit,
 } from "../panorama";
 import {
-  analyzeImport,
   completeAnalysis,
-  type PathPoint,
+  readRouteGpx,
+  type ImportedRoute,
   type PlannedRoute,
   type RoutePlan,
   type RouteRequest,
@@ -44,6 +45,7 @@ import {
   type TerrainSample,
 } from "../terrain";
 import type { TileReader } from "../tiles";
+import { readTrackGpx, type ImportedTrack } from "../tracking";
 
 export interface AlignmentRequest extends FrameGeometry {
   viewpoint: LatLon;
@@ -65,7 +67,8 @@ export type TerrainService = {
   planRoute: (request: RouteRequest) => Promise<PlannedRoute>;
   /** Moves a waypoint onto the trail network as `planRoute` would. */
   snapWaypoint: (request: SnapRequest) => Promise<Waypoint>;
-  analyzeImport: (segments: PathPoint[][]) => Promise<RoutePlan>;
+  readRouteGpx: GpxReader<ImportedRoute>;
+  readTrackGpx: GpxReader<ImportedTrack>;
   /** Resolves to null when none of the terrain that `plan` lacks is available. */
   completeAnalysis: (plan: RoutePlan) => Promise<RoutePlan | null>;
   planFlyover: (request: FlyoverPlanRequest) => Promise<FlyoverPath>;
@@ -124,7 +127,8 @@ export function createTerrainService({
     sampleTerrain: (points) => sampleTerrain(loader, points),
     planRoute: (request) => router.planRoute(request),
     snapWaypoint: (request) => router.snapWaypoint(request),
-    analyzeImport: (segments) => analyzeImport(segments, sampleAvailableTerrain),
+    readRouteGpx: createGpxReader((text) => readRouteGpx(text, sampleAvailableTerrain)),
+    readTrackGpx: createGpxReader(readTrackGpx),
     completeAnalysis: (plan) => completeAnalysis(plan, sampleAvailableTerrain),
     planFlyover: (request) => planFlyover(loader, request),
   };

@@ -1,9 +1,10 @@
 import { getDistanceM, type LatLon } from "../geo";
-import type { ElevationSample } from "../route";
+import { MIN_LINE_SPACING_M, thinPoints, type ElevationSample } from "../route";
 import { interpolatePath } from "../route/path";
 import { getSlopeDistanceM, splitIntoSegments, type TrackFix } from "./fix";
 
-const MIN_SAMPLE_SPACING_M = 5;
+/** Enough for a map, a chart and a flyover. */
+const TRACK_SAMPLE_COUNT = 3000;
 
 export interface TrackSample extends ElevationSample {
   segmentIndex: number;
@@ -11,25 +12,19 @@ export interface TrackSample extends ElevationSample {
 }
 
 /** Keeps both ends of each segment, and between them fixes at least `spacingM` apart. */
-export function thinFixes(fixes: readonly TrackFix[], spacingM = MIN_SAMPLE_SPACING_M): TrackFix[] {
-  return splitIntoSegments(fixes).flatMap((segment) => {
-    let lastKept = segment[0]!;
-    return segment.filter((fix, index) => {
-      const isEnd = index === 0 || index === segment.length - 1;
-      if (!isEnd && getSlopeDistanceM(lastKept, fix) < spacingM) return false;
-      lastKept = fix;
-      return true;
-    });
-  });
+export function thinFixes(fixes: readonly TrackFix[], spacingM = MIN_LINE_SPACING_M): TrackFix[] {
+  return splitIntoSegments(fixes).flatMap((segment) =>
+    thinPoints(segment, spacingM, getSlopeDistanceM),
+  );
 }
 
 /** Reduces a track to about `sampleCount` samples, whose distances end at `totalDistanceM`. */
 export function sampleTrack(
   fixes: readonly TrackFix[],
   totalDistanceM: number,
-  sampleCount: number,
+  sampleCount = TRACK_SAMPLE_COUNT,
 ): TrackSample[] {
-  const spacingM = Math.max(MIN_SAMPLE_SPACING_M, totalDistanceM / sampleCount);
+  const spacingM = Math.max(MIN_LINE_SPACING_M, totalDistanceM / sampleCount);
   let distanceM = 0;
   const samples = thinFixes(fixes, spacingM).map((fix, index, keptFixes): TrackSample => {
     const { lat, lon, segmentIndex } = fix;

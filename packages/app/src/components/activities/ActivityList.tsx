@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -19,7 +20,7 @@ import { getMonthKey, groupByMonth, type MonthGroup } from "./monthGroups";
 export function ActivityList() {
   const { t } = useTranslation();
   const query = useActivities();
-  const groups = groupByMonth(query.data ?? []);
+  const groups = useMemo(() => groupByMonth(query.data ?? []), [query.data]);
   const [latestGroup] = groups;
 
   if (!latestGroup) {

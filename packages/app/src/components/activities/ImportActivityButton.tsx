@@ -1,37 +1,19 @@
-import { useMutation } from "@tanstack/react-query";
-import { readGpxFile, type Gpx } from "@toposcope/shared/gpx";
-import type { ActivityType } from "@toposcope/shared/tracking";
+import type { ActivityType, ImportedTrack } from "@toposcope/shared/tracking";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useImportActivity } from "../../hooks/activities/useActivityActions";
-import { useGpxErrorText } from "../../hooks/useGpxErrorText";
-import { useServices } from "../../providers/ServicesContext";
+import { useImportActivity, usePickTrack } from "../../hooks/activities/useActivityActions";
 import { sizes } from "../../theme";
-import { getGpxStartTimeMs } from "../../tracking/activityGpx";
 import { getDefaultActivityName } from "../../tracking/activityName";
+import { ImportErrorDialog } from "../routes/ImportErrorDialog";
 import { ActivityTypePicker } from "../tracking/ActivityTypePicker";
-import { Button, Dialog, ErrorBanner, IconButton, Sheet, Spinner, Text } from "../ui";
+import { Button, ErrorBanner, IconButton, Sheet, Spinner, Text } from "../ui";
 
 /** Reads a GPX file, then asks for the activity type, on which its statistics depend. */
 export function ImportActivityButton() {
   const { t } = useTranslation();
-  const { files } = useServices();
-  const getGpxErrorText = useGpxErrorText();
-  const {
-    data: file,
-    error,
-    isPending,
-    mutate: pickFile,
-    reset,
-  } = useMutation({
-    async mutationFn() {
-      const document = await files.pickDocument();
-      const gpx = document && (await readGpxFile(document));
-      return gpx && { gpx, startTimeMs: getGpxStartTimeMs(gpx) };
-    },
-  });
+  const { data: track, error, isPending, mutate: pickFile, reset } = usePickTrack();
 
   return (
     <View style={styles.button}>
@@ -45,37 +27,17 @@ export function ImportActivityButton() {
           testID="activities-import"
         />
       )}
-      {file && file.startTimeMs !== null && (
-        <ImportSheet gpx={file.gpx} startTimeMs={file.startTimeMs} onClose={reset} />
-      )}
-      <Dialog
-        isOpen={error !== null || file?.startTimeMs === null}
-        title={t("gpx.importFailed")}
-        message={error ? getGpxErrorText(error) : t("activities.import.noTimes")}
-        onDismiss={reset}
-      >
-        <Button
-          variant="secondary"
-          label={t("common.close")}
-          onPress={reset}
-          testID="dialog-cancel"
-        />
-      </Dialog>
+      {track && <ImportSheet track={track} onClose={reset} />}
+      {error && <ImportErrorDialog error={error} onClose={reset} />}
     </View>
   );
 }
 
-interface ImportSheetProps {
-  gpx: Gpx;
-  startTimeMs: number;
-  onClose: () => void;
-}
-
-function ImportSheet({ gpx, startTimeMs, onClose }: ImportSheetProps) {
+function ImportSheet({ track, onClose }: { track: ImportedTrack; onClose: () => void }) {
   const { t } = useTranslation();
   const [type, setType] = useState<ActivityType>("hike");
-  const name = gpx.name ?? getDefaultActivityName(type, new Date(startTimeMs));
-  const { error, isPending, mutate: importGpx } = useImportActivity(gpx, name);
+  const name = track.name ?? getDefaultActivityName(type, new Date(track.fixes[0]!.t));
+  const { error, isPending, mutate: importGpx } = useImportActivity(track, name);
 
   return (
     <Sheet

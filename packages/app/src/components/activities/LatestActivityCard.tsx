@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Activity } from "../../db/user/activities";
-import { useActivityPreview } from "../../hooks/activities/useActivities";
+import { useTrackSamples } from "../../hooks/activities/useActivities";
 import { useActivityClimbs } from "../../hooks/activities/useClimbLog";
 import { useServices } from "../../providers/ServicesContext";
 import { spacing } from "../../theme";
@@ -16,7 +16,7 @@ import { TrackMap } from "./TrackMap";
 export function LatestActivityCard({ activity }: { activity: Activity }) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const samples = useActivityPreview(activity.id).data;
+  const samples = useTrackSamples(activity).data;
   const climbs = useActivityClimbs(activity.id);
   const isVerified = climbs.some(({ verified }) => verified);
   const openActivity = () => router.push(`/activities/${activity.id}`);

@@ -1,5 +1,4 @@
 import type { MapMarker, MapPadding } from "@toposcope/map/mapProtocol";
-import type { RoutePoint } from "@toposcope/shared/route";
 import { getTrackPosition, toLines, type TrackSample } from "@toposcope/shared/tracking";
 import { useEffect, useMemo, useRef, type ReactNode } from "react";
 
@@ -33,9 +32,7 @@ export function TrackMap({
       : [{ id: "replay", style: "cursor", ...getTrackPosition(samples, cursorDistanceM) }];
 
   useEffect(() => {
-    if (isCameraControlled || !mapRef.current) return;
-    const geometry = samples.map(({ lat, lon, elevationM }): RoutePoint => [lat, lon, elevationM]);
-    frameRoute(mapRef.current, { geometry });
+    if (!isCameraControlled && mapRef.current) frameRoute(mapRef.current, samples);
   }, [isCameraControlled, padding?.bottom, samples]);
 
   return (

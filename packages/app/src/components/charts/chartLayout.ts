@@ -30,13 +30,17 @@ export function computeChartLayout(
 ) {
   const { elevationUnitM, distanceUnitM, distanceUnit } = AXIS_UNITS[unitSystem];
   const baselineY = height - CHART_MARGIN.bottom;
-  const distanceDomainM = [0, allSamples.at(-1)?.distanceM || 1];
+  const lengthM = allSamples.at(-1)?.distanceM || 1;
+  const distanceDomainM = [0, lengthM];
   const xScale = scaleLinear(distanceDomainM, [
     CHART_MARGIN.left,
     width - CHART_MARGIN.right,
   ]).clamp(true);
   const getX = (sample: ElevationSample) => Math.round(xScale(sample.distanceM));
-  const samples = mergeSamplesByColumn(allSamples, getX);
+  const samples = mergeSamplesByColumn(
+    allSamples,
+    lengthM / Math.max(1, width - CHART_MARGIN.left - CHART_MARGIN.right),
+  );
   const elevationDomainM = getElevationDomain(samples);
   const yScale = scaleLinear(elevationDomainM, [baselineY, CHART_MARGIN.top]);
   const getY = (sample: ElevationSample) => yScale(sample.elevationM ?? 0);
@@ -49,7 +53,6 @@ export function computeChartLayout(
   return {
     xScale,
     yScale,
-    baselineY,
     linePath: drawLine(samples) ?? "",
     areaPath: drawArea(samples) ?? "",
     bandPaths: [...groupSteepRuns(samples)].map(([band, runs]) => ({
@@ -70,15 +73,17 @@ export function computeChartLayout(
 }
 
 /** Keeps the first sample of each pixel column, with the steepest slope of that column. */
-function mergeSamplesByColumn(
-  samples: ElevationSample[],
-  getX: (sample: ElevationSample) => number,
-) {
+function mergeSamplesByColumn(samples: ElevationSample[], columnWidthM: number) {
   const columns: ElevationSample[] = [];
+  let columnEndM = 0;
   for (const sample of samples) {
     const column = columns.at(-1);
-    if (!column || getX(column) !== getX(sample)) columns.push({ ...sample });
-    else if ((sample.slopeDeg ?? 0) > (column.slopeDeg ?? 0)) column.slopeDeg = sample.slopeDeg;
+    if (!column || sample.distanceM >= columnEndM) {
+      columns.push({ ...sample });
+      columnEndM = (Math.round(sample.distanceM / columnWidthM) + 0.5) * columnWidthM;
+    } else if ((sample.slopeDeg ?? 0) > (column.slopeDeg ?? 0)) {
+      column.slopeDeg = sample.slopeDeg;
+    }
   }
   return columns;
 }

@@ -7,25 +7,23 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useImportRoute } from "../../hooks/routes/useRouteFiles";
 import { useRouteSummaries } from "../../hooks/routes/useRoutes";
 import { useFormat } from "../../hooks/useFormat";
-import { useGpxErrorText } from "../../hooks/useGpxErrorText";
 import { spacing } from "../../theme";
 import { ShapeThumbnail } from "../charts/ShapeThumbnail";
 import {
   Button,
   ButtonRow,
-  Dialog,
   EmptyState,
   ErrorState,
   ListRow,
   ListSkeleton,
   type Action,
 } from "../ui";
+import { ImportErrorDialog } from "./ImportErrorDialog";
 
 /** The saved routes, with actions to plan or import another. It fills its parent. */
 export function RouteList() {
   const { t } = useTranslation();
   const importMutation = useImportRoute();
-  const getGpxErrorText = useGpxErrorText();
 
   return (
     <View style={styles.container} testID="route-list">
@@ -44,19 +42,9 @@ export function RouteList() {
           testID: "routes-import",
         }}
       />
-      <Dialog
-        isOpen={importMutation.isError}
-        title={t("gpx.importFailed")}
-        message={getGpxErrorText(importMutation.error)}
-        onDismiss={importMutation.reset}
-      >
-        <Button
-          variant="secondary"
-          label={t("common.close")}
-          onPress={importMutation.reset}
-          testID="dialog-cancel"
-        />
-      </Dialog>
+      {importMutation.error && (
+        <ImportErrorDialog error={importMutation.error} onClose={importMutation.reset} />
+      )}
     </View>
   );
 }

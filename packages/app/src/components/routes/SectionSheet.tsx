@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { lightTheme, radii } from "../../theme";
 import { Icon, IconButton, ListRow, Sheet, Text, type IconName } from "../ui";
+import { PagedRows } from "./PagedRows";
 import { SheetHeading } from "./RouteOverview";
 import type { RouteView } from "./useRouteView";
 import { useSectionText } from "./useSectionText";
@@ -30,16 +31,17 @@ export function SectionSheet({ plan, view }: { plan: RoutePlan; view: RouteView 
         <IconButton icon="close" accessibilityLabel={t("common.close")} onPress={closeSheet} />
       </SheetHeading>
       <Text variant="caption">{t("routes.sections.disclaimer")}</Text>
-      <View>
-        {plan.sections.map((section, index) => (
+      <PagedRows
+        items={plan.sections}
+        renderRow={(section, index) => (
           <SectionRow
             key={index}
             section={section}
             onPress={() => view.showSection(section)}
             testID={`route-section-${index}`}
           />
-        ))}
-      </View>
+        )}
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { FitOptions, MapCamera } from "@toposcope/map/mapProtocol";
 import { getAzimuthDeg, normalizeAzimuth } from "@toposcope/shared/geo";
-import { toLatLon, type RoutePlan, type RouteSection } from "@toposcope/shared/route";
+import type { ElevationSample, RouteSection } from "@toposcope/shared/route";
 
 import { useMapStore } from "../../stores/mapStore";
 import type { TerrainMapHandle } from "../map";
@@ -14,10 +14,12 @@ export function limitPitch(camera: MapCamera): MapCamera {
 }
 
 /** Shows the whole route, looking from its lowest point toward its highest. */
-export function frameRoute(map: TerrainMapHandle, { geometry }: Pick<RoutePlan, "geometry">): void {
-  const points = [...geometry].sort(([, , aM], [, , bM]) => (aM ?? 0) - (bM ?? 0));
-  const uphillDeg = getAzimuthDeg(toLatLon(points[0]!), toLatLon(points.at(-1)!));
-  map.fitPoints(geometry.map(toLatLon), getUphillView(map, uphillDeg));
+export function frameRoute(map: TerrainMapHandle, samples: ElevationSample[]): void {
+  const isLower = (a: ElevationSample, b: ElevationSample) =>
+    (a.elevationM ?? 0) < (b.elevationM ?? 0);
+  const lowest = samples.reduce((a, b) => (isLower(b, a) ? b : a));
+  const highest = samples.reduce((a, b) => (isLower(b, a) ? a : b));
+  map.fitPoints(samples, getUphillView(map, getAzimuthDeg(lowest, highest)));
 }
 
 export function frameSection(map: TerrainMapHandle, { points, aspectDeg }: RouteSection): void {

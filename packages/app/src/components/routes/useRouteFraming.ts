@@ -1,4 +1,4 @@
-import { toLatLon, type RoutePlan } from "@toposcope/shared/route";
+import type { RoutePlan } from "@toposcope/shared/route";
 import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
 
 import type { TerrainMapHandle } from "../map";
@@ -20,10 +20,10 @@ export function useRouteFraming(
   const updateCamera = useEffectEvent(() => {
     if (!plan && userControlRef.current === "camera") userControlRef.current = "bearing";
     if (!plan || !mapRef.current) return;
-    if (userControlRef.current === "none") frameRoute(mapRef.current, plan);
+    if (userControlRef.current === "none") frameRoute(mapRef.current, plan.samples);
     if (userControlRef.current === "bearing") {
       const maxZoom = mapRef.current.getCamera().zoom;
-      mapRef.current.fitPoints(plan.geometry.map(toLatLon), { maxZoom });
+      mapRef.current.fitPoints(plan.samples, { maxZoom });
     }
   });
 

@@ -1,8 +1,6 @@
 import type { MapLine, MapMarker } from "@toposcope/map/mapProtocol";
 import {
   findSampleAt,
-  splitGeometry,
-  toLatLon,
   type ElevationSample,
   type RoutePlan,
   type RouteSection,
@@ -11,6 +9,7 @@ import { useMemo, useState, type RefObject } from "react";
 
 import type { TerrainMapHandle } from "../map";
 import { frameRoute, frameSection } from "./routeCamera";
+import { buildRouteLines } from "./routeLines";
 
 export type RouteView = ReturnType<typeof useRouteView>;
 
@@ -20,9 +19,14 @@ export function useRouteView(plan: RoutePlan | null, mapRef: RefObject<TerrainMa
   const [storedSection, setSection] = useState<RouteSection | null>(null);
   const [isSectionListOpen, setIsSectionListOpen] = useState(false);
   // Both belong to one plan, and lapse when another replaces it.
-  const cursor = plan?.samples.find((sample) => sample === storedCursor) ?? null;
-  const section = plan?.sections.find((candidate) => candidate === storedSection) ?? null;
-  const lines = useMemo(() => (plan ? buildLines(plan, section) : []), [plan, section]);
+  const cursor = storedCursor && plan?.samples.includes(storedCursor) ? storedCursor : null;
+  const section = storedSection && plan?.sections.includes(storedSection) ? storedSection : null;
+  const routeLines = useMemo(() => buildRouteLines(plan), [plan]);
+  const lines = useMemo(
+    (): MapLine[] =>
+      section ? [{ style: "highlight", points: section.points }, ...routeLines] : routeLines,
+    [routeLines, section],
+  );
   const cursorMarkers: MapMarker[] = cursor
     ? [{ id: "cursor", style: "cursor", lat: cursor.lat, lon: cursor.lon }]
     : [];
@@ -34,7 +38,7 @@ export function useRouteView(plan: RoutePlan | null, mapRef: RefObject<TerrainMa
     if (!plan || !mapRef.current) return;
     setCursor(nextSection && findSampleAt(plan.samples, nextSection.startM)!);
     if (nextSection) frameSection(mapRef.current, nextSection);
-    else frameRoute(mapRef.current, plan);
+    else frameRoute(mapRef.current, plan.samples);
   }
 
   return {
@@ -47,14 +51,4 @@ export function useRouteView(plan: RoutePlan | null, mapRef: RefObject<TerrainMa
     isSectionListOpen,
     setIsSectionListOpen,
   };
-}
-
-function buildLines(plan: RoutePlan, section: RouteSection | null): MapLine[] {
-  const { parts, offTrailLines } = splitGeometry(plan);
-  const lines: MapLine[] = [
-    { style: "highlight", points: section?.points ?? [] },
-    ...parts.map((part): MapLine => ({ style: "route", points: part.map(toLatLon) })),
-    ...offTrailLines.map((line): MapLine => ({ style: "offTrail", points: line.map(toLatLon) })),
-  ];
-  return lines.filter(({ points }) => points.length > 1);
 }

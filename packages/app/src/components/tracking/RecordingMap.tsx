@@ -1,6 +1,6 @@
 import { getDistanceM, type LatLon } from "@toposcope/shared/geo";
 import { toLines } from "@toposcope/shared/tracking";
-import { useEffect, useMemo, useRef, useState, type ReactNode, type RefObject } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,7 +22,7 @@ import {
   type TerrainMapHandle,
 } from "../map";
 import { frameRoute } from "../routes/routeCamera";
-import { useRouteView } from "../routes/useRouteView";
+import { buildRouteLines } from "../routes/routeLines";
 import { MapButton } from "../ui";
 import { toTrackLine } from "./trackLine";
 
@@ -38,14 +38,11 @@ interface RecordingMapProps {
   children: ReactNode;
 }
 
-function useRecordingLines(
-  recording: Recording | null,
-  mapRef: RefObject<TerrainMapHandle | null>,
-) {
+function useRecordingLines(recording: Recording | null) {
   const selectedRouteId = useTrackSetupStore((state) => state.routeId);
   const route = useRoute(recording ? recording.routeId : selectedRouteId).data;
   const { completedLines, tail } = useLiveTrack(recording);
-  const routeLines = useRouteView(route ?? null, mapRef).lines;
+  const routeLines = useMemo(() => buildRouteLines(route), [route]);
   const lines = useMemo(
     () => [...routeLines, ...completedLines.map(toTrackLine)],
     [completedLines, routeLines],
@@ -63,7 +60,7 @@ export function RecordingMap({ recording, position, bottomPadding, children }: R
   const mapRef = useRef<TerrainMapHandle>(null);
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const [isFollowing, setIsFollowing] = useState(true);
-  const { route, lines, liveLines } = useRecordingLines(recording, mapRef);
+  const { route, lines, liveLines } = useRecordingLines(recording);
   const previewedRoute = recording ? null : route;
   const hasCurrentFix =
     recording && hasSignal(getRecordingStatus(recording, clock.now().getTime()));
@@ -82,7 +79,7 @@ export function RecordingMap({ recording, position, bottomPadding, children }: R
   useEffect(() => setIsFollowing(!previewedRoute), [previewedRoute]);
 
   useEffect(() => {
-    if (previewedRoute && mapRef.current) frameRoute(mapRef.current, previewedRoute);
+    if (previewedRoute && mapRef.current) frameRoute(mapRef.current, previewedRoute.samples);
   }, [bottomPadding, previewedRoute]);
 
   return (

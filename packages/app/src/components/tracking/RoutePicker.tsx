@@ -1,9 +1,9 @@
 import type { RouteSummary } from "@toposcope/shared/route";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { ShapeThumbnail } from "../charts/ShapeThumbnail";
+import { PagedRows } from "../routes/PagedRows";
 import { RouteRow } from "../routes/RouteList";
 import { EmptyState, IconButton, ListRow, Sheet, Text } from "../ui";
 
@@ -47,19 +47,21 @@ export function RoutePicker({ routes, route, onChange }: RoutePickerProps) {
         <Text variant="smallTitle" role="heading">
           {t("tracking.route.choose")}
         </Text>
-        <View>
-          {routes.map((option) => (
-            <RouteRow key={option.id} route={option} onPress={() => selectRoute(option.id)} />
-          ))}
-          {routes.length === 0 && (
-            <EmptyState
-              isCompact
-              icon="trail-sign-outline"
-              title={t("tracking.route.none")}
-              message={t("tracking.route.noneHint")}
-            />
-          )}
-        </View>
+        {routes.length > 0 ? (
+          <PagedRows
+            items={routes}
+            renderRow={(option) => (
+              <RouteRow key={option.id} route={option} onPress={() => selectRoute(option.id)} />
+            )}
+          />
+        ) : (
+          <EmptyState
+            isCompact
+            icon="trail-sign-outline"
+            title={t("tracking.route.none")}
+            message={t("tracking.route.noneHint")}
+          />
+        )}
       </Sheet>
     </>
   );

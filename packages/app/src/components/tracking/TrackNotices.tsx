@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { getErrorCause } from "../../data/errorCause";
 import { useRecorderSnapshot, useTracking } from "../../hooks/tracking/useTracking";
+import { useLocationSettings } from "../../hooks/useLocationSettings";
 import { usePermission } from "../../hooks/usePermission";
 import { useServices } from "../../providers/ServicesContext";
 import { MapStatusBanner } from "../map";
@@ -17,6 +18,7 @@ export function TrackNotices({ isLocationOff }: { isLocationOff: boolean }) {
   const { getFreeStorageBytes } = useServices();
   const { recording, error } = useRecorderSnapshot();
   const { isGranted } = usePermission("location");
+  const openLocationSettings = useLocationSettings();
   const { data: isStorageLow } = useQuery({
     queryKey: ["isStorageLow"],
     queryFn: () => getFreeStorageBytes() < LOW_STORAGE_BYTES,
@@ -25,7 +27,14 @@ export function TrackNotices({ isLocationOff }: { isLocationOff: boolean }) {
   if (error) return <SaveErrorNotice error={error} />;
   if (!isGranted) return <PermissionNotice kind="location" />;
   if (isLocationOff) {
-    return <Banner isFloating tone="danger" message={t("tracking.notices.locationOff")} />;
+    return (
+      <Banner
+        isFloating
+        tone="danger"
+        message={t("tracking.notices.locationOff")}
+        action={{ label: t("common.openSettings"), onPress: openLocationSettings }}
+      />
+    );
   }
   if (recording) return <PermissionNotice kind="backgroundLocation" />;
   return (

@@ -8,9 +8,9 @@ import {
 } from "@toposcope/shared/tracking";
 
 import type { Database, SqlExecutor, SqlValue } from "../database";
+import { listFixes } from "./fixes";
 
 export const MAX_ACTIVITY_NAME_LENGTH = 60;
-const PREVIEW_POINT_COUNT = 200;
 
 /** An activity without its points, which `listFixes` reads. */
 export interface Activity extends TrackTotals {
@@ -41,23 +41,24 @@ export async function insertActivity(database: SqlExecutor, activity: NewActivit
   );
 }
 
-/** Stores the totals and the reduced shapes that lists show. `fixes` is the whole track. */
+/** `fixes` is the whole track. Call it inside a transaction. */
 export async function finishActivity(
-  database: SqlExecutor,
+  transaction: SqlExecutor,
   id: string,
   { totals, fixes, endedAt }: { totals: TrackTotals; fixes: TrackFix[]; endedAt: Date },
 ): Promise<void> {
   const { distanceM, durationS, ascentM, descentM, maxElevationM, liftAscentM, runCount } = totals;
-  const samples = sampleTrack(fixes, distanceM, PREVIEW_POINT_COUNT);
-  const shapes = [createOutline(samples), samples].map((shape) => JSON.stringify(shape));
+  const samples = sampleTrack(fixes, distanceM);
   const values = [distanceM, durationS, ascentM, descentM, maxElevationM, liftAscentM, runCount];
-  await database.run(
+  await transaction.run(
     `UPDATE activities SET state = 'finished', recording_state = NULL, distance_m = ?,
        duration_s = ?, ascent_m = ?, descent_m = ?, max_elevation_m = ?, lift_ascent_m = ?,
-       run_count = ?, outline = ?, preview = ?, fix_count = ?, ended_at = ?
+       run_count = ?, outline = ?, fix_count = ?, ended_at = ?
      WHERE id = ?`,
-    [...values, ...shapes, fixes.length, endedAt.toISOString(), id],
+    [...values, JSON.stringify(createOutline(samples)), fixes.length, endedAt.toISOString(), id],
   );
+  const sql = "INSERT OR REPLACE INTO track_samples (activity_id, samples) VALUES (?, ?)";
+  await transaction.run(sql, [id, JSON.stringify(samples)]);
 }
 
 export async function getActivity(database: SqlExecutor, id: string): Promise<Activity | null> {
@@ -74,14 +75,15 @@ export function listUncheckedActivities(database: SqlExecutor): Promise<Activity
   return selectActivities(database, "checked_fix_count < fix_count");
 }
 
-/** Returns a finished activity's track, reduced to a few hundred samples. */
-export async function getActivityPreview(
+/** Returns a finished activity's track, at the resolution that a map or chart needs. */
+export async function getTrackSamples(
   database: SqlExecutor,
-  id: string,
+  { id, distanceM }: Pick<Activity, "id" | "distanceM">,
 ): Promise<TrackSample[]> {
-  const sql = "SELECT preview FROM activities WHERE id = ?";
-  const row = await database.getFirst<{ preview: string }>(sql, [id]);
-  return row ? (JSON.parse(row.preview) as TrackSample[]) : [];
+  const sql = "SELECT samples FROM track_samples WHERE activity_id = ?";
+  const row = await database.getFirst<{ samples: string }>(sql, [id]);
+  if (row) return JSON.parse(row.samples) as TrackSample[];
+  return sampleTrack(await listFixes(database, id), distanceM);
 }
 
 export async function renameActivity(database: SqlExecutor, id: string, name: string) {

@@ -2,8 +2,8 @@ import type { TrackFix } from "@toposcope/shared/tracking";
 
 import type { SqlExecutor } from "../database";
 
-/** Each statement crosses the native bridge, so an import inserts many rows at once. */
-const INSERT_BATCH_SIZE = 500;
+/** Each statement and parameter crosses the native bridge, so rows are bound as one JSON text. */
+const INSERT_BATCH_SIZE = 5000;
 const NO_LIMIT = -1;
 
 export async function insertFixes(
@@ -12,16 +12,23 @@ export async function insertFixes(
   firstIndex: number,
   fixes: TrackFix[],
 ): Promise<void> {
-  const rows = fixes.map(({ segmentIndex, t, lat, lon, ele, acc }, offset) => {
-    return [activityId, firstIndex + offset, segmentIndex, Math.round(t), lat, lon, ele, acc];
-  });
-  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    const batch = rows.slice(offset, offset + INSERT_BATCH_SIZE);
+  for (let offset = 0; offset < fixes.length; offset += INSERT_BATCH_SIZE) {
+    const rows = fixes
+      .slice(offset, offset + INSERT_BATCH_SIZE)
+      .map(({ segmentIndex, t, lat, lon, ele, acc }) => [
+        segmentIndex,
+        Math.round(t),
+        lat,
+        lon,
+        ele,
+        acc,
+      ]);
     await database.run(
       `INSERT INTO fixes
          (activity_id, fix_index, segment_index, time_ms, lat, lon, elevation_m, accuracy_m)
-       VALUES ${batch.map(() => "(?, ?, ?, ?, ?, ?, ?, ?)").join(", ")}`,
-      batch.flat(),
+       SELECT ?, ? + key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+       FROM json_each(?)`,
+      [activityId, firstIndex + offset, JSON.stringify(rows)],
     );
   }
 }

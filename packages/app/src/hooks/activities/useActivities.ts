@@ -1,19 +1,15 @@
 import { useQuery } from "@tanstack/react-query";
-import { sampleTrack } from "@toposcope/shared/tracking";
 
 import {
   getActivity,
-  getActivityPreview,
+  getTrackSamples,
   listFinishedActivities,
   type Activity,
 } from "../../db/user/activities";
-import { listFixes } from "../../db/user/fixes";
 import { useAppData } from "../../providers/AppDataContext";
 
 /** The prefix of every query on an activity's changeable fields. Invalidate it after a write. */
 export const ACTIVITIES_QUERY_KEY = ["activities"] as const;
-
-const TRACK_SAMPLE_COUNT = 3000;
 
 export function useActivities() {
   const { userDatabase } = useAppData();
@@ -32,22 +28,11 @@ export function useActivity(activityId: string) {
   });
 }
 
-/** The track of a finished activity, at the resolution that a map or chart needs. */
-export function useTrackSamples({ id, distanceM }: Activity) {
+export function useTrackSamples(activity: Activity) {
   const { userDatabase } = useAppData();
   return useQuery({
-    queryKey: ["trackSamples", id],
-    queryFn: async () =>
-      sampleTrack(await listFixes(userDatabase, id), distanceM, TRACK_SAMPLE_COUNT),
-    staleTime: Infinity,
-  });
-}
-
-export function useActivityPreview(activityId: string) {
-  const { userDatabase } = useAppData();
-  return useQuery({
-    queryKey: ["activityPreview", activityId],
-    queryFn: () => getActivityPreview(userDatabase, activityId),
+    queryKey: ["trackSamples", activity.id],
+    queryFn: () => getTrackSamples(userDatabase, activity),
     staleTime: Infinity,
   });
 }

@@ -1,12 +1,13 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import type { Gpx } from "@toposcope/shared/gpx";
-import type { ActivityType } from "@toposcope/shared/tracking";
+import { readGpxFile } from "@toposcope/shared/gpx";
+import type { ActivityType, ImportedTrack } from "@toposcope/shared/tracking";
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
 
 import { deleteActivity, renameActivity, type Activity } from "../../db/user/activities";
 import { useAppData } from "../../providers/AppDataContext";
 import { useServices } from "../../providers/ServicesContext";
+import { useTerrainService } from "../../providers/TerrainProvider";
 import { exportActivity, importActivity } from "../../tracking/activityGpx";
 import { useTracking } from "../tracking/useTracking";
 import { CLIMBS_QUERY_KEY } from "../useClimbs";
@@ -43,15 +44,29 @@ export function useExportActivity(activity: Activity) {
   });
 }
 
+/** `data` is null when the user closes the picker. */
+export function usePickTrack() {
+  const { files } = useServices();
+  const { readTrackGpx } = useTerrainService();
+  return useMutation({
+    async mutationFn() {
+      const document = await files.pickDocument();
+      return document && readGpxFile(document, readTrackGpx);
+    },
+    // A track can take tens of megabytes.
+    gcTime: 0,
+  });
+}
+
 /** Opens the activity once it is stored. */
-export function useImportActivity(gpx: Gpx, name: string) {
+export function useImportActivity(track: ImportedTrack, name: string) {
   const { userDatabase } = useAppData();
   const { climbVerifier } = useTracking();
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn(type: ActivityType) {
       const id = randomUUID();
-      await importActivity(userDatabase, gpx, { id, name, type });
+      await importActivity(userDatabase, track, { id, name, type });
       return id;
     },
     onSuccess(activityId) {

@@ -30,12 +30,11 @@ export function useImportRoute() {
   const saveMutation = useSaveRoute();
 
   async function importDocument(document: PickedDocument): Promise<string> {
-    const gpx = await readGpxFile(document);
-    const plan = await terrainService.analyzeImport(gpx.segments);
+    const { name: gpxName, plan } = await readGpxFile(document, terrainService.readRouteGpx);
     if (plan.geometry.length < MIN_WAYPOINT_COUNT) {
       throw new GpxError("noPoints", `${document.name} has a single point`);
     }
-    const name = gpx.name ?? document.name.replace(/\.gpx$/i, "").trim();
+    const name = gpxName ?? document.name.replace(/\.gpx$/i, "").trim();
     return saveMutation.mutateAsync({
       plan,
       name: truncateRouteName(name || t("routes.importedName")),

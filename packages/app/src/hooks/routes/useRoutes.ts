@@ -20,5 +20,7 @@ export function useRoute(routeId: string | null) {
   return useQuery({
     queryKey: [...ROUTES_QUERY_KEY, "detail", routeId],
     queryFn: routeId === null ? skipToken : () => getRoute(userDatabase, routeId),
+    // A long route takes megabytes, so it is read again only after a write.
+    staleTime: Infinity,
   });
 }

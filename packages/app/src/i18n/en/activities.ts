@@ -14,7 +14,6 @@ export const activities = {
   import: {
     title: "What kind of activity is this?",
     confirm: "Import activity",
-    noTimes: "It has no times, so it is a plan and not a recording. Import it under Routes.",
   },
   detail: {
     imported: "Imported",

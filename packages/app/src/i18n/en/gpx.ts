@@ -9,5 +9,6 @@ export const gpx = {
     malformed: "It is damaged near line {{lineNumber}}. Download or export it again.",
     invalidPoint: "The point on line {{lineNumber}} has no valid coordinates.",
     noPoints: "It contains no track or route.",
+    noTimes: "It has no times, so it is a plan and not a recording. Import it under Routes.",
   },
 } as const;
