@@ -3,15 +3,21 @@ import { openExpoDatabase } from "@toposcope/app/src/services/native/expoDatabas
 
 import { useSimulatorStore } from "../simulator/simulatorStore";
 
+const databasesByFileName = new Map<string, Database>();
 let pendingWriteCount = 0;
 
 export function attachDatabaseToWindow(): void {
-  window.toposcopeDatabase = { getPendingWriteCount: () => pendingWriteCount };
+  window.toposcopeDatabase = {
+    getPendingWriteCount: () => pendingWriteCount,
+    runScript: (fileName, sql) =>
+      databasesByFileName.get(fileName)!.runTransaction(({ runScript }) => runScript(sql)),
+  };
 }
 
 /** Writes fail with SQLite's own message while the simulated phone has no free storage. */
 export async function openSimulatedDatabase(fileName: string): Promise<Database> {
   const database = await openExpoDatabase(fileName);
+  databasesByFileName.set(fileName, database);
   return {
     ...database,
     run: (sql, params) => runWrite(() => database.run(sql, params)),

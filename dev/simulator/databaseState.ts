@@ -2,6 +2,8 @@
 export interface DatabaseMonitor {
   /** Counts the queued and running writes of all databases. */
   getPendingWriteCount: () => number;
+  /** Runs SQL on an open database, in one transaction. */
+  runScript: (fileName: string, sql: string) => Promise<void>;
 }
 
 declare global {

@@ -9,7 +9,7 @@ import { skipMapRendering } from "../helpers/mapPage";
 import {
   buildDraftStores,
   buildGpxText,
-  chooseGpxFile,
+  pickGpxFile,
   importRoute,
   openRouteList,
 } from "../helpers/routes";
@@ -55,7 +55,7 @@ test("acceptance check 4: a free user's fourth route opens the paywall", async (
 
   await test.step("importing opens it too, and nothing is saved", async () => {
     await page.getByTestId("route-close").click();
-    await chooseGpxFile(page, buildGpxText("Route 4", POINTS));
+    await pickGpxFile(page, "routes-import", buildGpxText("Route 4", POINTS));
     await page.getByTestId("screen-close").click();
 
     await expect(getRouteRows(page)).toHaveCount(3);
@@ -82,7 +82,7 @@ test("a GPX file becomes a route that can be renamed, exported and deleted", asy
   await openRouteList(page);
 
   await test.step("a truncated file is refused with its cause", async () => {
-    await chooseGpxFile(page, gpxText.slice(0, -20));
+    await pickGpxFile(page, "routes-import", gpxText.slice(0, -20));
     await expect(page.getByText("It is cut off before its end")).toBeVisible();
     await page.getByTestId("dialog-cancel").click();
 
@@ -90,7 +90,7 @@ test("a GPX file becomes a route that can be renamed, exported and deleted", asy
   });
 
   await test.step("missing terrain is stated, not shown as 0°", async () => {
-    await chooseGpxFile(page, gpxText);
+    await pickGpxFile(page, "routes-import", gpxText);
 
     await expect(page.getByTestId("route-steepness")).toContainText("Steepness unknown for 2.0 km");
     await expect(page.getByTestId("route-steepness")).not.toContainText("°");

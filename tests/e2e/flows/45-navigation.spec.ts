@@ -2,8 +2,8 @@ import { buildTrack, TRACK_START } from "@toposcope/shared/testing";
 
 import { expect, test } from "../fixtures";
 import { skipMapRendering } from "../helpers/mapPage";
-import { importRoute } from "../helpers/routes";
-import { buildGpx, deliverFixes, getBackgroundState, startRecording } from "../helpers/tracking";
+import { buildGpxText, importRoute } from "../helpers/routes";
+import { deliverFixes, getBackgroundState, startRecording } from "../helpers/tracking";
 
 const ROUTE = buildTrack([{ distanceM: 1000, durationS: 1000 }], { intervalS: 20 });
 
@@ -12,7 +12,7 @@ test("following a route gives directions and an off-route alert", async ({ page,
   const detour = { azimuthDeg: 90, distanceM: 100, durationS: 100 };
   await skipMapRendering(page);
   await phone.launchApp({ path: "/activities" });
-  await importRoute(page, buildGpx("Valley path", ROUTE));
+  await importRoute(page, buildGpxText("Valley path", ROUTE));
   await page.getByTestId("route-start").click();
   await startRecording(page, TRACK_START.t);
 

@@ -2,7 +2,8 @@ import { buildTrack } from "@toposcope/shared/testing";
 
 import { expect, test } from "../fixtures";
 import { skipMapRendering } from "../helpers/mapPage";
-import { buildGpx, expandActivitySheet, exportGpx, pickActivityFile } from "../helpers/tracking";
+import { buildGpxText, pickGpxFile } from "../helpers/routes";
+import { expandActivitySheet, exportGpx } from "../helpers/tracking";
 
 const WALK = buildTrack([{ distanceM: 4000, durationS: 3660 }], { intervalS: 10 });
 
@@ -10,7 +11,7 @@ test("an imported activity is replayed, renamed and deleted", async ({ page, pho
   await skipMapRendering(page);
   await phone.launchApp({ path: "/activities" });
 
-  await pickActivityFile(page, buildGpx("Valley walk", WALK));
+  await pickGpxFile(page, "activities-import", buildGpxText("Valley walk", WALK));
   await page.getByTestId("activities-import-confirm").click();
   await expect(page.getByTestId("activity-distance")).toHaveText("4.0 km");
 

@@ -3,12 +3,12 @@ import { readFile } from "node:fs/promises";
 import { expect, type Page } from "@playwright/test";
 import type { BackgroundState, FixDelivery } from "@toposcope/dev/simulator/backgroundState";
 import { getDistanceM, type LatLon } from "@toposcope/shared/geo";
-import { GPX_MIME_TYPE, writeGpx } from "@toposcope/shared/gpx";
 import { TRACK_START } from "@toposcope/shared/testing";
 import type { Fix } from "@toposcope/shared/tracking";
 
 import type { Phone } from "../fixtures";
 import { skipMapRendering } from "./mapPage";
+import { buildGpxText, pickGpxFile } from "./routes";
 
 const WALKING_SPEED_MPS = 1.25;
 
@@ -86,19 +86,6 @@ export async function exportGpx(page: Page) {
   return { fileName: download.suggestedFilename(), text };
 }
 
-/** Chooses a file for import on the Activities screen. */
-export async function pickActivityFile(page: Page, text: string): Promise<void> {
-  const pendingChooser = page.waitForEvent("filechooser");
-  await page.getByTestId("activities-import").click();
-  const file = { name: "track.gpx", mimeType: GPX_MIME_TYPE, buffer: Buffer.from(text) };
-  await (await pendingChooser).setFiles(file);
-}
-
-export function buildGpx(name: string, fixes: Fix[]): string {
-  const points = fixes.map(({ lat, lon, ele, t }) => ({ lat, lon, elevationM: ele, timeMs: t }));
-  return writeGpx({ name, segments: [points] });
-}
-
 /** Drags an activity's sheet to its full height. */
 export async function expandActivitySheet(page: Page): Promise<void> {
   await page.getByTestId("activity-name").hover();
@@ -109,3 +96,7 @@ export async function expandActivitySheet(page: Page): Promise<void> {
   await page.mouse.move(x, 0, { steps: 5 });
   await page.mouse.up();
 }
+
+export const buildGpx = buildGpxText;
+export const pickActivityFile = (page: Page, text: string) =>
+  pickGpxFile(page, "activities-import", text);

@@ -1,48 +1,54 @@
-import type { ApiClient } from "@toposcope/shared/api";
 import { getDestination } from "@toposcope/shared/geo";
-import type { Waypoint } from "@toposcope/shared/route";
 
 import { expect, test } from "../fixtures";
 import { FLAT_MAP_STORES, waitForMapIdle } from "../helpers/map";
+import { skipMapRendering } from "../helpers/mapPage";
 import {
   buildDraftStores,
   buildGpxText,
-  chooseGpxFile,
-  findWaypoint,
+  pickGpxFile,
+  findAscentWaypoints,
   getWaypointMarker,
   importRoute,
   openRouteList,
 } from "../helpers/routes";
 import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 
-async function findSummitWaypoints(client: ApiClient): Promise<[Waypoint, Waypoint]> {
-  return Promise.all([findWaypoint(client, "Sankt Aurin"), findWaypoint(client, "Großer Valdurn")]);
-}
-
-test("planner and saved route", async ({ api, page, phone }) => {
-  await phone.launchApp({
-    path: "/planner",
-    stores: buildDraftStores({ waypoints: await findSummitWaypoints(api) }),
-  });
+test("planner in 3D", async ({ api, page, phone }) => {
+  const stores = buildDraftStores({ waypoints: await findAscentWaypoints(api) });
+  await phone.launchApp({ path: "/planner", stores });
   await expect(page.getByTestId("route-chart")).toBeVisible();
   await captureScreen(page, "planner", waitForMapIdle);
+});
 
+test("saving a route", async ({ api, page, phone }) => {
+  const draftStores = buildDraftStores({ waypoints: await findAscentWaypoints(api) });
+  await skipMapRendering(page);
+  await phone.launchApp({ path: "/planner", stores: { ...FLAT_MAP_STORES, ...draftStores } });
+  await expect(page.getByTestId("route-chart")).toBeVisible();
   await page.getByTestId("route-profile").click();
-  await captureScreen(page, "planner-profile", waitForMapIdle);
+  await page.getByTestId("profile-done").click({ trial: true });
+  await captureScreen(page, "planner-profile");
   await page.getByTestId("profile-done").click();
+
+  await page.getByTestId("route-sections-open").click();
+  await page.getByTestId("route-section-0").click({ trial: true });
+  await captureScreen(page, "route-sections");
+  await page.getByTestId("route-section-0").click();
 
   await page.getByTestId("planner-save").click();
   await page.getByTestId("dialog-confirm").click({ trial: true });
-  await captureScreen(page, "planner-save", waitForMapIdle);
+  await captureScreen(page, "planner-save");
+  await page.unrouteAll();
   await page.getByTestId("dialog-confirm").click();
   await page.getByTestId("route-screen").getByTestId("route-chart").click();
   await captureScreen(page, "route", waitForMapIdle);
 
   await page.getByTestId("route-sections-open").click();
-  await captureScreen(page, "route-sections", waitForMapIdle);
   await page.getByTestId("route-section-2").click();
   await captureScreen(page, "route-section", waitForMapIdle);
 
+  await skipMapRendering(page);
   await page.getByTestId("route-back").click();
   await openRouteList(page);
   await expect(page.getByTestId(/^routes-row-/)).toBeVisible();
@@ -52,8 +58,8 @@ test("planner and saved route", async ({ api, page, phone }) => {
 test("planner on a small phone", async ({ api, page, phone }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
   const draftStores = buildDraftStores({
-    waypoints: await findSummitWaypoints(api),
-    profile: { mode: "hike", maxSacGrade: 2, allowsViaFerrata: false },
+    waypoints: await findAscentWaypoints(api),
+    profile: { mode: "hike", maxSacGrade: 1, allowsViaFerrata: false },
   });
   const stores = {
     ...FLAT_MAP_STORES,
@@ -67,26 +73,29 @@ test("planner on a small phone", async ({ api, page, phone }) => {
   await getWaypointMarker(page, 2).dispatchEvent("click");
   await captureScreen(page, "planner-small-waypoint", waitForMapIdle);
 
+  await skipMapRendering(page);
+  await phone.restartApp();
   await page.getByTestId("route-profile").click();
-  await captureScreen(page, "planner-small-profile", waitForMapIdle);
+  await page.getByTestId("profile-done").click({ trial: true });
+  await captureScreen(page, "planner-small-profile");
   await page.getByTestId("profile-mode-bike").click();
   await page.getByTestId("profile-done").click();
   await expect(page.getByTestId("route-off-trail")).toBeVisible();
-  await captureScreen(page, "planner-small-off-trail", waitForMapIdle);
+  await captureScreen(page, "planner-small-off-trail");
 
   await page.getByTestId("planner-clear").click();
-  await captureScreen(page, "planner-small-empty", waitForMapIdle);
+  await captureScreen(page, "planner-small-empty");
 
   await page.getByTestId("planner-undo").click();
   await expect(page.getByTestId("route-off-trail")).toBeVisible();
   await page.getByTestId("planner-save").click();
   await page.getByTestId("dialog-confirm").click();
   await expect(page.getByTestId("route-start")).toBeInViewport();
-  await captureScreen(page, "route-small", waitForMapIdle);
+  await captureScreen(page, "route-small");
 });
 
 test("routes without a connection", async ({ api, page, phone }) => {
-  const waypoints = await findSummitWaypoints(api);
+  const waypoints = await findAscentWaypoints(api);
   const stores = { ...FLAT_MAP_STORES, ...buildDraftStores({ waypoints }) };
   await phone.launchApp({ path: "/routes/deleted", stores, simulator: { isOnline: false } });
   await expect(page.getByTestId("route-missing")).toBeVisible();
@@ -96,12 +105,13 @@ test("routes without a connection", async ({ api, page, phone }) => {
   await expect(page.getByTestId("planner-error")).toBeVisible();
   await captureScreen(page, "planner-offline", waitForMapIdle);
 
+  await skipMapRendering(page);
   await page.getByTestId("route-close").click();
   await openRouteList(page);
   await expect(page.getByTestId("routes-empty")).toBeVisible();
   await captureScreen(page, "routes-empty");
 
-  await chooseGpxFile(page, "<kml/>");
+  await pickGpxFile(page, "routes-import", "<kml/>");
   await expect(page.getByText("It is not a GPX file")).toBeVisible();
   await captureScreen(page, "routes-import-failed");
   await page.getByTestId("dialog-cancel").click();
@@ -111,10 +121,10 @@ test("routes without a connection", async ({ api, page, phone }) => {
     page,
     buildGpxText(name, [...waypoints, getDestination(waypoints[1], 90, 2000)]),
   );
-  await captureScreen(page, "route-no-terrain", waitForMapIdle);
+  await captureScreen(page, "route-no-terrain");
 
   await page.getByTestId("route-menu").click();
-  await captureScreen(page, "route-menu", waitForMapIdle);
+  await captureScreen(page, "route-menu");
   await page.getByTestId("route-delete").click();
-  await captureScreen(page, "route-delete", waitForMapIdle);
+  await captureScreen(page, "route-delete");
 });

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { searchCatalog, type ApiClient } from "@toposcope/shared/api";
+import type { ApiClient } from "@toposcope/shared/api";
 import type { Route } from "@toposcope/shared/route";
 import { buildTrack, TRACK_START } from "@toposcope/shared/testing";
 import type { TrackFix } from "@toposcope/shared/tracking";
@@ -9,14 +9,12 @@ import { runInspect } from "../../support/runProgram";
 import { expect, test } from "../fixtures";
 import { FLAT_MAP_STORES, waitForMapIdle } from "../helpers/map";
 import { skipMapRendering } from "../helpers/mapPage";
-import { importRoute } from "../helpers/routes";
+import { buildGpxText, findAscentWaypoints, importRoute, pickGpxFile } from "../helpers/routes";
 import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 import {
-  buildGpx,
   deliverFixes,
   expandActivitySheet,
   finishRecording,
-  pickActivityFile,
   sendFixes,
   startRecording,
 } from "../helpers/tracking";
@@ -24,14 +22,9 @@ import {
 const PACE_MS_PER_M = 1900;
 const SAMPLE_COUNT = 420;
 
-/** The last few kilometres of the trail up the island's highest summit. */
+/** The last few kilometres of the trail up a summit. */
 async function planAscent(client: ApiClient): Promise<TrackFix[]> {
-  const waypoints = await Promise.all(
-    ["Valdurnbahn", "Großer Valdurn"].map(async (q) => {
-      const [entry] = (await searchCatalog({ client, query: { q } })).data;
-      return `${entry!.lat},${entry!.lon}`;
-    }),
-  );
+  const waypoints = (await findAscentWaypoints(client)).map(({ lat, lon }) => `${lat},${lon}`);
   const samples = (await runInspect<Route>(["route", ...waypoints])).samples.slice(-SAMPLE_COUNT);
   return samples.map(({ lat, lon, elevationM, distanceM }) => {
     const t = TRACK_START.t + Math.round((distanceM - samples[0]!.distanceM) * PACE_MS_PER_M);
@@ -41,7 +34,7 @@ async function planAscent(client: ApiClient): Promise<TrackFix[]> {
 
 async function importActivity(page: Page, name: string, fixes: TrackFix[], ageDays: number) {
   const earlierFixes = fixes.map((fix) => ({ ...fix, t: fix.t - ageDays * DAY_MS }));
-  await pickActivityFile(page, buildGpx(name, earlierFixes));
+  await pickGpxFile(page, "activities-import", buildGpxText(name, earlierFixes));
   await page.getByTestId("activities-import-confirm").click();
   await page.getByTestId("activity-back").click();
 }
@@ -50,18 +43,28 @@ const captureMap = (page: Page, name: string) => captureScreen(page, name, waitF
 
 test("a recorded ascent", async ({ api, page, phone }) => {
   const ascent = await planAscent(api);
+  await skipMapRendering(page);
   await phone.launchApp({
     path: "/activities",
     simulator: { position: ascent[0], fixedTimeMs: TRACK_START.t, isOnline: false },
   });
   await importActivity(page, "Evening walk", ascent.slice(0, 150), 3);
-  await importActivity(page, "Großer Valdurn by the west ridge", ascent.slice(100), 25);
+  await importActivity(
+    page,
+    "Östliche Schwarzbrunnkarspitze by the long north-east ridge",
+    ascent.slice(100),
+    25,
+  );
   await page.getByTestId("tab-track").click();
   await phone.updateState({ isOnline: true });
-  await captureMap(page, "track-idle");
+  await page.getByTestId("track-start").click({ trial: true });
+  await captureScreen(page, "track-idle");
 
   await startRecording(page, TRACK_START.t);
+  await page.getByTestId("tab-activities").click();
   await deliverFixes(page, ascent.slice(0, -60));
+  await page.unrouteAll();
+  await page.getByTestId("recording-banner").click();
   await captureMap(page, "track-recording");
 
   await deliverFixes(page, ascent.slice(-60));
@@ -70,10 +73,14 @@ test("a recorded ascent", async ({ api, page, phone }) => {
   await expect(page.getByTestId("snackbar")).toBeHidden();
   await page.getByTestId("replay-slider").click();
   await captureMap(page, "activity");
+
+  await skipMapRendering(page);
+  await phone.restartApp();
   await expandActivitySheet(page);
-  await captureMap(page, "activity-expanded");
+  await captureScreen(page, "activity-expanded");
 
   await page.goBack();
+  await page.unrouteAll();
   await page.getByTestId("tab-activities").click();
   await captureMap(page, "activities");
   await page.getByTestId("activities-section-summits").click();
@@ -83,18 +90,20 @@ test("a recorded ascent", async ({ api, page, phone }) => {
 
 test("following a route", async ({ api, page, phone }) => {
   const ascent = await planAscent(api);
+  await skipMapRendering(page);
   await phone.launchApp({
     path: "/activities",
     stores: FLAT_MAP_STORES,
     simulator: { position: ascent[0] },
   });
-  await importRoute(page, buildGpx("Großer Valdurn", ascent));
+  await importRoute(page, buildGpxText("Summit trail", ascent));
+  await page.unrouteAll();
   await page.getByTestId("route-start").click();
   await page.getByTestId("track-start").waitFor();
   await captureMap(page, "track-route-selected");
   await page.getByTestId("track-choose-route").click();
   await captureMap(page, "track-route-picker");
-  await page.getByTestId("track-routes").getByText("Großer Valdurn").click();
+  await page.getByTestId("track-routes").getByText("Summit trail").click();
 
   await startRecording(page, TRACK_START.t);
   await deliverFixes(page, ascent.slice(0, 301));
@@ -111,6 +120,7 @@ test("recording states on a small phone", async ({ api, page, phone }) => {
   const ascent = (await planAscent(api)).slice(0, 60);
   const rest = buildTrack([{ durationS: 300 }], { start: ascent.at(-1), intervalS: 10 });
   await page.setViewportSize(SMALL_VIEWPORT);
+  await skipMapRendering(page);
   await phone.launchApp({
     path: "/track",
     stores: { ...FLAT_MAP_STORES, "toposcope.settings": { unitSystem: "imperial" } },
@@ -124,37 +134,42 @@ test("recording states on a small phone", async ({ api, page, phone }) => {
 
   await phone.updateState({ permissions: { location: "granted" } });
   await expect(page.getByText("Recording stops when the app is closed")).toBeVisible();
-  await captureMap(page, "track-permission-warnings");
+  await captureScreen(page, "track-permission-warnings");
 
-  await phone.updateState({ permissions: { backgroundLocation: "granted" } });
+  await phone.updateState({ permissions: { backgroundLocation: "granted" }, gps: "disabled" });
+  await expect(page.getByText("Location is switched off")).toBeVisible();
+  await captureScreen(page, "track-location-off");
+
+  await phone.updateState({ gps: "available" });
   await startRecording(page, TRACK_START.t);
-  await captureMap(page, "track-waiting-for-gps");
+  await captureScreen(page, "track-waiting-for-gps");
   await page.getByTestId("track-stop").click();
-  await captureMap(page, "track-finish-empty");
+  await captureScreen(page, "track-finish-empty");
   await page.getByTestId("finish-continue").click();
 
   await deliverFixes(page, [...ascent, ...rest.slice(0, -1)]);
   await expect(page.getByTestId("track-status")).toContainText("Auto-paused");
-  await captureMap(page, "track-auto-paused");
+  await captureScreen(page, "track-auto-paused");
 
   await phone.updateState({ freeStorageBytes: 0 });
   await sendFixes(page, { fixes: rest.slice(-1) });
   await expect(page.getByTestId("track-storage-full")).toBeVisible();
-  await captureMap(page, "track-storage-full");
+  await captureScreen(page, "track-storage-full");
 
   await phone.updateState({ freeStorageBytes: 1e9 });
   await page.reload();
-  await captureMap(page, "track-recovery");
+  await page.getByTestId("recovery-resume").click({ trial: true });
+  await captureScreen(page, "track-recovery");
   await page.getByTestId("recovery-resume").click();
 
   await page.getByTestId("track-pause").click();
   await page.getByTestId("track-resume").waitFor();
-  await captureMap(page, "track-paused");
+  await captureScreen(page, "track-paused");
   await page.getByTestId("track-stop").click();
-  await captureMap(page, "track-finish");
+  await captureScreen(page, "track-finish");
   await page.getByTestId("finish-save").click();
   await page.getByTestId("activity-name").waitFor();
-  await captureMap(page, "activity-small");
+  await captureScreen(page, "activity-small");
 });
 
 test("empty lists, banner and import", async ({ page, phone }) => {
@@ -163,7 +178,7 @@ test("empty lists, banner and import", async ({ page, phone }) => {
   await expect(page.getByTestId("activities-empty")).toBeVisible();
   await captureScreen(page, "activities-empty");
 
-  await pickActivityFile(page, "<html></html>");
+  await pickGpxFile(page, "activities-import", "<html></html>");
   await page.getByTestId("dialog-cancel").hover();
   await captureScreen(page, "activities-import-failed");
   await page.getByTestId("dialog-cancel").click();
@@ -178,7 +193,7 @@ test("empty lists, banner and import", async ({ page, phone }) => {
   await captureScreen(page, "summits-empty-with-banner");
 
   await page.getByTestId("activities-section-recorded").click();
-  await pickActivityFile(page, buildGpx("Valley walk", walk));
+  await pickGpxFile(page, "activities-import", buildGpxText("Valley walk", walk));
   await page.getByTestId("activity-type-ski").click();
   await captureScreen(page, "activities-import");
 });
