@@ -29,6 +29,7 @@ func newImportCommand() *cobra.Command {
 		newImportPhotosCommand(),
 		newImportRangesCommand(),
 		newImportCountriesCommand(),
+		newImportOceansCommand(),
 		newImportGTFSCommand(),
 		newImportHutsCommand(),
 		newImportTimetablesCommand(),

@@ -1,7 +1,11 @@
 package main
 
 import (
+	"context"
+	"io"
+
 	"github.com/spf13/cobra"
+	"gorm.io/gorm"
 
 	"toposcope/server/internal/app"
 	"toposcope/server/internal/areas"
@@ -62,17 +66,23 @@ func newImportPhotosCommand() *cobra.Command {
 }
 
 func newImportRangesCommand() *cobra.Command {
-	return newImportAreasCommand("ranges", "Import mountain range polygons from GeoJSON", areas.Range)
+	return newImportAreasCommand("ranges", "Import mountain range polygons from GeoJSON", areas.Range.ImportFiles)
 }
 
 func newImportCountriesCommand() *cobra.Command {
-	return newImportAreasCommand("countries", "Import country polygons from GeoJSON", areas.Country)
+	return newImportAreasCommand("countries", "Import country polygons from GeoJSON", areas.Country.ImportFiles)
 }
 
-func newImportAreasCommand(name, summary string, kind areas.Kind) *cobra.Command {
+func newImportOceansCommand() *cobra.Command {
+	return newImportAreasCommand("oceans", "Import sea polygons from GeoJSON", areas.ImportOceans)
+}
+
+type importAreasFunc func(ctx context.Context, db *gorm.DB, paths []string, attribution string, output io.Writer) (int, error)
+
+func newImportAreasCommand(name, summary string, importAreas importAreasFunc) *cobra.Command {
 	var attribution string
 	command := newImportKindCommand(name, summary, func(command *cobra.Command, storage app.Storage, paths []string) error {
-		areaCount, err := areas.ImportFiles(command.Context(), storage.DB, kind, paths, attribution, command.ErrOrStderr())
+		areaCount, err := importAreas(command.Context(), storage.DB, paths, attribution, command.ErrOrStderr())
 		if err != nil {
 			return err
 		}

@@ -42,7 +42,7 @@ func Load(ctx context.Context, db *gorm.DB, objects *objectstore.Store, island s
 		if err := saveArticles(ctx, tx, summits); err != nil {
 			return err
 		}
-		return savePhotos(ctx, photos.NewWriter(tx, objects), island, summits)
+		return savePhotos(ctx, tx, objects, island, summits)
 	})
 }
 
@@ -57,17 +57,20 @@ func saveRanges(tx *database.Tx, ranges []areas.Area) error {
 	})
 }
 
-func savePhotos(ctx context.Context, writer *photos.Writer, island sample.Island, summits []summit) error {
+func savePhotos(ctx context.Context, tx *database.Tx, objects *objectstore.Store, island sample.Island, summits []summit) error {
 	subjects := slices.Concat(slices.Repeat(summits[:1], firstSummitPhotoCount), summits[1:picturedSummitCount])
 	positions := make([]orb.Point, len(subjects))
 	for index, subject := range subjects {
 		positions[index] = orb.Point{subject.Lon, subject.Lat}
 	}
+	var storedPhotos []peaks.Photo
 	for index, picture := range island.RenderPictures(positions) {
-		photo := peaks.Photo{PeakID: subjects[index].ID, Author: photographers[index%len(photographers)], License: license}
-		if err := writer.AddPhoto(ctx, photo, picture); err != nil {
+		imageID, err := photos.StoreImage(ctx, objects, picture)
+		if err != nil {
 			return err
 		}
+		author := photographers[index%len(photographers)]
+		storedPhotos = append(storedPhotos, peaks.Photo{PeakID: subjects[index].ID, ImageID: imageID, Author: author, License: license})
 	}
-	return nil
+	return photos.ReplacePhotos(ctx, tx, storedPhotos)
 }

@@ -29,7 +29,7 @@ func saveHutReports(ctx context.Context, tx *database.Tx, now time.Time) error {
 		report := templates[index%len(templates)]
 		report.HutID = hutID
 		report.ReportedAt = now.Add(-time.Duration(index+1) * 170 * time.Minute)
-		if err := huts.SaveReport(ctx, tx, report); err != nil {
+		if err := huts.SaveReports(ctx, tx, report); err != nil {
 			return err
 		}
 	}

@@ -58,7 +58,7 @@ func saveLiftSchedule(ctx context.Context, tx *database.Tx, record lift, uphill 
 	}
 	downhill := uphill
 	downhill.Direction = openapi.DirectionDown
-	return cablecars.SaveSchedule(ctx, tx, cablecars.LiftSchedule{
+	return cablecars.SaveSchedules(ctx, tx, &cablecars.LiftSchedule{
 		LiftID: record.ID,
 		Timetable: openapi.Timetable{
 			TimeZone:  location.String(),

@@ -1,6 +1,7 @@
 package areas
 
 import (
+	"cmp"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -27,7 +28,7 @@ var (
 	worldBounds = orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}.Pad(0.001)
 )
 
-// readAreas calls addArea for each named polygon of a FeatureCollection. One feature is in memory at a time.
+// readAreas calls addArea for each polygon of a FeatureCollection. One feature is in memory at a time.
 func readAreas(content io.Reader, addArea func(Area) error) error {
 	decoder := json.NewDecoder(content)
 	if err := seekFeatures(decoder); err != nil {
@@ -72,8 +73,17 @@ func expectDelimiter(decoder *json.Decoder, delimiter json.Delim) error {
 	return nil
 }
 
-func readFeature(decoder *json.Decoder, addArea func(Area) error) error {
-	var feature geojson.Feature
+// feature leaves the coordinates encoded until their type is known. geojson.Feature takes twice as long.
+type feature struct {
+	Properties geojson.Properties
+	Geometry   struct {
+		Type        string
+		Coordinates json.RawMessage
+	}
+}
+
+func readFeature(decoder *json.Decoder, addArea func(Area) error) (err error) {
+	var feature feature
 	if err := decoder.Decode(&feature); err != nil {
 		return err
 	}
@@ -81,17 +91,18 @@ func readFeature(decoder *json.Decoder, addArea func(Area) error) error {
 		Name:        findProperty(feature.Properties, nameProperties, namePattern),
 		CountryCode: strings.ToUpper(findProperty(feature.Properties, countryCodeProperties, countryCodePattern)),
 	}
-	switch geometry := feature.Geometry.(type) {
-	case orb.Polygon:
-		area.Geometry = orb.MultiPolygon{geometry}
-	case orb.MultiPolygon:
-		area.Geometry = geometry
+	switch feature.Geometry.Type {
+	case geojson.TypePolygon:
+		area.Geometry = make(orb.MultiPolygon, 1)
+		err = json.Unmarshal(feature.Geometry.Coordinates, &area.Geometry[0])
+	case geojson.TypeMultiPolygon:
+		err = json.Unmarshal(feature.Geometry.Coordinates, &area.Geometry)
 	}
-	if len(area.Geometry) == 0 || area.Name == "" || isOtherLandform(feature.Properties) {
-		return nil
+	if err != nil || len(area.Geometry) == 0 || isOtherLandform(feature.Properties) {
+		return err
 	}
 	if err := validateGeometry(area.Geometry); err != nil {
-		return fmt.Errorf("%s: %w", area.Name, err)
+		return fmt.Errorf("%s: %w", cmp.Or(area.Name, "polygon"), err)
 	}
 	return addArea(area)
 }
@@ -99,7 +110,7 @@ func readFeature(decoder *json.Decoder, addArea func(Area) error) error {
 // isOtherLandform detects the deserts, islands and plains that Natural Earth lists with its ranges.
 func isOtherLandform(properties geojson.Properties) bool {
 	class := findProperty(properties, []string{"featurecla"}, namePattern)
-	return class != "" && class != "Range/mtn" && !strings.HasPrefix(class, "Admin-0")
+	return class != "" && class != "Range/mtn" && class != "Ocean" && !strings.HasPrefix(class, "Admin-0")
 }
 
 // findProperty returns the first value of names, in any letter case, that matches pattern.

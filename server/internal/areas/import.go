@@ -1,4 +1,4 @@
-// Package areas imports the polygons of mountain ranges and countries.
+// Package areas imports the polygons of mountain ranges, countries and oceans.
 package areas
 
 import (
@@ -46,13 +46,13 @@ type Area struct {
 }
 
 // ImportFiles imports the GeoJSON files at paths in one transaction, and returns the number of areas.
-func ImportFiles(ctx context.Context, db *gorm.DB, kind Kind, paths []string, attribution string, output io.Writer) (int, error) {
+func (kind Kind) ImportFiles(ctx context.Context, db *gorm.DB, paths []string, attribution string, output io.Writer) (int, error) {
 	totalCount := 0
 	source := dataset.Source{Kind: sourceKinds[kind], Attribution: attribution}
 	err := catalog.RunImport(ctx, db, source, paths, func(tx *database.Tx) error {
 		for _, path := range paths {
 			err := ReplaceAreas(tx, kind, filepath.Base(path), func(addArea func(Area) error) error {
-				areaCount, err := readFile(kind, path, output, addArea)
+				areaCount, err := readNamedAreas(kind, path, output, addArea)
 				totalCount += areaCount
 				return err
 			})
@@ -65,17 +65,19 @@ func ImportFiles(ctx context.Context, db *gorm.DB, kind Kind, paths []string, at
 	return totalCount, err
 }
 
-func readFile(kind Kind, path string, output io.Writer, addArea func(Area) error) (areaCount int, err error) {
-	readCollection := func(_ string, content io.Reader) error {
-		return readAreas(sourcefile.DecodeText(content), func(area Area) error {
-			if kind == Country && area.CountryCode == "" {
-				return nil
-			}
-			areaCount++
-			return addArea(area)
-		})
-	}
-	err = sourcefile.Scanner{MemberExtensions: []string{".geojson", ".json"}, Output: output, Read: readCollection}.ScanFiles(path)
+func readFile(path string, output io.Writer, addArea func(Area) error) error {
+	readCollection := func(_ string, content io.Reader) error { return readAreas(sourcefile.DecodeText(content), addArea) }
+	return sourcefile.Scanner{MemberExtensions: []string{".geojson", ".json"}, Output: output, Read: readCollection}.ScanFiles(path)
+}
+
+func readNamedAreas(kind Kind, path string, output io.Writer, addArea func(Area) error) (areaCount int, err error) {
+	err = readFile(path, output, func(area Area) error {
+		if area.Name == "" || (kind == Country && area.CountryCode == "") {
+			return nil
+		}
+		areaCount++
+		return addArea(area)
+	})
 	if err == nil && areaCount == 0 {
 		return 0, fmt.Errorf("%s: no GeoJSON polygon has the property name (and iso_a2, for a country)", path)
 	}

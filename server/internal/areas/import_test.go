@@ -30,7 +30,7 @@ func TestImportFiles(t *testing.T) {
 	db := databasetest.Open(t)
 	osmtest.Import(t, db, osmtest.NewPeak(1, "Summit", 10, 10, 3000))
 	importFile := func(kind areas.Kind, content string) error {
-		_, err := areas.ImportFiles(t.Context(), db, kind, []string{sourcefiletest.WriteFile(t, "areas.geojson", content)}, "", io.Discard)
+		_, err := kind.ImportFiles(t.Context(), db, []string{sourcefiletest.WriteFile(t, "areas.geojson", content)}, "", io.Discard)
 		return err
 	}
 	getPeak := func(t *testing.T) peaks.Peak {

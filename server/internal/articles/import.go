@@ -94,7 +94,7 @@ func (i *importer) importPage(ctx context.Context, page page) error {
 		return err
 	}
 	article := peaks.Article{SourceName: "Wikipedia", License: "CC BY-SA 4.0"}
-	if article.SourceURL, err = peaks.ParseSourceURL(page.URL); err != nil {
+	if article.SourceURL, err = peaks.ParseSourceURL(page.url); err != nil {
 		return err
 	}
 	if article.Extract, err = page.buildExtract(); err != nil || article.Extract == "" {
@@ -115,7 +115,7 @@ func (i *importer) findPeakIDs(page page) (peakIDs []string, err error) {
 	if err != nil {
 		return nil, err
 	}
-	err = i.tx.Raw(findPeaksSQL, map[string]any{"reference": reference, "itemID": page.MainEntity.Identifier}).Scan(&peakIDs).Error
+	err = i.tx.Raw(findPeaksSQL, map[string]any{"reference": reference, "itemID": page.wikidataID}).Scan(&peakIDs).Error
 	return peakIDs, err
 }
 

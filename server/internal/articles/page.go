@@ -1,7 +1,6 @@
 package articles
 
 import (
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
@@ -10,6 +9,7 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"github.com/tidwall/gjson"
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/atom"
 )
@@ -20,22 +20,24 @@ const minExtractLength = 400
 // omittedClasses marks footnote numbers, maintenance notes and pronunciation buttons.
 var omittedClasses = []string{"mw-ref", "reference", "noprint", "noexcerpt"}
 
-// page is a Wikipedia article, with the field names of a Wikimedia Enterprise HTML dump.
+// page is a Wikipedia article.
 type page struct {
-	URL        string
-	MainEntity struct{ Identifier string } `json:"main_entity"`
-	Body       struct{ HTML string }       `json:"article_body"`
+	url, wikidataID string
+	// getHTML defers decoding, because few articles of a dump describe a summit.
+	getHTML func() string
 }
 
-func parseDumpLine(line []byte) (article page, err error) {
-	if err := json.Unmarshal(line, &article); err != nil {
-		return page{}, fmt.Errorf("expected one JSON article on each line: %w", err)
+// parseDumpLine reads a line of a Wikimedia Enterprise HTML dump.
+func parseDumpLine(line []byte) (page, error) {
+	if !gjson.ValidBytes(line) {
+		return page{}, errors.New("expected one JSON article on each line")
 	}
-	return article, nil
+	getText := func(path string) string { return gjson.GetBytes(line, path).Str }
+	return page{getText("url"), getText("main_entity.identifier"), func() string { return getText("article_body.html") }}, nil
 }
 
 // parseDocument reads one article as Parsoid HTML.
-func parseDocument(content io.Reader) (article page, err error) {
+func parseDocument(content io.Reader) (page, error) {
 	var text strings.Builder
 	document, err := html.Parse(io.TeeReader(content, &text))
 	if err != nil {
@@ -45,16 +47,14 @@ func parseDocument(content io.Reader) (article page, err error) {
 	if link == nil {
 		return page{}, errors.New(`not a Wikipedia article in Parsoid HTML: no link has rel="dc:isVersionOf"`)
 	}
-	article.URL = "https:" + strings.TrimPrefix(getAttribute(link, "href"), "https:")
-	article.Body.HTML = text.String()
-	return article, nil
+	return page{url: "https:" + strings.TrimPrefix(getAttribute(link, "href"), "https:"), getHTML: text.String}, nil
 }
 
 // buildReference returns the article in the form of OSM's wikipedia tag: "en:Mount Everest".
 func (p page) buildReference() (string, error) {
-	address, err := url.Parse(p.URL)
+	address, err := url.Parse(p.url)
 	if err != nil || !strings.HasSuffix(address.Host, ".wikipedia.org") {
-		return "", fmt.Errorf("url %q is not the address of a Wikipedia article", p.URL)
+		return "", fmt.Errorf("url %q is not the address of a Wikipedia article", p.url)
 	}
 	title := strings.ReplaceAll(strings.TrimPrefix(address.Path, "/wiki/"), "_", " ")
 	return strings.TrimSuffix(address.Host, ".wikipedia.org") + ":" + title, nil
@@ -62,7 +62,7 @@ func (p page) buildReference() (string, error) {
 
 // buildExtract returns the first paragraphs of the lead section as plain text. It can be empty.
 func (p page) buildExtract() (string, error) {
-	document, err := html.Parse(strings.NewReader(p.Body.HTML))
+	document, err := html.Parse(strings.NewReader(p.getHTML()))
 	if err != nil {
 		return "", err
 	}

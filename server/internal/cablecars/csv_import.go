@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"maps"
 	"slices"
 	"strings"
 	"time"
@@ -30,10 +31,10 @@ var csvSchema = csvtable.Schema{
 // ImportCSV replaces the timetables of the lifts that the files list and returns the lift count.
 func ImportCSV(ctx context.Context, db *gorm.DB, paths []string) (int, error) {
 	schedules := map[string]*LiftSchedule{}
-	err := csvtable.ScanFiles(paths, csvSchema, func(row csvtable.Row, modifiedAt time.Time) (err error) {
+	err := csvtable.ScanFiles(paths, csvSchema, func(row csvtable.Row) (err error) {
 		liftID := strings.ToLower(row.Cells["id"])
 		if schedules[liftID] == nil {
-			if schedules[liftID], err = newCSVSchedule(ctx, db, liftID, row.Cells["updated_at"], modifiedAt); err != nil {
+			if schedules[liftID], err = newCSVSchedule(ctx, db, liftID, row.Cells["updated_at"], row.FileModifiedAt); err != nil {
 				return err
 			}
 		}
@@ -43,17 +44,13 @@ func ImportCSV(ctx context.Context, db *gorm.DB, paths []string) (int, error) {
 		return 0, err
 	}
 	return len(schedules), dataset.RunImport(ctx, db, func(tx *database.Tx) error {
-		for _, liftSchedule := range schedules {
-			if err := SaveSchedule(ctx, tx, *liftSchedule); err != nil {
-				return err
-			}
-		}
-		return nil
+		return SaveSchedules(ctx, tx, slices.Collect(maps.Values(schedules))...)
 	})
 }
 
 func newCSVSchedule(ctx context.Context, db *gorm.DB, liftID, updatedAtText string, modifiedAt time.Time) (*LiftSchedule, error) {
-	record, err := getLift(ctx, db, liftID)
+	record, err := gorm.G[lift](db).Select("ST_Y(bottom_geom) AS bottom_lat, ST_X(bottom_geom) AS bottom_lon").
+		Where("id = ?", liftID).Take(ctx)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, fmt.Errorf("unknown lift id %q", liftID)
 	}

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io/fs"
 
+	"github.com/paulmach/orb"
 	"gorm.io/gorm"
 
 	"toposcope/server/internal/catalog"
@@ -16,7 +17,7 @@ import (
 
 // ImportGTFS replaces the timetables of the lifts that the ZIP files at paths serve and returns the
 // lift count. A route that matches no stored lift becomes a new lift.
-func ImportGTFS(ctx context.Context, db *gorm.DB, terrain catalog.Terrain, paths []string) (int, error) {
+func ImportGTFS(ctx context.Context, db *gorm.DB, terrain catalog.ElevationSampler, paths []string) (int, error) {
 	liftCount := 0
 	err := dataset.RunImport(ctx, db, func(tx *database.Tx) error {
 		for _, path := range paths {
@@ -31,7 +32,7 @@ func ImportGTFS(ctx context.Context, db *gorm.DB, terrain catalog.Terrain, paths
 	return liftCount, err
 }
 
-func importFeed(ctx context.Context, tx *database.Tx, terrain catalog.Terrain, path string) (int, error) {
+func importFeed(ctx context.Context, tx *database.Tx, terrain catalog.ElevationSampler, path string) (int, error) {
 	archive, err := zip.OpenReader(path)
 	if err != nil {
 		return 0, err
@@ -47,18 +48,12 @@ func importFeed(ctx context.Context, tx *database.Tx, terrain catalog.Terrain, p
 		return 0, err
 	}
 
-	ridesByLiftID := map[string][]ride{}
-	for _, route := range feed.Routes {
-		routeRides, err := matchOrCreateLifts(ctx, tx, terrain, route)
-		if err != nil {
-			return 0, err
-		}
-		for liftID, rides := range routeRides {
-			ridesByLiftID[liftID] = append(ridesByLiftID[liftID], rides...)
-		}
+	ridesByLiftID, err := matchOrCreateLifts(ctx, tx, terrain, feed.Routes)
+	if err != nil {
+		return 0, err
 	}
 	for liftID, rides := range ridesByLiftID {
-		if err := SaveSchedule(ctx, tx, buildGTFSSchedule(liftID, rides, feed.Validity, stopTimesInfo.ModTime())); err != nil {
+		if err := SaveSchedules(ctx, tx, new(buildGTFSSchedule(liftID, rides, feed.Validity, stopTimesInfo.ModTime()))); err != nil {
 			return 0, err
 		}
 	}
@@ -66,17 +61,27 @@ func importFeed(ctx context.Context, tx *database.Tx, terrain catalog.Terrain, p
 	return len(ridesByLiftID), dataset.RecordSource(ctx, tx, source)
 }
 
-func matchOrCreateLifts(ctx context.Context, tx *database.Tx, terrain catalog.Terrain, route *gtfs.Route) (map[string][]ride, error) {
-	ridesByLiftID, err := matchRoute(tx, route)
-	if err != nil || len(ridesByLiftID) > 0 {
-		return ridesByLiftID, err
+func matchOrCreateLifts(ctx context.Context, tx *database.Tx, terrain catalog.ElevationSampler, routes []*gtfs.Route) (map[string][]ride, error) {
+	ridesByLiftID := map[string][]ride{}
+	var newLiftExtents []orb.Bound
+	for _, route := range routes {
+		routeRides, err := matchRoute(tx, route)
+		if err != nil {
+			return nil, err
+		}
+		if len(routeRides) == 0 {
+			extent, err := createLift(tx, route)
+			if err != nil {
+				return nil, err
+			}
+			newLiftExtents = append(newLiftExtents, extent)
+			if routeRides, err = matchRoute(tx, route); err != nil {
+				return nil, err
+			}
+		}
+		for liftID, rides := range routeRides {
+			ridesByLiftID[liftID] = append(ridesByLiftID[liftID], rides...)
+		}
 	}
-	bounds, err := createLift(tx, route)
-	if err != nil {
-		return nil, err
-	}
-	if err := catalog.Refresh(ctx, tx, terrain, bounds); err != nil {
-		return nil, err
-	}
-	return matchRoute(tx, route)
+	return ridesByLiftID, catalog.RefreshLifts(ctx, tx, terrain, newLiftExtents)
 }

@@ -24,10 +24,11 @@ type LiftSchedule struct {
 	OriginPosition *orb.Point `gorm:"serializer:json"`
 }
 
-// SaveSchedule replaces the lift's previous schedule.
-func SaveSchedule(ctx context.Context, tx *database.Tx, liftSchedule LiftSchedule) error {
-	if err := gorm.G[LiftSchedule](tx.DB, clause.OnConflict{UpdateAll: true}).Create(ctx, &liftSchedule); err != nil {
-		return fmt.Errorf("save schedule of lift %q: %w", liftSchedule.LiftID, err)
+// SaveSchedules replaces the previous schedules of distinct lifts.
+func SaveSchedules(ctx context.Context, tx *database.Tx, schedules ...*LiftSchedule) error {
+	err := gorm.G[*LiftSchedule](tx.DB, clause.OnConflict{UpdateAll: true}).CreateInBatches(ctx, &schedules, database.InsertBatchRowCount)
+	if err != nil {
+		return fmt.Errorf("save %d lift schedules: %w", len(schedules), err)
 	}
 	return nil
 }

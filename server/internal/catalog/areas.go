@@ -17,7 +17,8 @@ const locateSQL = `
 	WITH parts AS MATERIALIZED (
 		SELECT id, kind, name, country_code, ST_Area(geom) AS size, ST_Subdivide(ST_MakeValid(geom), 128) AS geom,
 			CASE kind WHEN 'country' THEN 0.0005 ELSE 0 END::double precision AS tolerance_deg
-		FROM areas WHERE geom && ` + boundsSQL + `
+		FROM areas
+		WHERE geom && ` + boundsSQL + ` AND EXISTS (SELECT FROM %[1]s WHERE geom && ST_Expand(areas.geom, 0.001))
 	), enclosed AS (
 		SELECT feature.id,
 			(array_agg(parts.country_code ORDER BY parts.id LIKE 'osm-%%' DESC, ST_Distance(parts.geom, feature.geom), size)

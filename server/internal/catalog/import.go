@@ -11,13 +11,18 @@ import (
 
 	"toposcope/server/internal/database"
 	"toposcope/server/internal/dataset"
+	"toposcope/server/internal/geo"
 )
 
-const stagingBatchRowCount = 5000
+const (
+	stagingBatchRowCount = 5000
+	// maxExtentGapDeg joins the extents whose refreshes would rewrite the same rows.
+	maxExtentGapDeg = 2
+)
 
 // RunImport runs an import in one transaction and records source under each of names.
 func RunImport(ctx context.Context, db *gorm.DB, source dataset.Source, names []string, run func(tx *database.Tx) error) error {
-	err := dataset.RunImport(ctx, db, func(tx *database.Tx) error {
+	return dataset.RunImport(ctx, db, func(tx *database.Tx) error {
 		for _, name := range names {
 			source.Name = name
 			if err := dataset.RecordSource(ctx, tx, source); err != nil {
@@ -26,18 +31,6 @@ func RunImport(ctx context.Context, db *gorm.DB, source dataset.Source, names []
 		}
 		return run(tx)
 	})
-	if err != nil {
-		return err
-	}
-	return VacuumTables(ctx, db)
-}
-
-// VacuumTables follows a committed import. Until it has run, a search cannot read from its indexes alone.
-func VacuumTables(ctx context.Context, db *gorm.DB) error {
-	if err := db.WithContext(ctx).Exec("VACUUM ANALYZE peaks, search_keys").Error; err != nil {
-		return fmt.Errorf("vacuum catalogue: %w", err)
-	}
-	return nil
 }
 
 // QueryBounds returns the bounds of the column geom of query, or nil when it has no rows.
@@ -47,6 +40,14 @@ func QueryBounds(tx *database.Tx, query string, arguments ...any) (*orb.Bound, e
 		return nil, err
 	}
 	return &extents[0], nil
+}
+
+// QuerySeparateBounds returns the bounds of each group of nearby geometries in the column geom of
+// query. One box around France and Réunion would include every summit between them.
+func QuerySeparateBounds(tx *database.Tx, query string, arguments ...any) ([]orb.Bound, error) {
+	extents, err := queryExtents(tx,
+		"SELECT ST_Extent(geom) AS box FROM ("+query+") AS features GROUP BY floor(ST_XMin(geom)), floor(ST_YMin(geom))", arguments...)
+	return geo.MergeBounds(extents, maxExtentGapDeg), err
 }
 
 // queryExtents returns the values of the column box of query that are not null.

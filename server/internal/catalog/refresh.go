@@ -10,7 +10,10 @@ import (
 	orbgeo "github.com/paulmach/orb/geo"
 
 	"toposcope/server/internal/database"
+	"toposcope/server/internal/dataset"
+	"toposcope/server/internal/geo"
 	"toposcope/server/internal/prominence"
+	"toposcope/server/internal/search"
 )
 
 // boundsSQL takes the arguments of buildBoundsArguments.
@@ -28,13 +31,22 @@ type ElevationSampler interface {
 	SampleElevations(ctx context.Context, points []orb.Point) ([]float64, error)
 }
 
-// Refresh recomputes every derived value that data imported within bounds can change, which makes
+// Refresh recomputes every derived value that data imported within extents can change, which makes
 // the result independent of the order of imports. An importer that changes neither terrain nor the
 // position of a summit calls only the steps that it affects.
-func Refresh(ctx context.Context, tx *database.Tx, terrain Terrain, bounds orb.Bound) error {
-	if err := tx.Exec("ANALYZE peaks").Error; err != nil {
-		return fmt.Errorf("analyze peaks: %w", err)
+func Refresh(ctx context.Context, tx *database.Tx, terrain Terrain, extents ...orb.Bound) error {
+	if err := dataset.AnalyzeIfChanged(tx, "peaks", "huts", "places", "lifts", "areas"); err != nil {
+		return err
 	}
+	for _, bounds := range extents {
+		if err := refreshBounds(ctx, tx, terrain, bounds); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func refreshBounds(ctx context.Context, tx *database.Tx, terrain Terrain, bounds orb.Bound) error {
 	// A summit outside bounds can be the duplicate of one inside.
 	bounds = orbgeo.BoundPad(bounds, maxEqualNameDistanceM)
 	if err := mergeDuplicates(ctx, tx, bounds); err != nil {
@@ -54,6 +66,22 @@ func Refresh(ctx context.Context, tx *database.Tx, terrain Terrain, bounds orb.B
 		return fmt.Errorf("refresh prominence: %w", err)
 	}
 	return RefreshRanking(ctx, tx, bounds)
+}
+
+// RefreshLifts is Refresh for extents in which only lifts have changed.
+func RefreshLifts(ctx context.Context, tx *database.Tx, terrain ElevationSampler, extents []orb.Bound) error {
+	for _, bounds := range geo.MergeBounds(extents, maxExtentGapDeg) {
+		if err := RefreshElevations(ctx, tx, terrain, bounds); err != nil {
+			return err
+		}
+		if err := RefreshAreas(tx, bounds); err != nil {
+			return err
+		}
+		if err := search.RefreshKeys(ctx, tx, bounds); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func buildBoundsArguments(bounds orb.Bound) map[string]any {

@@ -9,6 +9,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"time"
 	"unicode/utf8"
 
 	"golang.org/x/text/encoding"
@@ -45,6 +46,9 @@ type Row struct {
 	Number int
 	// Cells maps the schema's column names to text with normalized white space.
 	Cells map[string]string
+	// FilePath and FileModifiedAt are set by ScanFiles.
+	FilePath       string
+	FileModifiedAt time.Time
 }
 
 // ReadRows returns the rows below the first row that has every required column.

@@ -3,12 +3,11 @@ package csvtable
 import (
 	"fmt"
 	"os"
-	"time"
 )
 
-// ScanFiles calls readRow for every row of the files at paths, with the file's modification time.
-// It stops at the first error and prefixes it with the path and row number.
-func ScanFiles(paths []string, schema Schema, readRow func(row Row, modifiedAt time.Time) error) error {
+// ScanFiles calls readRow for every row of the files at paths. It stops at the first error and
+// prefixes it with the path and row number.
+func ScanFiles(paths []string, schema Schema, readRow func(Row) error) error {
 	for _, path := range paths {
 		if err := scanFile(path, schema, readRow); err != nil {
 			return fmt.Errorf("%s: %w", path, err)
@@ -17,7 +16,7 @@ func ScanFiles(paths []string, schema Schema, readRow func(row Row, modifiedAt t
 	return nil
 }
 
-func scanFile(path string, schema Schema, readRow func(row Row, modifiedAt time.Time) error) error {
+func scanFile(path string, schema Schema, readRow func(Row) error) error {
 	file, err := os.Open(path)
 	if err != nil {
 		return err
@@ -32,7 +31,8 @@ func scanFile(path string, schema Schema, readRow func(row Row, modifiedAt time.
 		return err
 	}
 	for _, row := range rows {
-		if err := readRow(row, info.ModTime()); err != nil {
+		row.FilePath, row.FileModifiedAt = path, info.ModTime()
+		if err := readRow(row); err != nil {
 			return fmt.Errorf("row %d: %w", row.Number, err)
 		}
 	}

@@ -10,6 +10,9 @@ import (
 	"gorm.io/gorm"
 )
 
+// InsertBatchRowCount keeps an INSERT below PostgreSQL's limit of 65,535 parameters.
+const InsertBatchRowCount = 500
+
 // Tx is a transaction that GORM statements and COPY share. It runs one statement at a time.
 type Tx struct {
 	*gorm.DB

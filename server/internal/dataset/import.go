@@ -18,7 +18,8 @@ const configureImportSQL = "SET LOCAL work_mem = '64MB'"
 // RunImport runs an import in one transaction and increments the data version. Imports run one at
 // a time. Until it commits, and when it fails, the previous data stays served.
 func RunImport(ctx context.Context, db *gorm.DB, run func(tx *database.Tx) error) error {
-	return database.RunInTransaction(ctx, db, func(tx *database.Tx) error {
+	var changedTables []string
+	err := database.RunInTransaction(ctx, db, func(tx *database.Tx) (err error) {
 		// The row lock makes other imports wait, and does not block readers.
 		if err := incrementVersion(tx); err != nil {
 			return err
@@ -26,8 +27,17 @@ func RunImport(ctx context.Context, db *gorm.DB, run func(tx *database.Tx) error
 		if err := tx.Exec(configureImportSQL).Error; err != nil {
 			return fmt.Errorf("configure import transaction: %w", err)
 		}
-		return run(tx)
+		if err := run(tx); err != nil {
+			return err
+		}
+		changedTables, err = listChangedTables(tx)
+		return err
 	})
+	if err != nil {
+		return err
+	}
+	// Until a table is vacuumed, a query cannot read from its indexes alone.
+	return execOnTables(db.WithContext(ctx), "VACUUM ANALYZE", changedTables)
 }
 
 // RunConditionsImport is RunImport for data that no cached tile or region part holds. It keeps the

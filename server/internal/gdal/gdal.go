@@ -4,6 +4,7 @@ package gdal
 import (
 	"bytes"
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"math"
@@ -29,6 +30,18 @@ func Run(ctx context.Context, program string, arguments ...string) ([]byte, erro
 		return nil, fmt.Errorf("%s: %s", program, match[1])
 	}
 	return output, describeRunError(program, err)
+}
+
+// ReadInfo decodes the output of `gdalinfo -json` for the raster at path.
+func ReadInfo[Info any](ctx context.Context, path string, options ...string) (info Info, err error) {
+	output, err := Run(ctx, "gdalinfo", append(options, "-json", path)...)
+	if err != nil {
+		return info, err
+	}
+	if err := json.Unmarshal(output, &info); err != nil {
+		return info, fmt.Errorf("decode gdalinfo output: %w", err)
+	}
+	return info, nil
 }
 
 func newCommand(ctx context.Context, program string, arguments ...string) *exec.Cmd {

@@ -62,11 +62,18 @@ func (b BBox) SplitAtAntimeridian() []orb.Bound {
 	}
 }
 
-// MergeBounds replaces bounds that touch by their union.
-func MergeBounds(bounds []orb.Bound) []orb.Bound {
+// UnwrapPoint returns point with its longitude within 180° of centre's, so that longitudes are
+// continuous across the antimeridian.
+func UnwrapPoint(point, centre orb.Point) orb.Point {
+	return orb.Point{centre.Lon() + math.Remainder(point.Lon()-centre.Lon(), 360), point.Lat()}
+}
+
+// MergeBounds replaces bounds that are at most maxGapDeg apart by their union.
+func MergeBounds(bounds []orb.Bound, maxGapDeg float64) []orb.Bound {
 	var merged []orb.Bound
 	for _, bound := range bounds {
-		for index := slices.IndexFunc(merged, bound.Intersects); index >= 0; index = slices.IndexFunc(merged, bound.Intersects) {
+		isNear := func(other orb.Bound) bool { return bound.Pad(maxGapDeg).Intersects(other) }
+		for index := slices.IndexFunc(merged, isNear); index >= 0; index = slices.IndexFunc(merged, isNear) {
 			bound = bound.Union(merged[index])
 			merged = slices.Delete(merged, index, index+1)
 		}

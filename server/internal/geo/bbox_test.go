@@ -44,7 +44,13 @@ func TestNewBBoxLimitsABoundWiderThanTheWorld(t *testing.T) {
 }
 
 func TestMergeBoundsJoinsOnlyBoundsThatTouch(t *testing.T) {
-	merged := geo.MergeBounds([]orb.Bound{buildBound(1, 2), buildBound(3, 4), buildBound(8, 9), buildBound(2, 3)})
+	merged := geo.MergeBounds([]orb.Bound{buildBound(1, 2), buildBound(3, 4), buildBound(8, 9), buildBound(2, 3)}, 0)
+
+	assert.ElementsMatch(t, []orb.Bound{buildBound(1, 4), buildBound(8, 9)}, merged)
+}
+
+func TestMergeBoundsJoinsBoundsWithinMaxGap(t *testing.T) {
+	merged := geo.MergeBounds([]orb.Bound{buildBound(1, 2), buildBound(3, 4), buildBound(8, 9)}, 2)
 
 	assert.ElementsMatch(t, []orb.Bound{buildBound(1, 4), buildBound(8, 9)}, merged)
 }

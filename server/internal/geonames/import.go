@@ -102,5 +102,9 @@ func storeSummits(ctx context.Context, tx *database.Tx, terrain catalog.Terrain)
 	if err := catalog.ExecWithIsolations(ctx, tx, "summits", *bounds, upsertPeaksSQL); err != nil {
 		return err
 	}
-	return catalog.Refresh(ctx, tx, terrain, *bounds)
+	extents, err := catalog.QuerySeparateBounds(tx, "SELECT geom FROM summits")
+	if err != nil {
+		return err
+	}
+	return catalog.Refresh(ctx, tx, terrain, extents...)
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"maps"
 	"slices"
 	"strings"
 	"time"
@@ -26,7 +27,7 @@ var csvSchema = csvtable.Schema{
 // ImportCSV replaces the reports of the huts that the files list and returns the hut count.
 func ImportCSV(ctx context.Context, db *gorm.DB, paths []string) (int, error) {
 	reports := map[string]Report{}
-	err := csvtable.ScanFiles(paths, csvSchema, func(row csvtable.Row, modifiedAt time.Time) error {
+	err := csvtable.ScanFiles(paths, csvSchema, func(row csvtable.Row) error {
 		report, err := parseReport(row.Cells)
 		if err != nil {
 			return err
@@ -35,7 +36,7 @@ func ImportCSV(ctx context.Context, db *gorm.DB, paths []string) (int, error) {
 		if err != nil {
 			return err
 		}
-		if report.ReportedAt, err = schedule.ParseUpdateTime(row.Cells["updated_at"], modifiedAt, location); err != nil {
+		if report.ReportedAt, err = schedule.ParseUpdateTime(row.Cells["updated_at"], row.FileModifiedAt, location); err != nil {
 			return err
 		}
 		if first, ok := reports[report.HutID]; ok {
@@ -48,17 +49,12 @@ func ImportCSV(ctx context.Context, db *gorm.DB, paths []string) (int, error) {
 		return 0, err
 	}
 	return len(reports), dataset.RunConditionsImport(ctx, db, func(tx *database.Tx) error {
-		for _, report := range reports {
-			if err := SaveReport(ctx, tx, report); err != nil {
-				return err
-			}
-		}
-		return nil
+		return SaveReports(ctx, tx, slices.Collect(maps.Values(reports))...)
 	})
 }
 
 func findHutLocation(ctx context.Context, db *gorm.DB, hutID string) (*time.Location, error) {
-	record, err := getHut(ctx, db, hutID)
+	record, err := gorm.G[hut](db).Select("lat, lon").Where("id = ?", hutID).Take(ctx)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, fmt.Errorf("unknown hut id %q", hutID)
 	}

@@ -32,10 +32,11 @@ func (Report) TableName() string {
 	return "hut_reports"
 }
 
-// SaveReport replaces the hut's previous report.
-func SaveReport(ctx context.Context, tx *database.Tx, report Report) error {
-	if err := gorm.G[Report](tx.DB, clause.OnConflict{UpdateAll: true}).Create(ctx, &report); err != nil {
-		return fmt.Errorf("save report of hut %q: %w", report.HutID, err)
+// SaveReports replaces the previous reports of distinct huts.
+func SaveReports(ctx context.Context, tx *database.Tx, reports ...Report) error {
+	err := gorm.G[Report](tx.DB, clause.OnConflict{UpdateAll: true}).CreateInBatches(ctx, &reports, database.InsertBatchRowCount)
+	if err != nil {
+		return fmt.Errorf("save %d hut reports: %w", len(reports), err)
 	}
 	return nil
 }

@@ -64,8 +64,8 @@ func (i Importer) importFile(ctx context.Context, path string) error {
 	return nil
 }
 
-// ImportFeatures stores features and refreshes the derived values around them, in one transaction.
-// It sets the Kind and Bounds of source.
+// ImportFeatures stores features and refreshes the derived values around the changed ones,
+// in one transaction. It sets the Kind and Bounds of source.
 func (i Importer) ImportFeatures(ctx context.Context, source dataset.Source, features iter.Seq2[Feature, error]) error {
 	task := progress.Start(i.Output, "Importing features of "+filepath.Base(source.Name), progress.UnknownTotal)
 	var staged *staging
@@ -73,7 +73,11 @@ func (i Importer) ImportFeatures(ctx context.Context, source dataset.Source, fea
 		if staged, err = storeFeatures(ctx, tx, features, task); err != nil {
 			return err
 		}
-		if err := catalog.Refresh(ctx, tx, i.Terrain, *staged.bounds); err != nil {
+		extents, err := catalog.QuerySeparateBounds(tx, "SELECT geom FROM catalog_changes")
+		if err != nil {
+			return err
+		}
+		if err := catalog.Refresh(ctx, tx, i.Terrain, extents...); err != nil {
 			return err
 		}
 		source.Kind, source.Bounds = sourceKind, new(geo.NewBBox(*staged.bounds))
@@ -84,7 +88,7 @@ func (i Importer) ImportFeatures(ctx context.Context, source dataset.Source, fea
 	}
 	task.Finish()
 	fmt.Fprintf(i.Output, "Rows read: %s\n", formatRowCounts(staged.rowCounts))
-	return vacuumTables(ctx, i.DB, staged.rowCounts)
+	return nil
 }
 
 func storeFeatures(ctx context.Context, tx *database.Tx, features iter.Seq2[Feature, error], task progress.Task) (*staging, error) {
@@ -115,14 +119,4 @@ func formatRowCounts(rowCounts map[*table]int) string {
 		}
 	}
 	return strings.Join(counts, ", ")
-}
-
-// vacuumTables removes the row versions that the import replaced, which index scans would visit.
-func vacuumTables(ctx context.Context, db *gorm.DB, rowCounts map[*table]int) error {
-	for table := range rowCounts {
-		if err := db.WithContext(ctx).Exec("VACUUM ANALYZE " + table.name).Error; err != nil {
-			return fmt.Errorf("vacuum %s: %w", table.name, err)
-		}
-	}
-	return catalog.VacuumTables(ctx, db)
 }

@@ -27,7 +27,7 @@ func (s *staging) deleteIfInactive(feature Feature) error {
 			continue
 		}
 		id := formatID(feature.Type, feature.ID)
-		deletion := s.tx.Exec("DELETE FROM "+table.name+" WHERE id = ?", id)
+		deletion := s.tx.Exec(table.buildChangeSQL("DELETE FROM "+table.name+" WHERE id = ?"), id)
 		if deletion.Error != nil {
 			return fmt.Errorf("delete %s from %s: %w", id, table.name, deletion.Error)
 		}

@@ -21,14 +21,17 @@ var (
 func parseOPL(line string) (Feature, error) {
 	var feature Feature
 	var lon string
-	for field := range strings.FieldsFuncSeq(line, func(character rune) bool { return character == ' ' }) {
+	for field := range strings.SplitSeq(line, " ") {
+		if field == "" {
+			continue
+		}
 		var err error
 		switch key, value := field[0], field[1:]; key {
 		case 'n', 'w', 'r':
 			feature.Type = oplElementTypes[key]
 			feature.ID, err = strconv.ParseInt(value, 10, 64)
 		case 't':
-			feature.EditedAt, err = parseOPLTimestamp(value)
+			feature.EditedAt, err = parseTimestamp(value)
 		case 'T':
 			feature.Tags = parseOPLTags(value)
 		case 'x':
@@ -49,7 +52,7 @@ func parseOPL(line string) (Feature, error) {
 	return feature, nil
 }
 
-func parseOPLTimestamp(value string) (time.Time, error) {
+func parseTimestamp(value string) (time.Time, error) {
 	if value == "" {
 		return time.Time{}, nil
 	}
@@ -82,8 +85,8 @@ func parseOPLWayNodes(list string) ([]int64, orb.Geometry, error) {
 	if list == "" {
 		return nil, nil, nil
 	}
-	var nodeIDs []int64
-	var line orb.LineString
+	nodeCount := strings.Count(list, ",") + 1
+	nodeIDs, line := make([]int64, 0, nodeCount), make(orb.LineString, 0, nodeCount)
 	for node := range strings.SplitSeq(list, ",") {
 		reference, location, _ := strings.Cut(node, "x")
 		nodeID, err := strconv.ParseInt(strings.TrimPrefix(reference, "n"), 10, 64)

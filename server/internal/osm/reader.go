@@ -7,13 +7,19 @@ import (
 	"iter"
 	"os"
 	"path/filepath"
+
+	"golang.org/x/sync/errgroup"
 )
 
-const oplFormatFlag = "--output-format=opl,add_metadata=timestamp"
+const (
+	oplFormatFlag = "--output-format=opl,add_metadata=timestamp"
+	// readAheadFeatureCount keeps osmium running while PostgreSQL merges a batch.
+	readAheadFeatureCount = 8192
+)
 
 // fileReader streams the features of a PBF file in three osmium passes: relations, then nodes and
-// lines, then polygons. `osmium export` could emit the lines too, but it drops a vertex that
-// coincides with the previous one, which would misalign vertices and node IDs.
+// lines, and polygons concurrently with both. `osmium export` could emit the lines too, but it drops
+// a vertex that coincides with the previous one, which would misalign vertices and node IDs.
 type fileReader struct {
 	path               string // absolute, so that osmium cannot take it for a flag or a URL
 	temporaryDirectory string
@@ -33,60 +39,72 @@ type pass struct {
 
 func (r *fileReader) readFeatures(ctx context.Context) iter.Seq2[Feature, error] {
 	return func(yield func(Feature, error) bool) {
-		passes, err := r.preparePasses()
-		if err != nil {
-			yield(Feature{}, err)
-			return
-		}
-		for _, pass := range passes {
-			if !r.runPass(ctx, pass, yield) {
-				return
+		ctx, cancel := context.WithCancel(ctx)
+		defer cancel()
+		features := make(chan Feature, readAheadFeatureCount)
+		var err error
+		go func() {
+			defer close(features)
+			err = r.runPasses(ctx, features)
+		}()
+		isConsumerActive := true
+		for feature := range features {
+			// The channel is drained in any case, so that osmium has exited on return.
+			if isConsumerActive = isConsumerActive && yield(feature, nil); !isConsumerActive {
+				cancel()
 			}
 		}
-	}
-}
-
-// runPass reports whether iteration should continue.
-func (r *fileReader) runPass(ctx context.Context, pass pass, yield func(Feature, error) bool) bool {
-	for line, err := range runOsmium(ctx, append(pass.arguments, "--input-format=pbf", r.path)...) {
-		var feature Feature
-		if err == nil {
-			feature, err = pass.parseLine(line)
-		}
-		if err != nil {
+		if err != nil && isConsumerActive {
 			yield(Feature{}, err)
-			return false
-		}
-		if pass.acceptFeature(feature) && !yield(feature, nil) {
-			return false
 		}
 	}
-	return true
 }
 
-func (r *fileReader) preparePasses() ([]pass, error) {
+func (r *fileReader) runPasses(ctx context.Context, features chan<- Feature) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return r.readLinesAndNodes(ctx, features) })
+	group.Go(func() error { return r.readPolygons(ctx, features) })
+	return group.Wait()
+}
+
+func (r *fileReader) readLinesAndNodes(ctx context.Context, features chan<- Feature) error {
+	relationPass := pass{[]string{"cat", "--object-type=relation", oplFormatFlag}, parseOPL, r.acceptRelation}
+	if err := r.runPass(ctx, relationPass, features); err != nil {
+		return err
+	}
+	arguments := []string{"add-locations-to-ways", "--ignore-missing-nodes", oplFormatFlag, r.buildIndexFlag("lines")}
+	return r.runPass(ctx, pass{arguments, parseOPL, r.acceptNodeOrLine}, features)
+}
+
+func (r *fileReader) readPolygons(ctx context.Context, features chan<- Feature) error {
 	config, err := json.Marshal(exportConfig)
 	if err != nil {
-		return nil, fmt.Errorf("encode osmium configuration: %w", err)
+		return fmt.Errorf("encode osmium configuration: %w", err)
 	}
 	configPath := filepath.Join(r.temporaryDirectory, "export.json")
 	if err := os.WriteFile(configPath, config, 0o600); err != nil {
-		return nil, fmt.Errorf("write osmium configuration: %w", err)
+		return fmt.Errorf("write osmium configuration: %w", err)
 	}
-	return []pass{
-		{[]string{"cat", "--object-type=relation", oplFormatFlag}, parseOPL, r.acceptRelation},
-		{
-			[]string{"add-locations-to-ways", "--ignore-missing-nodes", oplFormatFlag, r.buildIndexFlag("lines")},
-			parseOPL, r.acceptNodeOrLine,
-		},
-		{
-			[]string{
-				"export", "--config=" + configPath, "--geometry-types=polygon", "--output-format=geojsonseq",
-				"--format-option=print_record_separator=false", r.buildIndexFlag("polygons"),
-			},
-			parsePolygon, r.acceptPolygon,
-		},
-	}, nil
+	arguments := []string{
+		"export", "--config=" + configPath, "--geometry-types=polygon", "--output-format=pg", r.buildIndexFlag("polygons"),
+	}
+	return r.runPass(ctx, pass{arguments, parsePolygon, r.acceptPolygon}, features)
+}
+
+func (r *fileReader) runPass(ctx context.Context, pass pass, features chan<- Feature) error {
+	for line, err := range runOsmium(ctx, append(pass.arguments, "--input-format=pbf", r.path)...) {
+		if err != nil {
+			return err
+		}
+		feature, err := pass.parseLine(line)
+		if err != nil {
+			return err
+		}
+		if pass.acceptFeature(feature) {
+			features <- feature
+		}
+	}
+	return nil
 }
 
 // buildIndexFlag makes osmium keep node locations in a file instead of in memory.

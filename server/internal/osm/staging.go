@@ -24,6 +24,9 @@ type staging struct {
 }
 
 func createStaging(tx *database.Tx) (*staging, error) {
+	if err := tx.Exec("CREATE TEMPORARY TABLE catalog_changes (geom geometry) ON COMMIT DROP").Error; err != nil {
+		return nil, fmt.Errorf("create catalog_changes: %w", err)
+	}
 	for _, table := range tables {
 		if err := tx.Exec(table.buildCreateStagingSQL()).Error; err != nil {
 			return nil, fmt.Errorf("create %s: %w", table.getStagingName(), err)
@@ -43,7 +46,7 @@ func (s *staging) addFeature(ctx context.Context, feature Feature) error {
 		if len(s.pendingRows[row.table]) < copyBatchRowCount {
 			continue
 		}
-		if err := s.copyPendingRows(ctx, row.table); err != nil {
+		if err := s.flushBatch(ctx, row.table); err != nil {
 			return err
 		}
 	}
@@ -61,6 +64,14 @@ func (s *staging) extendBounds(geometry orb.Geometry) {
 	s.bounds = &bounds
 }
 
+// flushBatch merges while the file is still being read, except where duplicates can lie in different batches.
+func (s *staging) flushBatch(ctx context.Context, table *table) error {
+	if table.duplicateDistanceM > 0 {
+		return s.copyPendingRows(ctx, table)
+	}
+	return s.mergeTable(ctx, table)
+}
+
 func (s *staging) copyPendingRows(ctx context.Context, table *table) error {
 	_, err := s.tx.CopyFrom(ctx, table.getStagingName(), table.columns, pgx.CopyFromRows(s.pendingRows[table]))
 	delete(s.pendingRows, table)
@@ -71,13 +82,20 @@ func (s *staging) copyPendingRows(ctx context.Context, table *table) error {
 // that is truncated at a block boundary cannot be told from a complete one.
 func (s *staging) mergeRows(ctx context.Context) error {
 	for table := range s.rowCounts {
-		if err := s.copyPendingRows(ctx, table); err != nil {
+		if err := s.mergeTable(ctx, table); err != nil {
 			return err
 		}
-		for _, statement := range append(table.buildMergeSQL(), "ANALYZE "+table.name) {
-			if err := s.tx.Exec(statement).Error; err != nil {
-				return fmt.Errorf("merge into %s: %w", table.name, err)
-			}
+	}
+	return nil
+}
+
+func (s *staging) mergeTable(ctx context.Context, table *table) error {
+	if err := s.copyPendingRows(ctx, table); err != nil {
+		return err
+	}
+	for _, statement := range table.buildMergeSQL() {
+		if err := s.tx.Exec(statement).Error; err != nil {
+			return fmt.Errorf("merge into %s: %w", table.name, err)
 		}
 	}
 	return nil

@@ -14,6 +14,8 @@ type table struct {
 	columns []string
 	// key lists the primary key columns. The default is "id".
 	key string
+	// isInCatalog marks a table that catalog.Refresh reads.
+	isInCatalog bool
 	// duplicateDistanceM is the distance within which two points of the same name are one feature.
 	// Zero disables the comparison.
 	duplicateDistanceM float64
@@ -25,6 +27,7 @@ var (
 	peaksTable = &table{
 		name:               "peaks",
 		columns:            strings.Fields(pointColumns + "prominence_m wikidata wikipedia"),
+		isInCatalog:        true,
 		duplicateDistanceM: 30,
 		updateExpressions: map[string]string{
 			"source_elevation_m": "coalesce(excluded.source_elevation_m, peaks.source_elevation_m)",
@@ -37,6 +40,7 @@ var (
 	hutsTable = &table{
 		name:               "huts",
 		columns:            strings.Fields(pointColumns + "opening_hours kitchen_hours phone website source_edited_at"),
+		isInCatalog:        true,
 		duplicateDistanceM: 150,
 		updateExpressions: map[string]string{
 			"source_edited_at": "coalesce(excluded.source_edited_at, huts.source_edited_at)",
@@ -45,6 +49,7 @@ var (
 	placesTable = &table{
 		name:               "places",
 		columns:            strings.Fields(pointColumns + "class importance"),
+		isInCatalog:        true,
 		duplicateDistanceM: 1000,
 	}
 	waysTable = &table{name: "ways", columns: strings.Fields(`id
@@ -61,11 +66,11 @@ var (
 		key:     "way_id, relation_id",
 	}
 	liftStationsTable = &table{name: "lift_stations", columns: strings.Fields("id name lat lon")}
-	liftsTable        = &table{name: "lifts", columns: strings.Fields("id name class opening_hours source_edited_at geom")}
+	liftsTable        = &table{name: "lifts", columns: strings.Fields("id name class opening_hours source_edited_at geom"), isInCatalog: true}
 	waterwaysTable    = &table{name: "waterways", columns: strings.Fields("id name class geom")}
 	waterBodiesTable  = &table{name: "water_bodies", columns: strings.Fields("id class geom")}
 	landCoverTable    = &table{name: "land_cover", columns: strings.Fields("id class geom")}
-	areasTable        = &table{name: "areas", columns: strings.Fields("id kind name country_code geom")}
+	areasTable        = &table{name: "areas", columns: strings.Fields("id kind name country_code geom"), isInCatalog: true}
 
 	tables = []*table{
 		peaksTable, hutsTable, placesTable, liftsTable, liftStationsTable, waysTable, skiTourWaysTable,
@@ -84,37 +89,56 @@ func (t *table) buildCreateStagingSQL() string {
 
 // buildMergeSQL returns the statements that move the staged rows into the table.
 func (t *table) buildMergeSQL() []string {
+	statements := []string{t.buildChangeSQL(t.buildUpsertSQL()), "TRUNCATE " + t.getStagingName()}
 	if t.duplicateDistanceM == 0 {
-		return []string{t.buildUpsertSQL()}
+		return statements
 	}
-	return []string{
-		"ANALYZE " + t.getStagingName(),
+	return append([]string{
+		fmt.Sprintf("CREATE INDEX ON %[1]s USING gist (ST_Point(lon, lat, 4326)); ANALYZE %[1]s (id)", t.getStagingName()),
 		// catalog.Refresh merges a stored GeoNames summit into the staged one.
-		t.buildDeleteDuplicatesSQL(t.name, "original.id LIKE 'osm-%'"),
-		t.buildDeleteDuplicatesSQL(t.getStagingName(), "original.id < staged.id"),
-		t.buildUpsertSQL(),
-	}
+		t.buildDeleteDuplicatesSQL(t.name, "geom", "id LIKE 'osm-%'"),
+		t.buildDeleteDuplicatesSQL(t.getStagingName(), "ST_Point(lon, lat, 4326)", "id < staged.id"),
+	}, statements...)
 }
 
 // buildDeleteDuplicatesSQL discards the staged points with a new ID that repeat a row of
-// originalTable. A stored ID always survives, because climbs and schedules refer to it.
-func (t *table) buildDeleteDuplicatesSQL(originalTable, condition string) string {
+// originalTable. A stored ID always survives, because climbs and schedules refer to it. OFFSET 0
+// keeps the planner from joining by name, which reads the whole table and is quadratic in namesakes.
+func (t *table) buildDeleteDuplicatesSQL(originalTable, originalPointSQL, condition string) string {
 	return fmt.Sprintf(`
-		DELETE FROM %s AS staged USING %s AS original
-		WHERE lower(original.name) = lower(staged.name) AND original.id <> staged.id AND %s
-			AND abs(original.lat - staged.lat) < 0.01
-			AND ST_DistanceSphere(ST_Point(original.lon, original.lat), ST_Point(staged.lon, staged.lat)) < %f
-			AND NOT EXISTS (SELECT FROM %s AS stored WHERE stored.id = staged.id)`,
-		t.getStagingName(), originalTable, condition, t.duplicateDistanceM, t.name)
+		DELETE FROM %[1]s AS staged
+		WHERE NOT EXISTS (SELECT FROM %[2]s WHERE id = staged.id) AND EXISTS (
+			SELECT FROM %[3]s
+			WHERE %[4]s && ST_Expand(ST_Point(staged.lon, staged.lat, 4326), %[6]f / 111e3 / cos(radians(staged.lat)))
+				AND lower(name) = lower(staged.name) AND %[5]s
+				AND ST_DistanceSphere(%[4]s, ST_Point(staged.lon, staged.lat, 4326)) < %[6]f
+			OFFSET 0
+		)`,
+		t.getStagingName(), t.name, originalTable, originalPointSQL, condition, t.duplicateDistanceM)
 }
 
+// buildUpsertSQL leaves an unchanged row as it is, which most rows of a newer extract are.
 func (t *table) buildUpsertSQL() string {
-	assignments := make([]string, len(t.columns))
+	storedValues, newValues := make([]string, len(t.columns)), make([]string, len(t.columns))
 	for index, column := range t.columns {
-		assignments[index] = column + " = " + cmp.Or(t.updateExpressions[column], "excluded."+column)
+		storedValues[index], newValues[index] = t.name+"."+column, cmp.Or(t.updateExpressions[column], "excluded."+column)
 	}
 	return fmt.Sprintf(`
 		INSERT INTO %[1]s (%[2]s) SELECT DISTINCT ON (%[3]s) %[2]s FROM %[4]s
-		ON CONFLICT (%[3]s) DO UPDATE SET %[5]s`,
-		t.name, strings.Join(t.columns, ", "), cmp.Or(t.key, "id"), t.getStagingName(), strings.Join(assignments, ", "))
+		ON CONFLICT (%[3]s) DO UPDATE SET (%[2]s) = (%[5]s) WHERE (%[6]s) IS DISTINCT FROM (%[5]s)`,
+		t.name, strings.Join(t.columns, ", "), cmp.Or(t.key, "id"), t.getStagingName(),
+		strings.Join(newValues, ", "), strings.Join(storedValues, ", "))
+}
+
+// buildChangeSQL extends a statement on a catalogue table to record, in catalog_changes, the previous
+// and the new extent of each row that it changes.
+func (t *table) buildChangeSQL(statement string) string {
+	if !t.isInCatalog {
+		return statement
+	}
+	return fmt.Sprintf(`
+		WITH changed AS (%s RETURNING id, geom)
+		INSERT INTO catalog_changes
+		SELECT ST_Envelope(unnest(ARRAY[changed.geom, previous.geom])) FROM changed LEFT JOIN %s AS previous USING (id)`,
+		statement, t.name)
 }

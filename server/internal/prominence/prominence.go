@@ -4,19 +4,24 @@ package prominence
 import (
 	"context"
 	"image"
-	"math"
+	"runtime"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/clip"
 	"github.com/paulmach/orb/maptile"
+	"golang.org/x/sync/errgroup"
 
 	"toposcope/server/internal/database"
 	"toposcope/server/internal/geo"
 	"toposcope/server/internal/terrain"
 )
 
-// minZoom has pixels of about a kilometre. Coarser terrain shows no cols.
-const minZoom maptile.Zoom = 6
+const (
+	// minZoom has pixels of about a kilometre. Coarser terrain shows no cols.
+	minZoom maptile.Zoom = 6
+	// maxConcurrentWindowCount limits memory use.
+	maxConcurrentWindowCount = 3
+)
 
 // zoomReductions lists the passes, in zoom levels above the deepest tiles. Each pass searches four
 // times as far for the key cols that lay outside the windows of the one before.
@@ -61,30 +66,35 @@ func splitByTile(bounds orb.Bound) []orb.Bound {
 }
 
 func updateArea(ctx context.Context, tx *database.Tx, model Terrain, bounds orb.Bound) error {
-	pending, err := listPeaks(ctx, tx, bounds)
+	peaks, err := listPeaks(ctx, tx, bounds)
 	if err != nil {
 		return err
 	}
 	for _, zoomReduction := range zoomReductions {
-		peaksByBlock, err := groupByBlock(ctx, model, pending, zoomReduction)
+		// The queries precede the sweeps, because model can read through tx.
+		windows, err := planWindows(ctx, tx, model, peaks, zoomReduction)
 		if err != nil {
 			return err
 		}
-		pending = nil
-		for block, peaks := range peaksByBlock {
-			remaining, err := updateBlock(ctx, tx, model, block.zoom, peaks)
-			if err != nil {
-				return err
-			}
-			pending = append(pending, remaining...)
+		var sweeps errgroup.Group
+		sweeps.SetLimit(min(runtime.GOMAXPROCS(0), maxConcurrentWindowCount))
+		for _, window := range windows {
+			sweeps.Go(func() error { return window.resolveTargets(ctx, model) })
+		}
+		if err := sweeps.Wait(); err != nil {
+			return err
 		}
 	}
-	return nil
+	return saveProminences(ctx, tx, peaks)
 }
 
-func groupByBlock(ctx context.Context, model Terrain, peaks []peak, zoomReduction maptile.Zoom) (map[block][]peak, error) {
-	peaksByBlock := map[block][]peak{}
+// planWindows returns a window for each block that has an unresolved peak.
+func planWindows(ctx context.Context, tx *database.Tx, model Terrain, peaks []*peak, zoomReduction maptile.Zoom) ([]window, error) {
+	peaksByBlock := map[block][]*peak{}
 	for _, peak := range peaks {
+		if peak.isResolved {
+			continue
+		}
 		tile, err := model.FindDeepestTile(ctx, peak.getPoint())
 		if err != nil {
 			return nil, err
@@ -94,25 +104,13 @@ func groupByBlock(ctx context.Context, model Terrain, peaks []peak, zoomReductio
 			peaksByBlock[block] = append(peaksByBlock[block], peak)
 		}
 	}
-	return peaksByBlock, nil
-}
-
-// updateBlock saves the prominence of peaks, and returns those that need a larger window.
-func updateBlock(ctx context.Context, tx *database.Tx, model Terrain, zoom maptile.Zoom, peaks []peak) ([]peak, error) {
-	keyCols, err := sweepWindow(ctx, tx, model, zoom, peaks)
-	if err != nil {
-		return nil, err
-	}
-	prominencesM := make(map[string]*float64, len(peaks))
-	var remaining []peak
-	for _, peak := range peaks {
-		prominencesM[peak.ID] = nil
-		switch col, isOnTerrain := keyCols[peak.ID]; {
-		case isOnTerrain && col.unknownAt == noBoundary:
-			prominencesM[peak.ID] = new(max(0, math.Round(peak.ElevationM-col.elevationM)))
-		case col.unknownAt == windowEdge:
-			remaining = append(remaining, peak)
+	var windows []window
+	for block, targets := range peaksByBlock {
+		window, err := planWindow(ctx, tx, block.zoom, targets)
+		if err != nil {
+			return nil, err
 		}
+		windows = append(windows, window)
 	}
-	return remaining, saveProminences(ctx, tx, prominencesM)
+	return windows, nil
 }

@@ -19,34 +19,31 @@ type keyCol struct {
 
 type regionID int32
 
-const noRegion regionID = 0
-
 const noSummit = -1
 
 // region is connected ground above the sweep's level. Only the fields of a root are current.
 type region struct {
 	parent    regionID
 	reached   boundary
-	cellCount int
-	// highestM is the elevation of the highest summit or unnamed high ground.
-	highestM float64
-	// pendingSummit is the index of the summit at highestM while its key col is undecided.
-	pendingSummit int
+	cellCount int32
+	// highestSummit is an index of the summits, or noSummit.
+	highestSummit int32
+	// highGroundM is the level at which a part of the region first had minHighGroundAreaM2, or 0.
+	highGroundM float64
 }
 
 // regionSet is a union-find forest that decides key cols as its regions merge.
 type regionSet struct {
-	regions []region
-	keyCols []keyCol
+	regions                []region
+	minHighGroundCellCount int32
+	summits                []summit
+	// keyCols holds the decided cols by summit index.
+	keyCols []*keyCol
 }
 
-func newRegionSet(summitCount int) *regionSet {
-	return &regionSet{regions: make([]region, noRegion+1), keyCols: make([]keyCol, summitCount)}
-}
-
-func (s *regionSet) addRegion(highestM float64, summitIndex int) regionID {
+func (s *regionSet) addRegion(summitIndex int) regionID {
 	id := regionID(len(s.regions))
-	s.regions = append(s.regions, region{parent: id, highestM: highestM, pendingSummit: summitIndex})
+	s.regions = append(s.regions, region{parent: id, highestSummit: int32(summitIndex)})
 	return id
 }
 
@@ -58,55 +55,59 @@ func (s *regionSet) findRoot(id regionID) regionID {
 	return id
 }
 
+// extendRegion adds a cell at levelM, which adjoins the boundary reached, and returns the root.
+func (s *regionSet) extendRegion(id regionID, reached boundary, levelM float64) regionID {
+	id = s.findRoot(id)
+	s.absorbRegion(&s.regions[id], region{cellCount: 1, reached: reached, highestSummit: noSummit}, levelM)
+	return id
+}
+
 // mergeRegions joins two regions that meet at levelM, and returns the root.
 func (s *regionSet) mergeRegions(first, second regionID, levelM float64) regionID {
-	higherID, lowerID := s.findRoot(first), s.findRoot(second)
-	if higherID == lowerID {
-		return higherID
+	first, second = s.findRoot(first), s.findRoot(second)
+	rootID, otherID := min(first, second), max(first, second)
+	if rootID != otherID {
+		s.regions[otherID].parent = rootID
+		s.absorbRegion(&s.regions[rootID], s.regions[otherID], levelM)
 	}
-	if s.regions[lowerID].isHigherThan(s.regions[higherID]) {
-		higherID, lowerID = lowerID, higherID
-	}
-	lower := &s.regions[lowerID]
-	lower.parent = higherID
-	s.regions[higherID].cellCount += lower.cellCount
-	s.decideKeyCol(lower, keyCol{elevationM: levelM})
-	if lower.reached != noBoundary {
-		s.markBoundary(higherID, lower.reached)
-	}
-	return higherID
+	return rootID
 }
 
-// isHigherThan breaks a tie by summit index, so that twin summits rank alike in every window.
-func (r region) isHigherThan(other region) bool {
-	return r.highestM > other.highestM || r.highestM == other.highestM && r.pendingSummit < other.pendingSummit
-}
-
-// countCell adds a cell to a region and returns the region's cell count.
-func (s *regionSet) countCell(id regionID) int {
-	root := &s.regions[s.findRoot(id)]
-	root.cellCount++
-	return root.cellCount
-}
-
-// markHighGround records that a region has ground above levelM, whatever summits it holds.
-func (s *regionSet) markHighGround(id regionID, levelM float64) {
-	if root := &s.regions[s.findRoot(id)]; levelM > root.highestM {
-		root.highestM = levelM
-		s.decideKeyCol(root, keyCol{elevationM: levelM})
-	}
-}
-
-func (s *regionSet) markBoundary(id regionID, reached boundary) {
-	root := &s.regions[s.findRoot(id)]
+func (s *regionSet) absorbRegion(root *region, other region, levelM float64) {
+	root.cellCount += other.cellCount
 	// No larger window resolves missingTerrain, so it takes precedence.
-	root.reached = max(root.reached, reached)
-	s.decideKeyCol(root, keyCol{unknownAt: root.reached})
+	root.reached = max(root.reached, other.reached)
+	if other.highGroundM > root.highGroundM {
+		root.highGroundM = other.highGroundM
+	}
+	if root.highGroundM == 0 && root.cellCount >= s.minHighGroundCellCount {
+		root.highGroundM = levelM
+	}
+	if s.isHigher(other.highestSummit, root.highestSummit) {
+		root.highestSummit, other.highestSummit = other.highestSummit, root.highestSummit
+	}
+	if s.isPending(other.highestSummit) {
+		s.keyCols[other.highestSummit] = &keyCol{elevationM: levelM}
+	}
+	if !s.isPending(root.highestSummit) {
+		return
+	}
+	if s.summits[root.highestSummit].isBelowGround(root.highGroundM) {
+		s.keyCols[root.highestSummit] = &keyCol{elevationM: levelM}
+	} else if root.reached != noBoundary {
+		s.keyCols[root.highestSummit] = &keyCol{unknownAt: root.reached}
+	}
 }
 
-func (s *regionSet) decideKeyCol(region *region, col keyCol) {
-	if region.pendingSummit != noSummit {
-		s.keyCols[region.pendingSummit] = col
-		region.pendingSummit = noSummit
+// isHigher breaks a tie by summit index, so that twin summits rank alike in every window.
+func (s *regionSet) isHigher(index, otherIndex int32) bool {
+	if index == noSummit || otherIndex == noSummit {
+		return index != noSummit
 	}
+	differenceM := s.summits[index].elevationM - s.summits[otherIndex].elevationM
+	return differenceM > 0 || differenceM == 0 && index < otherIndex
+}
+
+func (s *regionSet) isPending(summitIndex int32) bool {
+	return summitIndex != noSummit && s.keyCols[summitIndex] == nil
 }

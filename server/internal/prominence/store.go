@@ -12,11 +12,15 @@ import (
 	"toposcope/server/internal/geo"
 )
 
-// peak holds the columns of table peaks that the sweep reads.
+// peak holds the columns of table peaks that the sweep reads, and its result.
 type peak struct {
 	ID         string
 	Lat, Lon   float64
 	ElevationM float64
+
+	// prominenceM is nil for unknown. It is final once isResolved is true.
+	prominenceM *float64
+	isResolved  bool
 }
 
 func (p peak) getPoint() orb.Point {
@@ -24,10 +28,10 @@ func (p peak) getPoint() orb.Point {
 }
 
 // listPeaks returns the peaks on imported terrain within bounds, which can extend beyond ±180°.
-func listPeaks(ctx context.Context, tx *database.Tx, bounds orb.Bound) ([]peak, error) {
-	var peaks []peak
+func listPeaks(ctx context.Context, tx *database.Tx, bounds orb.Bound) ([]*peak, error) {
+	var peaks []*peak
 	for _, part := range geo.NewBBox(bounds).SplitAtAntimeridian() {
-		rows, err := gorm.G[peak](tx.DB).Select("id, lat, lon, elevation_m").
+		rows, err := gorm.G[*peak](tx.DB).Select("id, lat, lon, elevation_m").
 			Where("geom && ST_MakeEnvelope(?, ?, ?, ?, 4326)", part.Left(), part.Bottom(), part.Right(), part.Top()).
 			Where("terrain_elevation_m IS NOT NULL").Order("id").Find(ctx)
 		if err != nil {
@@ -38,8 +42,11 @@ func listPeaks(ctx context.Context, tx *database.Tx, bounds orb.Bound) ([]peak, 
 	return peaks, nil
 }
 
-// saveProminences stores metres, or nil for unknown, by peak ID.
-func saveProminences(ctx context.Context, tx *database.Tx, prominencesM map[string]*float64) error {
+func saveProminences(ctx context.Context, tx *database.Tx, peaks []*peak) error {
+	prominencesM := make(map[string]*float64, len(peaks))
+	for _, peak := range peaks {
+		prominencesM[peak.ID] = peak.prominenceM
+	}
 	encoded, err := json.Marshal(prominencesM)
 	if err != nil {
 		return err

@@ -9,6 +9,7 @@ import (
 	"github.com/paulmach/orb/maptile"
 
 	"toposcope/server/internal/database"
+	"toposcope/server/internal/geo"
 	"toposcope/server/internal/terrain"
 )
 
@@ -18,6 +19,9 @@ const (
 	windowMarginPixels = terrain.TileSize
 	// snapRadiusM covers the offset between a mapped summit and the top in the terrain model.
 	snapRadiusM = 60
+	// maxFlankExcessM is how far a summit can stand above terrain that shows no top. Beyond it, the
+	// summit's position or elevation is wrong, or the model lacks it.
+	maxFlankExcessM = 100
 )
 
 // block is a square of the pixel grid of zoom. The peaks in it share a window.
@@ -31,41 +35,62 @@ func getBlock(point orb.Point, zoom maptile.Zoom) block {
 	return block{zoom: zoom, column: int(x) / blockSizePixels, row: int(y) / blockSizePixels}
 }
 
-// sweepWindow returns the key col of each peak in the window around targets, by peak ID.
-func sweepWindow(ctx context.Context, tx *database.Tx, model Terrain, zoom maptile.Zoom, targets []peak) (map[string]keyCol, error) {
+// window is the terrain around the peaks of a block.
+type window struct {
+	zoom   maptile.Zoom
+	rect   image.Rectangle
+	centre orb.Point
+	// targets receive their prominence. peaks lists every peak in rect.
+	targets []*peak
+	peaks   []*peak
+}
+
+func planWindow(ctx context.Context, tx *database.Tx, zoom maptile.Zoom, targets []*peak) (window, error) {
 	var rect image.Rectangle
 	for _, target := range targets {
 		rect = rect.Union(terrain.GetPixelRect(target.getPoint().Bound(), zoom).Inset(-windowMarginPixels))
-	}
-	raster, err := model.ReadWindow(ctx, zoom, rect)
-	if err != nil {
-		return nil, err
 	}
 	bounds := orb.Bound{
 		Min: terrain.UnprojectPixel(float64(rect.Min.X), float64(rect.Max.Y), zoom),
 		Max: terrain.UnprojectPixel(float64(rect.Max.X), float64(rect.Min.Y), zoom),
 	}
 	peaks, err := listPeaks(ctx, tx, bounds)
-	if err != nil {
-		return nil, err
-	}
+	return window{zoom: zoom, rect: rect, centre: bounds.Center(), targets: targets, peaks: peaks}, err
+}
 
-	var peakIDs []string
+// resolveTargets sets the results of the targets.
+func (w window) resolveTargets(ctx context.Context, model Terrain) error {
+	raster, err := model.ReadWindow(ctx, w.zoom, w.rect)
+	if err != nil {
+		return err
+	}
 	var summits []summit
-	centreLon := bounds.Center().Lon()
-	for _, peak := range peaks {
-		// The window's longitudes are continuous across the antimeridian.
-		point := orb.Point{centreLon + math.Remainder(peak.Lon-centreLon, 360), peak.Lat}
-		if cell, ok := findSummitCell(raster, zoom, point); ok {
-			peakIDs = append(peakIDs, peak.ID)
-			summits = append(summits, summit{cell: cell, elevationM: peak.ElevationM})
+	summitIndexesByID := map[string]int{}
+	for _, peak := range w.peaks {
+		if cell, ok := findSummitCell(raster, w.zoom, geo.UnwrapPoint(peak.getPoint(), w.centre)); ok {
+			summitIndexesByID[peak.ID] = len(summits)
+			summits = append(summits, summit{cell: cell, elevationM: peak.ElevationM, terrainM: float64(raster.GetElevation(cell.X, cell.Y))})
 		}
 	}
-	keyCols := make(map[string]keyCol, len(summits))
-	for index, col := range findKeyCols(raster, terrain.GetPixelSizeM(bounds.Center().Lat(), zoom), summits) {
-		keyCols[peakIDs[index]] = col
+	keyCols := findKeyCols(raster, terrain.GetPixelSizeM(w.centre.Lat(), w.zoom), summits)
+	for _, target := range w.targets {
+		index, isOnTerrain := summitIndexesByID[target.ID]
+		target.isResolved = !isOnTerrain || keyCols[index].unknownAt != windowEdge
+		if isOnTerrain {
+			target.prominenceM = summits[index].getProminenceM(keyCols[index])
+		}
 	}
-	return keyCols, nil
+	return nil
+}
+
+// getProminenceM returns nil where the terrain does not determine the value.
+func (s summit) getProminenceM(col keyCol) *float64 {
+	isAboveFlank := s.terrainM-col.elevationM < 1 && s.elevationM-s.terrainM > maxFlankExcessM
+	// The sweep ends at sea level.
+	if col.unknownAt != noBoundary || isAboveFlank || s.elevationM <= 0 {
+		return nil
+	}
+	return new(max(0, math.Round(s.elevationM-col.elevationM)))
 }
 
 // findSummitCell returns the highest cell within snapRadiusM of point, unless all are missing.

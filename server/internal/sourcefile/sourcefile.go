@@ -6,7 +6,6 @@ import (
 	"archive/tar"
 	"archive/zip"
 	"compress/bzip2"
-	"compress/gzip"
 	"errors"
 	"fmt"
 	"io"
@@ -14,6 +13,8 @@ import (
 	"path/filepath"
 	"slices"
 	"strings"
+
+	"github.com/klauspost/pgzip"
 
 	"toposcope/server/internal/progress"
 )
@@ -67,10 +68,12 @@ func (s Scanner) scanStream(name string, content io.Reader) error {
 	extension := filepath.Ext(name)
 	switch extension {
 	case ".gz":
-		decompressed, err := gzip.NewReader(content)
+		// pgzip decompresses ahead of the parser, on another processor.
+		decompressed, err := pgzip.NewReader(content)
 		if err != nil {
 			return fmt.Errorf("read gzip header: %w", err)
 		}
+		defer decompressed.Close()
 		return s.scanDecompressed(strings.TrimSuffix(name, extension), decompressed)
 	case ".bz2":
 		return s.scanDecompressed(strings.TrimSuffix(name, extension), bzip2.NewReader(content))

@@ -61,7 +61,7 @@ func recordFootprints(ctx context.Context, tx *database.Tx, footprints []Footpri
 		}
 		bounds = append(bounds, box.SplitAtAntimeridian()...)
 	}
-	return geo.MergeBounds(bounds), nil
+	return geo.MergeBounds(bounds, 0), nil
 }
 
 // processConcurrently calls process for each item on every processor, and stops at the first error.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"io"
+	"math/rand/v2"
 	"slices"
 
 	"github.com/paulmach/orb/maptile"
@@ -62,7 +63,10 @@ func (w *layerWriter) addTile(sourceIndex int, tile maptile.Tile) {
 func (w *layerWriter) writeTiles(ctx context.Context, output io.Writer) error {
 	tiling := progress.Start(output, fmt.Sprintf("Tiling terrain with %d m cells", w.layer), len(w.sourceIndexes))
 	for _, tiles := range slices.Backward(w.tilesByZoom[:]) {
+		slices.SortFunc(tiles, compareQuadkeys)
 		for batch := range slices.Chunk(tiles, taskBatchSize) {
+			// Concurrent tasks for neighbouring tiles would wait for the same read of the source.
+			rand.Shuffle(len(batch), func(a, b int) { batch[a], batch[b] = batch[b], batch[a] })
 			if err := w.writeBatch(ctx, batch, tiling); err != nil {
 				return err
 			}

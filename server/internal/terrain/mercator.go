@@ -1,6 +1,7 @@
 package terrain
 
 import (
+	"cmp"
 	"image"
 	"math"
 
@@ -80,4 +81,9 @@ func listTileOverlaps(rect image.Rectangle, zoom maptile.Zoom) []tileOverlap {
 
 func getTileAt(point orb.Point, zoom maptile.Zoom) maptile.Tile {
 	return listTileOverlaps(GetPixelRect(point.Bound(), zoom), zoom)[0].tile
+}
+
+// compareQuadkeys orders neighbouring tiles together, so that they share cached data.
+func compareQuadkeys(a, b maptile.Tile) int {
+	return cmp.Compare(a.Quadkey(), b.Quadkey())
 }

@@ -55,7 +55,7 @@ func (r *Raster) HasMissingCell() bool {
 // hasData reports whether any cell of rect, which lies inside Rect, has an elevation.
 func (r *Raster) hasData(rect image.Rectangle) bool {
 	for y := rect.Min.Y; y < rect.Max.Y; y++ {
-		if slices.ContainsFunc(r.getRow(rect, y), func(elevationM float32) bool { return !IsMissing(elevationM) }) {
+		if slices.ContainsFunc(r.GetRow(rect, y), func(elevationM float32) bool { return !IsMissing(elevationM) }) {
 			return true
 		}
 	}
@@ -66,8 +66,8 @@ func (r *Raster) hasData(rect image.Rectangle) bool {
 func (r *Raster) overlayRaster(source *Raster) {
 	overlap := r.Rect.Intersect(source.Rect)
 	for y := overlap.Min.Y; y < overlap.Max.Y; y++ {
-		row := r.getRow(overlap, y)
-		for column, elevationM := range source.getRow(overlap, y) {
+		row := r.GetRow(overlap, y)
+		for column, elevationM := range source.GetRow(overlap, y) {
 			if !IsMissing(elevationM) {
 				row[column] = elevationM
 			}
@@ -75,7 +75,8 @@ func (r *Raster) overlayRaster(source *Raster) {
 	}
 }
 
-func (r *Raster) getRow(rect image.Rectangle, y int) []float32 {
+// GetRow returns the cells of row y of rect, which lies inside Rect.
+func (r *Raster) GetRow(rect image.Rectangle, y int) []float32 {
 	return r.ElevationsM[r.GetIndex(rect.Min.X, y):][:rect.Dx()]
 }
 

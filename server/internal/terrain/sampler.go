@@ -1,7 +1,6 @@
 package terrain
 
 import (
-	"cmp"
 	"context"
 	"image"
 	"maps"
@@ -51,8 +50,6 @@ func (s *Sampler) SampleElevations(ctx context.Context, points []orb.Point) ([]f
 		indexesByTile[tile] = append(indexesByTile[tile], index)
 	}
 	elevationsM := make([]float64, len(points))
-	// Quadkey order visits neighbouring tiles together, while they are cached.
-	compareQuadkeys := func(a, b maptile.Tile) int { return cmp.Compare(a.Quadkey(), b.Quadkey()) }
 	for _, tile := range slices.SortedFunc(maps.Keys(indexesByTile), compareQuadkeys) {
 		for _, index := range indexesByTile[tile] {
 			elevationM, err := s.sampleElevation(ctx, points[index], tile.Z)

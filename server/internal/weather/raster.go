@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"encoding/binary"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"os"
@@ -66,13 +65,9 @@ func openSnowRaster(ctx context.Context, path string, options SnowImportOptions)
 }
 
 func readRasterInfo(ctx context.Context, path string) (rasterInfo, error) {
-	output, err := gdal.Run(ctx, "gdalinfo", "-json", path)
+	info, err := gdal.ReadInfo[rasterInfo](ctx, path)
 	if err != nil {
 		return rasterInfo{}, err
-	}
-	var info rasterInfo
-	if err := json.Unmarshal(output, &info); err != nil {
-		return rasterInfo{}, fmt.Errorf("decode gdalinfo output: %w", err)
 	}
 	if len(info.Bands) != 1 {
 		return rasterInfo{}, fmt.Errorf("raster has %d bands, expected 1: select one with gdal_translate", len(info.Bands))

@@ -7,6 +7,7 @@ import (
 	"io"
 	"strings"
 
+	"github.com/paulmach/orb"
 	"gorm.io/gorm"
 
 	"toposcope/server/internal/catalog"
@@ -93,15 +94,24 @@ func storeItems(ctx context.Context, tx *database.Tx) error {
 	if err := tx.Exec(replaceItemsSQL).Error; err != nil {
 		return err
 	}
-	bounds, err := catalog.QueryBounds(tx, listAffectedPeaksSQL)
-	if err != nil || bounds == nil {
+	extents, err := catalog.QuerySeparateBounds(tx, listAffectedPeaksSQL)
+	if err != nil {
 		return err
 	}
-	if err := catalog.ApplyWikidata(tx, *bounds); err != nil {
+	for _, bounds := range extents {
+		if err := refreshSummits(ctx, tx, bounds); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func refreshSummits(ctx context.Context, tx *database.Tx, bounds orb.Bound) error {
+	if err := catalog.ApplyWikidata(tx, bounds); err != nil {
 		return err
 	}
-	if err := catalog.RefreshAreas(tx, *bounds); err != nil {
+	if err := catalog.RefreshAreas(tx, bounds); err != nil {
 		return err
 	}
-	return catalog.RefreshRanking(ctx, tx, *bounds)
+	return catalog.RefreshRanking(ctx, tx, bounds)
 }

@@ -2,31 +2,23 @@ package demfile
 
 import (
 	"archive/zip"
-	"errors"
 	"fmt"
 	"io"
-	"os"
 	"path"
 	"path/filepath"
 	"slices"
 	"strings"
+
+	"toposcope/server/internal/sourcefile"
 )
 
 var archivedRasterExtensions = []string{".hgt", ".tif", ".tiff", ".asc", ".bil", ".img", ".dem", ".dt1", ".dt2"}
 
 // listRasterPaths returns the paths under which GDAL reads the rasters in a file.
 func listRasterPaths(filePath string) ([]string, error) {
-	// GDAL cannot take an absolute path for an option or a driver prefix.
-	filePath, err := filepath.Abs(filePath)
+	filePath, err := sourcefile.ResolvePath(filePath)
 	if err != nil {
 		return nil, err
-	}
-	info, err := os.Stat(filePath)
-	if err != nil {
-		return nil, errors.Unwrap(err)
-	}
-	if info.Size() == 0 {
-		return nil, errors.New("the file is empty")
 	}
 	switch strings.ToLower(filepath.Ext(filePath)) {
 	case ".zip":

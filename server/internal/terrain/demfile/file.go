@@ -8,9 +8,10 @@ import (
 	"path/filepath"
 
 	"github.com/paulmach/orb"
-	"github.com/paulmach/orb/geo"
+	orbgeo "github.com/paulmach/orb/geo"
 
 	"toposcope/server/internal/gdal"
+	"toposcope/server/internal/geo"
 	"toposcope/server/internal/terrain"
 )
 
@@ -36,7 +37,7 @@ func (d workDirectory) newPath(extension string) string {
 
 func openRasterFile(ctx context.Context, directory workDirectory, name, path string) (rasterFile, error) {
 	// -mm reads every cell, so a truncated file fails before any tile is built.
-	info, err := readRasterInfo(ctx, path, "-mm")
+	info, err := gdal.ReadInfo[rasterInfo](ctx, path, "-mm")
 	if err != nil {
 		return rasterFile{}, err
 	}
@@ -66,7 +67,7 @@ func createView(ctx context.Context, directory workDirectory, path string, info 
 	if _, err := gdal.Run(ctx, "gdalwarp", "-q", "-r", "cubic", "-dstnodata", noDataValue, unscaledPath, northUpPath); err != nil {
 		return "", rasterInfo{}, err
 	}
-	info, err = readRasterInfo(ctx, northUpPath)
+	info, err = gdal.ReadInfo[rasterInfo](ctx, northUpPath)
 	return northUpPath, info, err
 }
 
@@ -88,9 +89,8 @@ func measureRaster(ctx context.Context, path string, info rasterInfo) (bounds or
 	bounds = centre.Bound()
 	for _, point := range points {
 		if gdal.IsTransformed(point) {
-			// Longitudes stay continuous across the antimeridian.
-			bounds = bounds.Extend(orb.Point{centre.Lon() + math.Remainder(point.Lon()-centre.Lon(), 360), point.Lat()})
+			bounds = bounds.Extend(geo.UnwrapPoint(point, centre))
 		}
 	}
-	return bounds, geo.DistanceHaversine(centre, points[1]), nil
+	return bounds, orbgeo.DistanceHaversine(centre, points[1]), nil
 }

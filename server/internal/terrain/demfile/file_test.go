@@ -22,7 +22,7 @@ func TestOpenSourcesRefusesAFileThatIsNoRaster(t *testing.T) {
 		content       []byte
 		expectedCause string
 	}{
-		"empty.tif":   {nil, "the file is empty"},
+		"empty.tif":   {nil, "file is empty"},
 		"text.tif":    {[]byte("plain text"), "not recognized as"},
 		"corrupt.zip": {[]byte("plain text"), "not a valid zip file"},
 		"feed.zip":    {buildArchive(t, "stops.txt", nil), "the archive has no entry ending in .hgt"},

@@ -4,14 +4,12 @@ package demfile
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"io"
 	"os"
 	"runtime"
 	"slices"
 
-	"github.com/paulmach/orb"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
@@ -56,25 +54,17 @@ func (i Importer) ImportFiles(ctx context.Context, paths []string, attribution s
 		if err != nil {
 			return err
 		}
-		return i.refreshCatalog(ctx, tx, areas)
+		task := progress.Start(i.Output, "Updating summits", progress.UnknownTotal)
+		if err := catalog.Refresh(ctx, tx, terrain.NewSampler(tx.DB, i.Objects), areas...); err != nil {
+			return err
+		}
+		task.Finish()
+		return nil
 	})
 	if err != nil {
 		return err
 	}
-	return errors.Join(catalog.VacuumTables(ctx, i.DB), i.Objects.DeleteObjectsWithPrefix(ctx, checkpointPrefix))
-}
-
-func (i Importer) refreshCatalog(ctx context.Context, tx *database.Tx, areas []orb.Bound) error {
-	sampler := terrain.NewSampler(tx.DB, i.Objects)
-	task := progress.Start(i.Output, "Updating summits", len(areas))
-	for _, bounds := range areas {
-		if err := catalog.Refresh(ctx, tx, sampler, bounds); err != nil {
-			return err
-		}
-		task.Add(1)
-	}
-	task.Finish()
-	return nil
+	return i.Objects.DeleteObjectsWithPrefix(ctx, checkpointPrefix)
 }
 
 func openSources(ctx context.Context, directory workDirectory, paths []string, output io.Writer) ([]terrain.Source, error) {

@@ -2,15 +2,13 @@ package demfile
 
 import (
 	"cmp"
-	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"math"
 	"regexp"
 	"strings"
 
-	"toposcope/server/internal/gdal"
+	"github.com/paulmach/orb"
 )
 
 const (
@@ -45,18 +43,6 @@ type rasterInfo struct {
 	}
 }
 
-func readRasterInfo(ctx context.Context, path string, options ...string) (rasterInfo, error) {
-	output, err := gdal.Run(ctx, "gdalinfo", append(options, "-json", "-nomd", path)...)
-	if err != nil {
-		return rasterInfo{}, err
-	}
-	var info rasterInfo
-	if err := json.Unmarshal(output, &info); err != nil {
-		return rasterInfo{}, fmt.Errorf("decode gdalinfo output: %w", err)
-	}
-	return info, nil
-}
-
 func (i rasterInfo) checkElevationModel() error {
 	switch {
 	case len(i.Bands) != 1:
@@ -86,6 +72,16 @@ func (i rasterInfo) getMetresPerUnit() (float64, error) {
 
 func (i rasterInfo) isNorthUp() bool {
 	return i.GeoTransform[2] == 0 && i.GeoTransform[4] == 0 && i.GeoTransform[5] < 0
+}
+
+// getLonLatBounds returns the outer edges of a north-up raster in WGS 84, and nil for other coordinates.
+func (i rasterInfo) getLonLatBounds() *orb.Bound {
+	if !strings.HasSuffix(i.CoordinateSystem.WKT, `ID["EPSG",4326]]`) {
+		return nil
+	}
+	west, north := i.GeoTransform[0], i.GeoTransform[3]
+	east, south := west+float64(i.Size[0])*i.GeoTransform[1], north+float64(i.Size[1])*i.GeoTransform[5]
+	return &orb.Bound{Min: orb.Point{west, south}, Max: orb.Point{east, north}}
 }
 
 // getGridKey is equal for rasters whose cells lie on one grid.

@@ -7,6 +7,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/paulmach/orb"
+
 	"toposcope/server/internal/gdal"
 	"toposcope/server/internal/terrain"
 )
@@ -29,6 +31,8 @@ type mosaicReader struct {
 	Path          string
 	Extent        image.Rectangle
 	MetresPerUnit float64
+	// LonLatBounds is nil unless the cells are evenly spaced in WGS 84 longitude and latitude.
+	LonLatBounds *orb.Bound
 }
 
 // groupByGrid keeps the order of files.
@@ -60,11 +64,14 @@ func buildMosaic(ctx context.Context, directory workDirectory, files []rasterFil
 	if err != nil {
 		return nil, err
 	}
-	info, err := readRasterInfo(ctx, path)
+	info, err := gdal.ReadInfo[rasterInfo](ctx, path)
 	if err != nil {
 		return nil, err
 	}
-	reader := mosaicReader{Path: path, Extent: image.Rect(0, 0, info.Size[0], info.Size[1]), MetresPerUnit: files[0].metresPerUnit}
+	reader := mosaicReader{
+		Path: path, Extent: image.Rect(0, 0, info.Size[0], info.Size[1]),
+		MetresPerUnit: files[0].metresPerUnit, LonLatBounds: info.getLonLatBounds(),
+	}
 	result := &mosaic{mosaicReader: reader, files: files, directory: directory}
 	return result, result.reduceResolution(ctx)
 }

@@ -2,17 +2,14 @@ package demfile
 
 import (
 	"context"
-	"encoding/binary"
-	"fmt"
 	"image"
 	"math"
-	"os"
-	"path/filepath"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/maptile"
 
 	"toposcope/server/internal/gdal"
+	"toposcope/server/internal/geo"
 	"toposcope/server/internal/terrain"
 )
 
@@ -20,8 +17,6 @@ const (
 	meshSegmentCount = 16
 	meshSize         = meshSegmentCount + 1
 	meshStepPixels   = float64(terrain.TileSize-1) / meshSegmentCount
-	// A lower value is NoData, declared or not, such as −9999 or −32768.
-	minCellValue = -9000
 )
 
 // ReadTile interpolates in the mosaic's own grid. gdalwarp would flatten the outermost half cell,
@@ -49,49 +44,6 @@ func (m *mosaicReader) ReadTile(ctx context.Context, tile maptile.Tile) (*terrai
 	}), nil
 }
 
-// readFilledCells reads a margin that holds the whole of any void that reaches into window, so
-// every tile fills a void alike.
-func (m *mosaicReader) readFilledCells(ctx context.Context, window image.Rectangle) (*terrain.Raster, error) {
-	cells, err := m.readCells(ctx, window.Inset(-maxVoidSpanCells).Intersect(m.Extent))
-	if err != nil {
-		return nil, err
-	}
-	fillVoids(cells, window)
-	return cells, nil
-}
-
-func (m *mosaicReader) readCells(ctx context.Context, window image.Rectangle) (*terrain.Raster, error) {
-	outputDirectory, err := os.MkdirTemp("", "toposcope-cells-")
-	if err != nil {
-		return nil, err
-	}
-	defer os.RemoveAll(outputDirectory)
-	outputPath := filepath.Join(outputDirectory, "cells.raw")
-	arguments := gdal.FormatOption("-srcwin", window.Min.X, window.Min.Y, window.Dx(), window.Dy())
-	if _, err := gdal.Run(ctx, "gdal_translate", append(arguments, "-q", "-of", "ENVI", m.Path, outputPath)...); err != nil {
-		return nil, err
-	}
-	content, err := os.ReadFile(outputPath)
-	if err != nil {
-		return nil, err
-	}
-	cells := terrain.NewRaster(window)
-	if _, err := binary.Decode(content, binary.NativeEndian, cells.ElevationsM); err != nil {
-		return nil, fmt.Errorf("decode cells %v: %w", window, err)
-	}
-	for index, value := range cells.ElevationsM {
-		cells.ElevationsM[index] = convertToElevation(value, m.MetresPerUnit)
-	}
-	return cells, nil
-}
-
-func convertToElevation(value float32, metresPerUnit float64) float32 {
-	if value < minCellValue {
-		return terrain.Missing
-	}
-	return value * float32(metresPerUnit)
-}
-
 // mesh holds the cell positions of meshSize × meshSize evenly spaced pixel centres of a tile.
 type mesh []orb.Point
 
@@ -104,7 +56,24 @@ func (m *mosaicReader) projectMesh(ctx context.Context, tile maptile.Tile) (mesh
 			points = append(points, terrain.UnprojectPixel(x+0.5, y+0.5, tile.Z))
 		}
 	}
-	return gdal.ConvertLonLatToCells(ctx, m.Path, points)
+	return m.convertLonLatToCells(ctx, points)
+}
+
+// convertLonLatToCells starts GDAL only for a projected mosaic.
+func (m *mosaicReader) convertLonLatToCells(ctx context.Context, points []orb.Point) ([]orb.Point, error) {
+	bounds := m.LonLatBounds
+	if bounds == nil {
+		return gdal.ConvertLonLatToCells(ctx, m.Path, points)
+	}
+	positions := make([]orb.Point, len(points))
+	for index, point := range points {
+		point = geo.UnwrapPoint(point, bounds.Center())
+		positions[index] = orb.Point{
+			(point.Lon() - bounds.Left()) / (bounds.Right() - bounds.Left()) * float64(m.Extent.Dx()),
+			(bounds.Top() - point.Lat()) / (bounds.Top() - bounds.Bottom()) * float64(m.Extent.Dy()),
+		}
+	}
+	return positions, nil
 }
 
 func (m mesh) getCellRect() image.Rectangle {

@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"log/slog"
 	"os"
+	"path/filepath"
 	"slices"
 	"strings"
 
@@ -80,6 +81,10 @@ func (s *queueScheduler) buildPayload(task terrain.TileTask) tilePayload {
 }
 
 func (s *queueScheduler) OfferTasks(ctx context.Context, tasks []terrain.TileTask) error {
+	// A new batch lies in another part of the sources.
+	if err := deleteChunks(filepath.Dir(s.manifestPath)); err != nil {
+		return err
+	}
 	for _, task := range slices.Backward(tasks) {
 		payload := s.buildPayload(task)
 		if err := s.queue.EnqueueTask(ctx, tileTaskType, payload, asynq.TaskID(payload.getTaskID()), asynq.MaxRetry(0)); err != nil {
