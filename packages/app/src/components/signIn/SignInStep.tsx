@@ -24,7 +24,7 @@ export function SignInStep({ title, message, children, ...screenProps }: SignInS
         {!isShortScreen && (
           <>
             <View aria-hidden style={styles.illustration}>
-              <SummitIllustration minSkyHeight={52} />
+              <SummitIllustration minSkyHeight={42} />
             </View>
             <Text variant="title" role="heading">
               {title}
@@ -41,7 +41,7 @@ export function SignInStep({ title, message, children, ...screenProps }: SignInS
 const styles = StyleSheet.create({
   introduction: { gap: spacing.xs },
   illustration: {
-    height: 104,
+    height: 88,
     marginBottom: spacing.md,
     overflow: "hidden",
     borderRadius: radii.card,

@@ -30,6 +30,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so it can also cover the padding for it.
+      keyboardVerticalOffset={spacing.lg - bottomPadding.paddingBottom}
       style={[styles.screen, { paddingTop: insets.top }]}
       testID={testID}
     >
