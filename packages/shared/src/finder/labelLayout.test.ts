@@ -88,6 +88,20 @@ describe("label selection", () => {
     expect(getVisibleIds(layOutPose(peaks))).toEqual(["main"]);
   });
 
+  it("prefers a near peak to a more important one on the horizon", () => {
+    const nearPeak = buildPeak({ id: "near", importance: 0.55, distanceM: 1300 });
+    const distantPeak = buildPeak({ id: "distant", importance: 0.7, distanceM: 50_000 });
+
+    expect(selectLabelledPeaks([distantPeak, nearPeak], 570, 24)).toEqual([nearPeak]);
+  });
+
+  it("prefers a peak on the horizon to a near hill far below it", () => {
+    const hill = buildPeak({ id: "hill", distanceM: 3000, altitudeDeg: -15 });
+    const distantPeak = buildPeak({ id: "distant", distanceM: 50_000 });
+
+    expect(selectLabelledPeaks([hill, distantPeak], 570, 24)).toEqual([distantPeak]);
+  });
+
   it("prefers the higher of two equally important peaks", () => {
     const peaks = [
       buildPeak({ id: "a", elevationM: 2400 }),

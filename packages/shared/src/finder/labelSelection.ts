@@ -11,10 +11,18 @@ export const MAX_LABEL_COUNT = 30;
 export const MIN_SPACING_SCALE = 0.95;
 
 const LABEL_GAP_PX = 2;
+/** In units of importance, for a tenth of the distance and for a degree of altitude. */
+const NEARNESS_WEIGHT = 0.12;
+const ALTITUDE_WEIGHT = 0.02;
+
+/** A mountain that fills the view outranks a more important one that is a speck beside it. */
+function getPriority({ importance, distanceM, altitudeDeg }: VisiblePeak): number {
+  return importance - NEARNESS_WEIGHT * Math.log10(distanceM) + ALTITUDE_WEIGHT * altitudeDeg;
+}
 
 /** The tie-breakers make the order independent of the input order. */
 function compareByPriority(a: VisiblePeak, b: VisiblePeak): number {
-  return b.importance - a.importance || b.elevationM - a.elevationM || (a.id < b.id ? -1 : 1);
+  return getPriority(b) - getPriority(a) || b.elevationM - a.elevationM || (a.id < b.id ? -1 : 1);
 }
 
 /** Returns the least distance between the axes of two labels whose azimuths differ by `angleDeg`. */
