@@ -149,7 +149,9 @@ export function FinderView({ viewpoint, modeControl, title, timeZone }: FinderVi
             alignmentOutcome={alignment.outcome}
             usesCompass={isActive && usesCompass}
           />
-          {lockedPeakCount > 0 && <UnlockPeaksChip lockedPeakCount={lockedPeakCount} />}
+          {lockedPeakCount > 0 && (
+            <UnlockPeaksChip tone="floating" lockedPeakCount={lockedPeakCount} />
+          )}
         </FinderHeader>
 
         <View style={[styles.corner, { bottom: insets.bottom }]} onLayout={onLayout.corner}>

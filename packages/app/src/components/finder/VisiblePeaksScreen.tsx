@@ -59,7 +59,9 @@ function VisiblePeakList({ panorama, onSelect }: PeakListRequest) {
         keyExtractor={(peak) => peak.id}
         renderItem={({ item }) => <VisiblePeakRow peak={item} onPress={() => selectPeak(item)} />}
         ListHeaderComponent={
-          lockedPeakCount > 0 ? <UnlockPeaksChip lockedPeakCount={lockedPeakCount} /> : null
+          lockedPeakCount > 0 ? (
+            <UnlockPeaksChip tone="success" lockedPeakCount={lockedPeakCount} />
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { useLimitTexts } from "../../hooks/entitlement/useLimitTexts";
 import { useAccessGate } from "../../hooks/useAccessGate";
-import { Chip } from "../ui";
+import { Chip, type ChipTone } from "../ui";
 
 export function Unlock3dChip() {
   const { t } = useTranslation();
@@ -22,14 +22,19 @@ export function Unlock3dChip() {
   );
 }
 
-export function UnlockPeaksChip({ lockedPeakCount }: { lockedPeakCount: number }) {
+interface UnlockPeaksChipProps {
+  lockedPeakCount: number;
+  tone: ChipTone;
+}
+
+export function UnlockPeaksChip({ lockedPeakCount, tone }: UnlockPeaksChipProps) {
   const { t } = useTranslation();
   const { radius } = useLimitTexts();
   const requestAccess = useAccessGate();
 
   return (
     <Chip
-      tone="floating"
+      tone={tone}
       icon="lock-closed"
       label={t("paywall.locks.peaks", { count: lockedPeakCount, radius })}
       onPress={() => void requestAccess({ feature: "distantPeaks" })}

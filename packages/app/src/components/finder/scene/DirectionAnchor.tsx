@@ -11,11 +11,19 @@ const TOP_CLEARANCE = 12;
 interface DirectionAnchorProps extends SceneCamera {
   direction: Direction;
   insets: ControlInsets;
+  isAboveLabels?: boolean;
   children: ReactNode;
 }
 
 /** Centres `children` on a direction, level with the horizon. They hide beneath the header. */
-export function DirectionAnchor({ direction, pose, lens, insets, children }: DirectionAnchorProps) {
+export function DirectionAnchor({
+  direction,
+  pose,
+  lens,
+  insets,
+  isAboveLabels,
+  children,
+}: DirectionAnchorProps) {
   const { azimuthDeg, altitudeDeg } = direction;
   // Stays null off the screen, so that the style is not evaluated.
   const frame = useDerivedValue(() => {
@@ -32,7 +40,7 @@ export function DirectionAnchor({ direction, pose, lens, insets, children }: Dir
   });
 
   return (
-    <Animated.View aria-hidden style={[styles.anchor, style]}>
+    <Animated.View aria-hidden style={[styles.anchor, isAboveLabels && styles.aboveLabels, style]}>
       {children}
     </Animated.View>
   );
@@ -49,4 +57,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     pointerEvents: "none",
   },
+  aboveLabels: { zIndex: 1 },
 });

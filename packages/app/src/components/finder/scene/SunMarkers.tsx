@@ -43,7 +43,7 @@ export function SunMarkers({ sunDay, ...anchorProps }: SunMarkersProps) {
     const isHour =
       sunDay.path.hours.includes(position) && !sunDay.path.crossings.includes(position);
     return (
-      <DirectionAnchor key={index} direction={position} {...anchorProps}>
+      <DirectionAnchor key={index} direction={position} isAboveLabels={!isHour} {...anchorProps}>
         <View style={[styles.dot, position === sunDay.currentPosition && styles.sun]} />
         <View style={[styles.label, isHour && styles.hourLabel]}>
           <Text
