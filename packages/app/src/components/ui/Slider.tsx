@@ -52,7 +52,6 @@ export function Slider({
   const [width, setWidth] = useState(0);
   const travel = Math.max(1, width - THUMB_SIZE);
   const range = Math.max(max - min, step);
-  const originOffset = ((origin - min) / range) * travel;
 
   // While dragging, the thumb follows the finger on the UI thread, whatever React is rendering.
   const dragOffset = useSharedValue<number | null>(null);
@@ -92,9 +91,9 @@ export function Slider({
   const tap = Gesture.Tap().onStart(({ x }) => scheduleOnRN(handleTouch, x, true));
 
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbOffset.get() }] }));
+  const fillStart = (width * (origin - min)) / (max - min || 1);
   const fillStyle = useAnimatedStyle(() => {
     const thumbCenter = thumbOffset.get() + THUMB_SIZE / 2;
-    const fillStart = origin === min ? 0 : originOffset + THUMB_SIZE / 2;
     return { left: Math.min(fillStart, thumbCenter), width: Math.abs(thumbCenter - fillStart) };
   });
 
