@@ -1,4 +1,4 @@
-import { getTileAt, getTileBbox, listTilesInBbox } from ".";
+import { getTileAt, getTileBbox, listTilesAround, listTilesInBbox } from ".";
 
 it("returns the tile that contains a point", () => {
   expect(getTileAt({ lat: 47.3128, lon: 11.3863 }, 9)).toEqual({ z: 9, x: 272, y: 179 });
@@ -17,4 +17,13 @@ it("lists the tiles on both sides of the antimeridian", () => {
 
 it("lists each tile of the whole world once", () => {
   expect(listTilesInBbox([-180, -90, 180, 90], 2)).toHaveLength(16);
+});
+
+it("lists a tile that two points share once", () => {
+  const points = [
+    { lat: 47.3, lon: 11.4 },
+    { lat: 47.31, lon: 11.41 },
+  ];
+
+  expect(listTilesAround(points, 100, 9)).toEqual([{ z: 9, x: 272, y: 179 }]);
 });

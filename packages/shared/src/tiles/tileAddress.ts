@@ -1,4 +1,4 @@
-import { fromMercator, toMercator, type Bbox, type LatLon } from "../geo";
+import { getCircleBbox, fromMercator, toMercator, type Bbox, type LatLon } from "../geo";
 
 export interface TileAddress {
   z: number;
@@ -37,4 +37,10 @@ export function listTilesInBbox([west, south, east, north]: Bbox, z: number): Ti
     }
   }
   return tiles;
+}
+
+/** Lists each tile within about `radiusM` of any of `points` once. */
+export function listTilesAround(points: LatLon[], radiusM: number, z: number): TileAddress[] {
+  const addresses = points.flatMap((point) => listTilesInBbox(getCircleBbox(point, radiusM), z));
+  return [...new Map(addresses.map((address) => [formatTileKey(address), address])).values()];
 }

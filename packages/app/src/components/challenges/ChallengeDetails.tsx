@@ -1,10 +1,12 @@
 import type { Challenge } from "@toposcope/shared/api";
+import { SUMMIT_RADIUS_M } from "@toposcope/shared/tracking";
 import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 
 import { getRemainingTime, listTargets } from "../../challenges/challengeStatus";
 import { useLeaderboard } from "../../hooks/challenges/useStandings";
 import { useSyncQueue } from "../../hooks/challenges/useSyncQueue";
+import { useCatalogPreload } from "../../hooks/search/useCatalogPreload";
 import { useNow } from "../../hooks/useNow";
 import { useUser } from "../../hooks/useUser";
 import { Banner } from "../ui";
@@ -25,6 +27,8 @@ export function ChallengeDetails({ challenge }: { challenge: Challenge }) {
   const targets = listTargets(challenge, leaderboard?.ownProgress.climbs ?? [], items);
   const remainingTime = getRemainingTime(challenge, now);
   const isClosed = remainingTime === null;
+  // With these tiles, a target is verified on its summit even without signal.
+  useCatalogPreload(isClosed ? [] : challenge.peaks, 2 * SUMMIT_RADIUS_M);
 
   return (
     <>

@@ -4,7 +4,7 @@ import { useSettledMapCenter } from "./useSettledMapCenter";
 
 /** Keeps the viewed area and the user's surroundings searchable offline. A child of `TerrainMap`. */
 export function CatalogPreloader() {
-  useCatalogPreload(useSettledMapCenter());
-  useCatalogPreload(usePosition().position);
+  useCatalogPreload([useSettledMapCenter()]);
+  useCatalogPreload([usePosition().position]);
   return null;
 }

@@ -59,7 +59,7 @@ export function useSearch(query: string, origin: LatLon | null): SearchResults {
 /** Lists what is stored around `origin` at once, and again when missing tiles have loaded. */
 export function useNearbyEntries(origin: LatLon | null) {
   const { mapDatabase } = useAppData();
-  const preload = useCatalogPreload(origin);
+  const preload = useCatalogPreload([origin]);
   const { data, isFetching } = useQuery({
     queryKey: ["search", "nearby", origin && coarsenPosition(origin), preload.isLoading],
     queryFn: origin ? () => listNearbyEntries(mapDatabase, origin) : skipToken,
