@@ -14,7 +14,7 @@
 
 .flyover .ahead-casing {
   stroke-width: 4.5;
-  stroke-opacity: 0.35;
+  stroke-opacity: 0.8;
 }
 
 .flyover .ahead {

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { FlyoverSubject } from "../../hooks/flyover/useFlyoverSubject";
 import { usePlayback } from "../../hooks/flyover/usePlayback";
 import { useFormat } from "../../hooks/useFormat";
+import { useMapLayers } from "../../stores/mapStore";
 import { createStyles, radii, shadows, sizes, spacing } from "../../theme";
 import { createCamera, MapPlaceholder, TerrainMap } from "../map";
 import { Skeleton, StatRow } from "../ui";
@@ -14,12 +15,16 @@ import { ExportControls } from "./ExportControls";
 import { FlyoverHeader } from "./FlyoverHeader";
 import { PlaybackControls } from "./PlaybackControls";
 
+/** These overlays mean nothing without their legends, for which the screen has no room. */
+const HIDDEN_LAYERS = { steepness: false, snowDepth: false };
+
 export function FlyoverView({ subject }: { subject: FlyoverSubject }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const layers = useMapLayers();
   const { path, lineStyle } = subject;
   const playback = usePlayback(path.durationS);
   const flyover = useMemo(() => ({ path, lineStyle }), [lineStyle, path]);
@@ -30,6 +35,7 @@ export function FlyoverView({ subject }: { subject: FlyoverSubject }) {
     <View style={styles.screen} testID="flyover-screen">
       <TerrainMap
         is3d
+        layers={{ ...layers, ...HIDDEN_LAYERS }}
         initialCamera={createCamera(path.keyframes[0]!)}
         padding={{ top: insets.top + spacing.sm + sizes.mapButton, bottom: radii.sheet }}
         flyover={flyover}

@@ -2,6 +2,7 @@ import type { Bbox } from "@toposcope/shared/geo";
 import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
 
+import { useFreeStorageBytes } from "../../hooks/regions/useFreeStorageBytes";
 import { useRegionCommand } from "../../hooks/regions/useRegionCommand";
 import { useRegionEstimate } from "../../hooks/regions/useRegionEstimate";
 import { useAccessGate } from "../../hooks/useAccessGate";
@@ -11,7 +12,6 @@ import { MAX_REGION_SIDE_M } from "../../regions/selection";
 import { Banner, Button, ErrorBanner, SheetPanel } from "../ui";
 import { EstimateContents, EstimateHeading } from "./EstimateSummary";
 import { formatRegionName } from "./regionText";
-import { useFreeStorageBytes } from "./useFreeStorageBytes";
 
 interface EstimatePanelProps {
   bbox: Bbox;

@@ -35,7 +35,7 @@ export function EstimateHeading({
         </Text>
         <Text variant="caption" testID="regions-dimensions">
           {joinFacts([
-            formatDimensions(bbox, format.unitSystem).text,
+            formatDimensions(bbox, format.unitSystem),
             t("regions.free", { size: format.bytes(freeBytes).text }),
           ])}
         </Text>

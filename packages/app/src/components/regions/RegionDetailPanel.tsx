@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useRegionActions } from "../../hooks/regions/useRegionActions";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
 import { isDownloadActive, type OfflineRegion } from "../../regions/region";
@@ -10,7 +11,6 @@ import { Banner, Button, ButtonRow, Card, ConfirmDialog, SheetPanel, Text } from
 import { RegionRow } from "./RegionRow";
 import { formatDimensions } from "./regionText";
 import { RenameRegionButton } from "./RenameRegionButton";
-import { useRegionActions } from "./useRegionActions";
 
 interface RegionDetailPanelProps {
   region: OfflineRegion;
@@ -67,7 +67,7 @@ function RegionFacts({ region }: { region: OfflineRegion }) {
     updatedAt ? formatAge(updatedAt, now) : t("regions.details.notDownloaded");
 
   const facts = [
-    [t("regions.details.area"), formatDimensions(region.bbox, unitSystem).text],
+    [t("regions.details.area"), formatDimensions(region.bbox, unitSystem)],
     [t("regions.details.mapUpdated"), formatUpdate(region.updatedAt)],
     [t("regions.details.conditionsUpdated"), formatUpdate(region.conditionsUpdatedAt)],
   ];

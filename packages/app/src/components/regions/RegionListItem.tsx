@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useRegionActions } from "../../hooks/regions/useRegionActions";
 import { isDownloadActive, type OfflineRegion } from "../../regions/region";
 import { spacing } from "../../theme";
 import { ConfirmDialog, IconButton } from "../ui";
 import { RegionRow } from "./RegionRow";
-import { useRegionActions } from "./useRegionActions";
 
 /** A region's row with the buttons that its state allows. */
 export function RegionListItem({

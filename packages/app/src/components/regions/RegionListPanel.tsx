@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useFreeStorageBytes } from "../../hooks/regions/useFreeStorageBytes";
 import { useFormat } from "../../hooks/useFormat";
 import type { OfflineRegion } from "../../regions/region";
 import { joinFacts } from "../details/detailText";
 import { Button, EmptyState, SheetPanel, Text } from "../ui";
 import { RegionListItem } from "./RegionListItem";
-import { useFreeStorageBytes } from "./useFreeStorageBytes";
 
 /** A longer list opens at half height, and can be dragged up. */
 const MAX_UNCOLLAPSED_ROW_COUNT = 3;

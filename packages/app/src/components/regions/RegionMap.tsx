@@ -4,6 +4,7 @@ import { router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { usePickerLayout } from "../../hooks/regions/usePickerLayout";
 import { useBackButton } from "../../hooks/useBackButton";
 import { usePosition } from "../../hooks/usePosition";
 import type { OfflineRegion } from "../../regions/region";
@@ -14,7 +15,6 @@ import { RegionDetailPanel } from "./RegionDetailPanel";
 import { RegionListPanel } from "./RegionListPanel";
 import { RegionMapControls } from "./RegionMapControls";
 import { SelectionFrame } from "./SelectionFrame";
-import { usePickerLayout } from "./usePickerLayout";
 
 interface RegionMapProps {
   regions: OfflineRegion[];

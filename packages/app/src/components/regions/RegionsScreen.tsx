@@ -5,6 +5,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { usePickerLayout } from "../../hooks/regions/usePickerLayout";
 import { useRegionLoading, useRegions } from "../../hooks/regions/useRegions";
 import { useRoute } from "../../hooks/routes/useRoutes";
 import { useCoverage } from "../../hooks/useCoverage";
@@ -13,7 +14,6 @@ import { useMapStore } from "../../stores/mapStore";
 import { MapPlaceholder, WORLD_CAMERA } from "../map";
 import { ErrorState, ListSkeleton, Screen, SheetPanel } from "../ui";
 import { RegionMap } from "./RegionMap";
-import { usePickerLayout } from "./usePickerLayout";
 
 const INITIAL_RADIUS_M = 10_000;
 /** Leaves room for a detour or an escape route. */

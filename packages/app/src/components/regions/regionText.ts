@@ -4,7 +4,6 @@ import {
   formatBytes,
   formatNumber,
   METERS_PER_MILE,
-  type Quantity,
   type UnitSystem,
 } from "@toposcope/shared/units";
 import dayjs from "dayjs";
@@ -23,13 +22,12 @@ export function formatRegionName(estimate: RegionEstimate | undefined): string {
 }
 
 /** "19 × 21 km" */
-export function formatDimensions(bbox: Bbox, unitSystem: UnitSystem): Quantity {
+export function formatDimensions(bbox: Bbox, unitSystem: UnitSystem): string {
   const { widthM, heightM } = measureBbox(bbox);
   const [unit, unitLengthM] = unitSystem === "metric" ? ["km", 1000] : ["mi", METERS_PER_MILE];
   const lengths = [widthM / unitLengthM, heightM / unitLengthM];
   const fractionDigits = Math.min(...lengths) < 10 ? 1 : 0;
-  const value = lengths.map((length) => formatNumber(length, fractionDigits)).join(" × ");
-  return { value, unit, text: `${value} ${unit}` };
+  return `${lengths.map((length) => formatNumber(length, fractionDigits)).join(" × ")} ${unit}`;
 }
 
 function formatFailure(failure: RegionFailure): string {

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useRegionCommand } from "../../hooks/regions/useRegionCommand";
-import { useAccessGate } from "../../hooks/useAccessGate";
 import type { OfflineRegion } from "../../regions/region";
+import { useAccessGate } from "../useAccessGate";
+import { useRegionCommand } from "./useRegionCommand";
 
 /** The caller renders a `ConfirmDialog` with `deleteDialogProps`. */
 export function useRegionActions(region: OfflineRegion) {
