@@ -9,7 +9,7 @@ import { SignInStep } from "./SignInStep";
 export function DisplayNameStep({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation();
   const user = useUser();
-  const { fieldProps, isPending, submitName } = useDisplayNameForm("", onDone);
+  const { fieldProps, isPending, submitName } = useDisplayNameForm(user?.displayName ?? "", onDone);
 
   return (
     <SignInStep
@@ -25,7 +25,7 @@ export function DisplayNameStep({ onDone }: { onDone: () => void }) {
         />
       }
     >
-      <TextField {...fieldProps} placeholder={user?.displayName} />
+      <TextField {...fieldProps} />
     </SignInStep>
   );
 }

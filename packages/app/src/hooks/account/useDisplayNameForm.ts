@@ -52,6 +52,7 @@ export function useDisplayNameForm(initialName: string, onSaved: () => void) {
     autoCorrect: false,
     autoFocus: true,
     returnKeyType: "done",
+    selectTextOnFocus: true,
     textContentType: "nickname",
     testID: "display-name",
   } as const;
