@@ -7,6 +7,7 @@ import { dragPanorama, getBoundingBox, readHeadingDeg, waitForPeaks } from "../h
 import { DISTANT_SUMMIT_NAME, SUMMIT_NAME } from "../helpers/island";
 import { skipMapRendering } from "../helpers/mapPage";
 import { findWaypoint } from "../helpers/routes";
+import { SMALL_VIEWPORT } from "../helpers/screenshot";
 
 /** The simulated camera's focal length, as a fraction of the height of its picture. */
 const FOCAL_LENGTH_PER_HEIGHT = 24 / 34.6;
@@ -95,4 +96,15 @@ test("acceptance check 7: the terrain panorama replaces a denied camera", async 
     await page.getByTestId("finder-allow-camera").click();
     await expect(page.getByTestId("simulated-camera")).toBeVisible();
   });
+});
+
+test("a small phone with the largest text has room for labels", async ({ page, phone }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+
+  await phone.launchApp({
+    path: "/finder",
+    simulator: { fontScale: 2, permissions: { camera: "denied" } },
+  });
+
+  await expect(page.getByTestId("finder-peak-card")).toBeVisible();
 });
