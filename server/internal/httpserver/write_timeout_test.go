@@ -1,6 +1,7 @@
 package httpserver_test
 
 import (
+	"errors"
 	"io"
 	"net"
 	"net/http"
@@ -37,12 +38,13 @@ func (pipeListener) Addr() net.Addr {
 // startRequest returns the client's connection, and a channel that receives the result of respond.
 func startRequest(t *testing.T, respond func(http.ResponseWriter) error) (net.Conn, <-chan error) {
 	client, serverConn := net.Pipe()
-	t.Cleanup(func() { client.Close() })
 	listener := make(pipeListener, 1)
 	listener <- serverConn
 	results := make(chan error, 1)
 	handler := http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) { results <- respond(writer) })
-	go func() { _ = httpserver.Serve(t.Context(), listener, handler) }()
+	serveErrors := make(chan error)
+	go func() { serveErrors <- httpserver.Serve(t.Context(), listener, handler) }()
+	t.Cleanup(func() { require.NoError(t, errors.Join(client.Close(), <-serveErrors)) })
 
 	_, err := io.WriteString(client, "GET / HTTP/1.1\r\nHost: test\r\nConnection: close\r\n\r\n")
 	require.NoError(t, err)
