@@ -1,10 +1,13 @@
 import type { LayerSpecification } from "maplibre-gl";
 
-import type { MapState } from "../mapProtocol";
+import { TOURING_STYLE, type MapState } from "../mapProtocol";
 import { interpolateByZoom, ROUND_LINE, selectMapLayer } from "../style/expressions";
 import type { Palette } from "../style/palette";
 
-export function createTouringLayers(palette: Palette, { layers }: MapState): LayerSpecification[] {
+export function createTouringLayers(
+  palette: Palette,
+  { colorScheme, layers }: MapState,
+): LayerSpecification[] {
   if (!layers.touring) return [];
   const opacity = layers.winter ? 1 : 0.6;
 
@@ -26,8 +29,8 @@ export function createTouringLayers(palette: Palette, { layers }: MapState): Lay
       ...selectMapLayer("touring"),
       layout: { "line-join": "round" },
       paint: {
-        "line-color": palette.touring,
-        "line-dasharray": [3, 1],
+        "line-color": TOURING_STYLE.color[colorScheme],
+        "line-dasharray": TOURING_STYLE.dashes,
         "line-opacity": opacity,
         "line-width": interpolateByZoom([11, 1.2], [13, 1.9], [16, 3]),
       },

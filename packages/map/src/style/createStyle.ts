@@ -24,7 +24,7 @@ import { createTileSources } from "./sources";
 export function createLayers(state: MapState): LayerSpecification[] {
   const palette = getPalette(state);
   const trails = createTrailLayers(palette, state);
-  const skiRoutes = [...createPisteLayers(palette, state), ...createTouringLayers(palette, state)];
+  const skiRoutes = [...createPisteLayers(state), ...createTouringLayers(palette, state)];
 
   return [
     ...createWorldLayers(palette),

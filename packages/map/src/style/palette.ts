@@ -56,15 +56,8 @@ const LIGHT_INKS = {
   roadCasing: "#8b8778",
   waterway: "#62a9dc",
   lift: "#0f172a",
-  touring: "#a21caf",
   primary: "#15803d",
   boundary: "#7e6b9b",
-  novicePiste: "#16a34a",
-  easyPiste: "#2f80ed",
-  intermediatePiste: "#dc2626",
-  advancedPiste: "#1e293b",
-  freeridePiste: "#d97706",
-  nordicPiste: "#0d9488",
 };
 
 const DARK_INKS: typeof LIGHT_INKS = {
@@ -76,15 +69,8 @@ const DARK_INKS: typeof LIGHT_INKS = {
   roadCasing: "#0f172a",
   waterway: "#4b8cc0",
   lift: "#e2e8f0",
-  touring: "#f0abfc",
   primary: "#4ade80",
   boundary: "#c4b5fd",
-  novicePiste: "#4ade80",
-  easyPiste: "#60a5fa",
-  intermediatePiste: "#f87171",
-  advancedPiste: "#020617",
-  freeridePiste: "#fbbf24",
-  nordicPiste: "#2dd4bf",
 };
 
 /** The dark theme shows the same surfaces under this light. */

@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
-import { useMapLayers } from "../../stores/mapStore";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
+import { useSelectionStore } from "../../stores/selectionStore";
 import { spacing } from "../../theme";
 import { LayerLegends } from "../layers/LayerLegends";
 import { SteepnessFilterChip } from "../layers/SteepnessFilterChip";
@@ -24,10 +24,11 @@ interface HomeControlsProps {
 export function HomeControls({ bottomPadding, onOpenLayers }: HomeControlsProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { snowDepth, steepness } = useMapLayers();
-  // On the smallest phones, legends leave too little height for a column of buttons.
-  const hasButtonRow = useIsNarrowScreen() && (snowDepth || steepness);
+  const isShortScreen = useIsShortScreen();
+  const hasSelection = useSelectionStore((state) => state.selection !== null);
   const hasButtons = bottomPadding === 0;
+  // Above a sheet, legends would cover the selection, or all that a short screen shows of the map.
+  const hasLegends = hasButtons || !(hasSelection || isShortScreen);
 
   return (
     <View style={[styles.controls, { top: insets.top, bottom: bottomPadding }]}>
@@ -46,25 +47,23 @@ export function HomeControls({ bottomPadding, onOpenLayers }: HomeControlsProps)
               onPress={() => onOpenLayers("layers")}
               testID="map-layers"
             />
-            {!hasButtonRow && <ViewModeButton />}
-            {!hasButtonRow && <CompassButton />}
+            <ViewModeButton />
+            <CompassButton />
           </MapOverlay>
         )}
       </View>
       {hasButtons && (
-        <MapOverlay style={styles.trailing}>
-          {hasButtonRow && <CompassButton />}
-          {hasButtonRow && <ViewModeButton />}
-          <LocateButton />
-        </MapOverlay>
+        <View style={[styles.bottomControls, isShortScreen && styles.bottomRow]}>
+          <MapOverlay>
+            <LocateButton />
+          </MapOverlay>
+          <MapOverlay style={styles.actions}>
+            <PlanButton />
+            <TrackButton />
+          </MapOverlay>
+        </View>
       )}
-      {hasButtons && (
-        <MapOverlay style={styles.actions}>
-          <PlanButton />
-          <TrackButton />
-        </MapOverlay>
-      )}
-      <LayerLegends />
+      {hasLegends && <LayerLegends />}
     </View>
   );
 }
@@ -89,6 +88,12 @@ const styles = StyleSheet.create({
   },
   notices: { flex: 1, gap: spacing.xs },
   buttons: { gap: spacing.sm },
-  actions: { flexDirection: "row", alignSelf: "flex-end", gap: spacing.md },
-  trailing: { flexDirection: "row", alignSelf: "flex-end", gap: spacing.sm },
+  bottomControls: { alignItems: "flex-end", gap: spacing.md, pointerEvents: "box-none" },
+  bottomRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  actions: { flexDirection: "row", gap: spacing.md },
 });

@@ -1,5 +1,4 @@
 import { MIN_SNOW_DEPTH_ZOOM, MIN_STEEPNESS_ZOOM } from "@toposcope/map/mapProtocol";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -10,59 +9,55 @@ import { Card, Chip } from "../ui";
 import { SnowDepthLegend } from "./SnowDepthLegend";
 import { SteepnessLegend } from "./SteepnessLegend";
 
+const MIN_ZOOMS = { snowDepth: MIN_SNOW_DEPTH_ZOOM, steepness: MIN_STEEPNESS_ZOOM };
+
+type OverlayName = keyof typeof MIN_ZOOMS;
+
+function useOverlayStatus(name: OverlayName): "off" | "belowMinZoom" | "drawn" {
+  const isOn = useMapLayers()[name];
+  const isBelowMinZoom = useMapSnapshot(({ camera }) => camera.zoom < MIN_ZOOMS[name]);
+
+  if (!isOn) return "off";
+  return isBelowMinZoom ? "belowMinZoom" : "drawn";
+}
+
 /** The legends of the overlays that are on. A child of `TerrainMap`. */
 export function LayerLegends() {
-  const { t } = useTranslation();
-  const { snowDepth, steepness } = useMapLayers();
+  const snowDepthStatus = useOverlayStatus("snowDepth");
+  const steepnessStatus = useOverlayStatus("steepness");
 
-  if (!snowDepth && !steepness) return null;
+  if (snowDepthStatus === "off" && steepnessStatus === "off") return null;
   return (
     <MapOverlay style={styles.legends}>
-      {snowDepth && (
-        <LegendCard minZoom={MIN_SNOW_DEPTH_ZOOM} zoomInLabel={t("layers.snowDepth.zoomIn")}>
-          <SnowDepthLegend />
-        </LegendCard>
-      )}
-      {steepness && (
-        <LegendCard minZoom={MIN_STEEPNESS_ZOOM} zoomInLabel={t("layers.steepness.zoomIn")}>
-          <SteepnessLegend />
-        </LegendCard>
+      {snowDepthStatus === "belowMinZoom" && <ZoomInChip name="snowDepth" />}
+      {steepnessStatus === "belowMinZoom" && <ZoomInChip name="steepness" />}
+      {(snowDepthStatus === "drawn" || steepnessStatus === "drawn") && (
+        <Card variant="floating" style={styles.card}>
+          {snowDepthStatus === "drawn" && <SnowDepthLegend />}
+          {steepnessStatus === "drawn" && <SteepnessLegend />}
+        </Card>
       )}
     </MapOverlay>
   );
 }
 
-interface LegendCardProps {
-  minZoom: number;
-  /** Replaces the legend while the map is too far out to draw the overlay. */
-  zoomInLabel: string;
-  children: ReactNode;
-}
-
-function LegendCard({ minZoom, zoomInLabel, children }: LegendCardProps) {
+function ZoomInChip({ name }: { name: OverlayName }) {
+  const { t } = useTranslation();
   const map = useMap();
-  const isOverlayDrawn = useMapSnapshot(({ camera }) => camera.zoom >= minZoom);
 
-  if (!isOverlayDrawn) {
-    return (
-      <Chip
-        tone="floating"
-        icon="search"
-        label={zoomInLabel}
-        onPress={() => map.easeTo({ zoom: Math.ceil(minZoom) })}
-        style={styles.zoomIn}
-      />
-    );
-  }
   return (
-    <Card variant="floating" style={styles.card}>
-      {children}
-    </Card>
+    <Chip
+      tone="floating"
+      icon="search"
+      label={t(`layers.${name}.zoomIn`)}
+      onPress={() => map.easeTo({ zoom: Math.ceil(MIN_ZOOMS[name]) })}
+      style={styles.zoomInChip}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  legends: { gap: spacing.sm },
-  card: { paddingHorizontal: spacing.md, paddingTop: 10, paddingBottom: spacing.sm },
-  zoomIn: { alignSelf: "center" },
+  legends: { gap: spacing.xs },
+  card: { gap: 10, paddingHorizontal: spacing.md, paddingTop: 10, paddingBottom: spacing.sm },
+  zoomInChip: { alignSelf: "center" },
 });

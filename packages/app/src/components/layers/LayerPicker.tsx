@@ -6,7 +6,7 @@ import { spacing } from "../../theme";
 import { OfflineRegionsRow } from "../regions/OfflineRegionsRow";
 import { IconButton, SegmentedControl, type IconName } from "../ui";
 import { LayerTile } from "./LayerTile";
-import { TrailLegend } from "./TrailLegend";
+import { LineLegend } from "./LineLegend";
 
 const LAYER_ICONS: Record<LayerName, IconName> = {
   trails: "trail-sign-outline",
@@ -78,7 +78,7 @@ export function LayerPicker({ onOpenFilter, onClose }: LayerPickerProps) {
           testID="layers-aspect"
         />
       </View>
-      {layers.trails && <TrailLegend />}
+      <LineLegend layers={layers} />
       <OfflineRegionsRow onOpen={onClose} />
     </>
   );

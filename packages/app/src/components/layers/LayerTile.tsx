@@ -33,7 +33,6 @@ const useStyles = createStyles(({ colors }) => ({
     height: 56,
     alignItems: "center",
     justifyContent: "center",
-
     borderWidth: 2,
     borderColor: colors.card,
     borderRadius: radii.card,

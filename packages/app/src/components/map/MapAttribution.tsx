@@ -63,7 +63,7 @@ const useStyles = createStyles(({ colors }) => ({
     position: "absolute",
     bottom: 0,
     left: spacing.md,
-    maxWidth: "70%",
+    maxWidth: "92%",
     height: sizes.touchTarget,
     justifyContent: "flex-end",
     paddingBottom: 2,

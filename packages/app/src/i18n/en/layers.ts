@@ -13,11 +13,19 @@ export const layers = {
     snowDepth: "Snow depth",
     aspect: "Aspect",
   },
-  trailGrades: {
+  grades: {
     hiking: "T1, ungraded",
     mountain: "T2–T3",
     alpine: "Alpine T4+",
     viaFerrata: "Via ferrata",
+    novice: "Beginner",
+    easy: "Easy",
+    intermediate: "Medium",
+    advanced: "Difficult",
+    freeride: "Freeride",
+    ungraded: "Ungraded",
+    nordic: "Nordic",
+    touring: "Ski tour",
   },
   steepness: {
     bands: {
