@@ -1,4 +1,5 @@
-import { createEndpoint, type Endpoint } from "./endpoint";
+import { createEndpoint } from "./endpoint";
+import type { Endpoint } from "./messageEndpoint";
 import type { MethodTable } from "./messages";
 import { createRemoteTileReader, createTileMethods } from "./tileMethods";
 

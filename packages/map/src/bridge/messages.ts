@@ -1,14 +1,12 @@
-/** Everything that crosses between the app and a page, as JSON text. */
+/** Everything that crosses a bridge. */
 export type BridgeMessage<Event> =
   | { type: "ready" }
   | { type: "event"; event: Event }
   | { type: "request"; id: number; method: string; params: unknown }
   | { type: "response"; id: number; result: unknown }
-  | { type: "error"; id: number; name: string; message: string; code?: unknown }
-  /** A part of a long message's text. The parts of one message are sent consecutively. */
-  | { type: "chunk"; text: string; isLast: boolean };
+  | { type: "error"; id: number; name: string; message: string; code?: unknown };
 
-/** The methods that one side serves. Each takes at most one JSON value and returns one. */
+/** The methods that one side serves. Each takes at most one value and returns one. */
 export type MethodTable<Methods> = { [Name in keyof Methods]: (params: never) => unknown };
 
 /** Calls a method of the other side. A thrown error keeps its `name`, `message` and `code`. */

@@ -1,7 +1,7 @@
 import type { TileAddress, TileKind, TileReader } from "@toposcope/shared/tiles";
 import { fromByteArray, toByteArray } from "base64-js";
 
-interface TileRequest {
+export interface TileRequest {
   kind: TileKind;
   address: TileAddress;
 }

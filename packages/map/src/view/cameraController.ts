@@ -2,9 +2,9 @@ import { toMercator, type LatLon } from "@toposcope/shared/geo";
 import type { Map as MapLibreMap } from "maplibre-gl";
 
 import type { CameraMove, FitOptions, MapState } from "../mapProtocol";
+import type { AppTiles } from "./appTiles";
 import { findFittingZoom, getPointsCenter } from "./fitCamera";
 import { getMaxPitchDeg } from "./pitchLimit";
-import type { TileProvider } from "./tileProvider";
 import { readViewport } from "./viewport";
 
 const EASE_DURATION_MS = 700;
@@ -18,7 +18,7 @@ export class CameraController {
 
   constructor(
     private readonly map: MapLibreMap,
-    private readonly tiles: TileProvider,
+    private readonly tiles: AppTiles,
     private readonly getState: () => MapState,
   ) {
     map.on("movestart", ({ originalEvent }) => {

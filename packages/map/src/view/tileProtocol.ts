@@ -2,7 +2,7 @@ import { addProtocol } from "maplibre-gl";
 
 import type { MapState } from "../mapProtocol";
 import { TILE_PROTOCOL, type TileSourceId } from "../style/sources";
-import type { TileProvider } from "./tileProvider";
+import type { AppTiles } from "./appTiles";
 
 function parseTileUrl(url: string) {
   const [, sourceId, z, x, y] = url.split(/[/?]+/);
@@ -13,7 +13,7 @@ function parseTileUrl(url: string) {
 }
 
 async function loadTileData(
-  tiles: TileProvider,
+  tiles: AppTiles,
   url: string,
   state: MapState,
 ): Promise<ImageBitmap | ArrayBuffer> {
@@ -25,7 +25,7 @@ async function loadTileData(
 
 /** Answers MapLibre's tile requests from `tiles`. */
 export function registerTileProtocol(
-  tiles: TileProvider,
+  tiles: AppTiles,
   getState: () => MapState,
   onFailure: () => void,
 ): void {
