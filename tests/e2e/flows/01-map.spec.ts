@@ -126,3 +126,12 @@ test("the locate button explains a refused permission", async ({ page, phone }) 
 
   await expect(page.getByRole("button", { name: "Open Settings" })).toBeVisible();
 });
+
+test("the locate button explains that location services are off", async ({ page, phone }) => {
+  await skipMapRendering(page);
+  await phone.launchApp({ simulator: { gps: "disabled" } });
+
+  await page.getByTestId("map-locate").click();
+
+  await expect(page.getByRole("heading", { name: "No position" })).toBeVisible();
+});

@@ -76,6 +76,9 @@ const DARK_INKS: typeof LIGHT_INKS = {
 /** The dark theme shows the same surfaces under this light. */
 const DARK_SURFACE_FACTOR = "#64748a";
 
+/** A blue shadow would read as deeper snow under the snow depth overlay. */
+const NEUTRAL_SHADOW = "#3f3f46";
+
 export type Palette = ReturnType<typeof getPalette>;
 
 export function getPalette({ colorScheme, layers }: MapState) {
@@ -91,6 +94,7 @@ export function getPalette({ colorScheme, layers }: MapState) {
     ...(Object.fromEntries(
       surfaces.map(([name, color]) => [name, dimColor(color)]),
     ) as typeof SUMMER_SURFACES),
+    ...(layers.snowDepth && { shadow: dimColor(NEUTRAL_SHADOW) }),
     ...(isDark ? DARK_INKS : LIGHT_INKS),
     relief: relief.map(([elevationM, color]): ColorStops[number] => [elevationM, dimColor(color)]),
     highlight: isDark ? "rgba(190, 210, 240, 0.4)" : lightHighlight,

@@ -1,15 +1,16 @@
-import { toMercator, type LatLon } from "@toposcope/shared/geo";
+import { getDistanceM, toMercator, type LatLon } from "@toposcope/shared/geo";
 import type { Map as MapLibreMap } from "maplibre-gl";
 
 import type { CameraMove, FitOptions, MapState } from "../mapProtocol";
 import type { AppTiles } from "./appTiles";
 import { findFittingZoom, getPointsCenter } from "./fitCamera";
-import { getMaxPitchDeg } from "./pitchLimit";
+import { findUnobstructedPitchDeg, getMaxPitchDeg } from "./pitchLimit";
 import { readViewport } from "./viewport";
 
 const EASE_DURATION_MS = 700;
 const MAX_FIT_ZOOM = 15;
 const CENTER_ELEVATION_TOLERANCE_M = 10;
+const MAX_CENTERED_POSITION_OFFSET_M = 100;
 
 export class CameraController {
   /** The target of the running move, which a further move completes rather than abandons. */
@@ -26,7 +27,7 @@ export class CameraController {
     });
     map.on("pitchend", () => this.applyPitchLimit());
     map.on("sourcedata", ({ sourceId, isSourceLoaded }) => {
-      if (sourceId === "mesh" && isSourceLoaded) this.clampCenterToGround();
+      if (sourceId === "mesh" && isSourceLoaded) this.adjustToMesh();
     });
   }
 
@@ -91,14 +92,33 @@ export class CameraController {
     if (maxPitchDeg !== this.map.getMaxPitch()) this.map.setMaxPitch(maxPitchDeg);
   }
 
-  /** After `easeTo`, MapLibre keeps the centre at the elevation that it knew during the move. */
-  private clampCenterToGround(): void {
+  private adjustToMesh(): void {
     if (this.getState().flyover) return;
     this.map.setCenterClampedToGround(true);
     if (!this.isCommanded || this.map.isMoving()) return;
+    this.clampCenterToGround();
+    this.revealPosition();
+  }
+
+  /** After `easeTo`, MapLibre keeps the centre at the elevation that it knew during the move. */
+  private clampCenterToGround(): void {
     const elevationM = this.map.queryTerrainElevation(this.map.getCenter()) ?? 0;
     if (Math.abs(elevationM - this.map.getCenterElevation()) > CENTER_ELEVATION_TOLERANCE_M) {
       this.map.setCenterElevation(elevationM);
     }
+  }
+
+  /** Lowers the pitch of a view that is centred on a position in a valley. */
+  private revealPosition(): void {
+    const { position } = this.getState();
+    const viewport = readViewport(this.map);
+    const { camera } = viewport;
+    if (!position || getDistanceM(position, camera.center) > MAX_CENTERED_POSITION_OFFSET_M) return;
+
+    const { heightField } = this.tiles;
+    const pitchDeg = findUnobstructedPitchDeg(viewport, (point) =>
+      heightField.getElevationM(point),
+    );
+    if (pitchDeg < camera.pitchDeg) this.moveCamera({ pitchDeg });
   }
 }

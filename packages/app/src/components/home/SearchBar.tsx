@@ -18,6 +18,7 @@ export function SearchBar() {
   function openSearch() {
     // Search ranks around the stored camera, which is otherwise saved only after a move.
     setCamera(map.getCamera());
+    map.retainPage();
     router.navigate("/search");
   }
 

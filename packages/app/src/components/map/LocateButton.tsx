@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useLocationSettings } from "../../hooks/useLocationSettings";
 import { usePermission } from "../../hooks/usePermission";
 import { usePosition } from "../../hooks/usePosition";
-import { showSnackbar } from "../../stores/snackbarStore";
 import { ConfirmDialog, MapButton, Spinner } from "../ui";
 import { centerMap } from "./camera";
 import { useMap } from "./MapContext";
@@ -14,26 +14,32 @@ export function LocateButton() {
   const map = useMap();
   const permission = usePermission("location");
   const { position, error } = usePosition();
+  const openLocationSettings = useLocationSettings();
   const [isLocating, setIsLocating] = useState(false);
-  const [isExplaining, setIsExplaining] = useState(false);
+  const [failure, setFailure] = useState<"denied" | "unavailable" | null>(null);
 
   useEffect(() => {
     if (!isLocating || !(position ?? error)) return;
     setIsLocating(false);
     if (position) centerMap(map, position);
-    else showSnackbar({ message: t("map.locate.unavailable") });
+    else setFailure("unavailable");
   }, [error, isLocating, map, position, t]);
 
   async function startLocating() {
     const isGranted = permission.isGranted || (await permission.request()) === "granted";
     setIsLocating(isGranted);
-    setIsExplaining(!isGranted);
+    setFailure(isGranted ? null : "denied");
   }
 
   function requestAgain() {
-    setIsExplaining(false);
+    setFailure(null);
     setIsLocating(true);
     permission.requestOrOpenSettings();
+  }
+
+  function openSettings() {
+    setFailure(null);
+    openLocationSettings();
   }
 
   const isSearching = isLocating && permission.isGranted;
@@ -50,15 +56,24 @@ export function LocateButton() {
         {isSearching && <Spinner color="route" />}
       </MapButton>
       <ConfirmDialog
-        isOpen={isExplaining}
+        isOpen={failure === "denied"}
         title={t("map.locate.deniedTitle")}
         message={t("map.locate.deniedMessage")}
         confirmLabel={t(
           permission.state === "blocked" ? "common.openSettings" : "map.locate.allow",
         )}
         onConfirm={requestAgain}
-        onCancel={() => setIsExplaining(false)}
+        onCancel={() => setFailure(null)}
         testID="map-location-denied"
+      />
+      <ConfirmDialog
+        isOpen={failure === "unavailable"}
+        title={t("map.locate.unavailableTitle")}
+        message={t("map.locate.unavailableMessage")}
+        confirmLabel={t("common.openSettings")}
+        onConfirm={openSettings}
+        onCancel={() => setFailure(null)}
+        testID="map-location-unavailable"
       />
     </>
   );

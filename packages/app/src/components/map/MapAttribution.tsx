@@ -33,6 +33,7 @@ export function MapAttribution({ padding: { top, bottom } }: { padding: MapPaddi
             testID="map-attribution"
           >
             <MapOverlay>
+              <View style={styles.backdrop} />
               <Text
                 variant="caption"
                 numberOfLines={1}
@@ -66,12 +67,14 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: "92%",
     height: sizes.touchTarget,
     justifyContent: "flex-end",
-    paddingBottom: 2,
+    paddingBottom: spacing.xs,
   },
-  text: {
-    fontSize: 10,
-    color: colors.text,
-    textShadowColor: colors.background,
-    textShadowRadius: 3,
+  backdrop: {
+    position: "absolute",
+    inset: 0,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.surface,
+    opacity: 0.7,
   },
+  text: { paddingHorizontal: spacing.xs, fontSize: 10, lineHeight: 14, color: colors.text },
 }));

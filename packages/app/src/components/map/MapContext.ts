@@ -11,12 +11,15 @@ export interface TerrainMapHandle {
   fitPoints: (points: LatLon[], options?: FitOptions) => void;
   getCamera: () => MapCamera;
   retryFailedTiles: () => void;
+  /** Keeps the page loaded beneath the next screen, so that the map shows at once on return. */
+  retainPage: () => void;
 }
 
 export interface MapSnapshot {
   camera: MapCamera;
   /** Null until the map is first idle. */
   status: MapDataStatus | null;
+  isPageRetained: boolean;
 }
 
 interface MapContextValue {

@@ -10,6 +10,7 @@ import type { LatLon } from "@toposcope/shared/geo";
 import { useIsFocused } from "expo-router";
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
+import { useStore } from "zustand";
 
 import { useIs3dLocked } from "../../hooks/entitlement/useIs3dLocked";
 import { useSteepnessFilter } from "../../hooks/useSteepnessFilter";
@@ -82,12 +83,13 @@ function useMapState(props: TerrainMapProps, overlayRects: MapState["coveredRect
   };
 }
 
-/** The 3D map. It fills its parent, and holds a WebView only while its screen is focused. */
+/** The 3D map. It fills its parent, and releases its WebView when its screen loses focus. */
 export function TerrainMap(props: TerrainMapProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const viewRef = useRef<View>(null);
   const [connection] = useState(() => createMapConnection(props.initialCamera));
+  const isPageRetained = useStore(connection.snapshotStore, (snapshot) => snapshot.isPageRetained);
   const [failureCause, setFailureCause] = useState<MapFailureCause | null>(null);
   const { rects, registry } = useOverlayRegistry(viewRef);
   // The limit follows the camera at rest, because a change of mode would interrupt a gesture.
@@ -98,6 +100,9 @@ export function TerrainMap(props: TerrainMapProps) {
   const { padding } = state;
 
   useImperativeHandle(props.ref, () => connection.handle, [connection]);
+  useEffect(() => {
+    if (isFocused) connection.snapshotStore.setState({ isPageRetained: false });
+  }, [connection, isFocused]);
   // Overlays that move with a sheet report no layout of their own.
   useEffect(
     () => registry.scheduleMeasurement(),
@@ -136,7 +141,7 @@ export function TerrainMap(props: TerrainMapProps) {
       {failureCause && (
         <MapFailure cause={failureCause} padding={padding} onRetry={() => setFailureCause(null)} />
       )}
-      {isFocused && !failureCause && (
+      {(isFocused || isPageRetained) && !failureCause && (
         <MapPageHost
           connection={connection}
           state={state}

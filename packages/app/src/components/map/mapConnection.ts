@@ -35,7 +35,11 @@ function samplePoints(points: LatLon[]): LatLon[] {
 
 /** Holds the camera of one `TerrainMap` across the pages that it loads, and sends to the current. */
 export function createMapConnection(initialCamera: MapCamera) {
-  const snapshotStore = createStore<MapSnapshot>(() => ({ camera: initialCamera, status: null }));
+  const snapshotStore = createStore<MapSnapshot>(() => ({
+    camera: initialCamera,
+    status: null,
+    isPageRetained: false,
+  }));
   let session: { page: MapPage; state: MapState } | null = null;
   let pendingCommand: CameraCommand | null = null;
 
@@ -59,6 +63,7 @@ export function createMapConnection(initialCamera: MapCamera) {
     getCamera: () => snapshotStore.getState().camera,
     retryFailedTiles: () =>
       void session?.page.request("retryFailedTiles").catch(ignoreClosedBridge),
+    retainPage: () => snapshotStore.setState({ isPageRetained: true }),
   };
 
   return {

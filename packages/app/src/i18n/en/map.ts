@@ -9,7 +9,8 @@ export const map = {
   locate: {
     label: "Show my position",
     searching: "Looking for your position…",
-    unavailable: "No position. Check that location services are on.",
+    unavailableTitle: "No position",
+    unavailableMessage: "Check that location services are switched on in your phone’s settings.",
     deniedTitle: "Location is off",
     deniedMessage:
       "Allow location access to see where you are on the map. The map also works without it.",
