@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { CableCar } from "@toposcope/shared/api";
+import { getPeak, type CableCar } from "@toposcope/shared/api";
 import { getCableCarDay, getLocalDate, getLocalNoon } from "@toposcope/shared/schedule";
 import { HOUR_MS } from "@toposcope/shared/units";
 
@@ -12,8 +12,8 @@ import {
   openBySearch,
 } from "../helpers/details";
 import { waitForMapIdle } from "../helpers/map";
-import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 import { skipMapRendering } from "../helpers/mapPage";
+import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 
 const DETAILS_URL_PATTERN = /\/(peaks|huts|cable-cars)\/osm-|\/forecast/;
 
@@ -92,15 +92,23 @@ test.describe("sheets without the map", () => {
     await expandSheet(page);
     await captureScreen(page, "details-peak-climbed", waitForSheet);
 
-    await page.getByTestId("peak-photo").first().click();
-    await page.getByTestId("photo-viewer").locator("img").first().waitFor();
-    await captureScreen(page, "details-peak-photo");
-    await page.getByTestId("photo-viewer-close").click();
-
     await page
       .getByTestId("peak-sheet")
       .evaluate((sheet) => sheet.scrollIntoView({ block: "end" }));
     await captureScreen(page, "details-peak-article");
+  });
+
+  test("peak photo", async ({ api, page, phone }) => {
+    const [entry] = await listAreaEntries(api, "peak");
+    const { data: peak } = await getPeak({ client: api, path: { id: entry!.id } });
+    test.skip(peak.photos.length === 0, "The region has no imported photos.");
+    await phone.launchApp();
+    await openBySearch(page, peak.name);
+    await expandSheet(page);
+
+    await page.getByTestId("peak-photo").first().click();
+    await page.getByTestId("photo-viewer").locator("img").first().waitFor();
+    await captureScreen(page, "details-peak-photo");
   });
 
   test("peak on a failing connection", async ({ api, page, phone }) => {

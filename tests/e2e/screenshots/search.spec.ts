@@ -1,6 +1,6 @@
 import { expect, test } from "../fixtures";
 import { getSearchRows, listAreaEntries, SEARCH_URL_PATTERN } from "../helpers/details";
-import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
+import { captureScreen, captureWithKeyboard, SMALL_VIEWPORT } from "../helpers/screenshot";
 
 test("search", async ({ api, page, phone }) => {
   const kinds = ["hut", "cableCar", "place"] as const;
@@ -15,11 +15,11 @@ test("search", async ({ api, page, phone }) => {
   await input.fill("gr");
   await getSearchRows(page, "stored").first().waitFor();
   await expect(page.getByTestId("list-skeleton")).toBeHidden();
-  await captureScreen(page, "search-results");
+  await captureWithKeyboard(page, "search-results");
 
   await input.fill("qqqq");
   await page.getByTestId("search-no-results").waitFor();
-  await captureScreen(page, "search-no-results");
+  await captureWithKeyboard(page, "search-no-results");
 
   await page.route(SEARCH_URL_PATTERN, () => {});
   await input.fill("everest");

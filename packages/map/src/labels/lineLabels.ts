@@ -14,11 +14,12 @@ import { findStraightStretches } from "./straightStretches";
 interface LineProperties {
   id?: string;
   name?: string;
+  class?: string;
+  difficulty?: string;
   ele?: number;
 }
 
-export interface TileLine {
-  id?: string;
+export interface TileLine extends Omit<LineProperties, "ele"> {
   name: string;
   points: MercatorPoint[];
 }
@@ -56,9 +57,9 @@ export function queryLines(map: MapLibreMap, style: LabelStyle, layers: MapLayer
   return map
     .querySourceFeatures(sourceId, { sourceLayer, filter: getLineFilter(style, layers) })
     .flatMap(({ geometry, properties }) => {
-      const { id, name = "", ele } = properties as LineProperties;
+      const { name = "", ele, ...fields } = properties as LineProperties;
       return listLineStrings(geometry).map((coordinates) => ({
-        id,
+        ...fields,
         name: ele === undefined ? name : formatNumber(ele),
         points: coordinates.map(([lon = 0, lat = 0]) => toMercator({ lat, lon })),
       }));

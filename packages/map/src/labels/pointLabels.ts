@@ -49,7 +49,7 @@ function createLabel(feature: MapFeature, { unitSystem }: MapState) {
     text: name,
     detail: hasDetail ? formatElevation(elevationM, unitSystem).text : undefined,
     anchor: toMercator(feature),
-    feature: kind === "place" ? undefined : feature,
+    feature,
   };
 }
 

@@ -1,18 +1,35 @@
 import type { ExpressionSpecification, LayerSpecification } from "maplibre-gl";
 
-import { PISTE_CASING_COLOR, PISTE_STYLES, type MapState } from "../mapProtocol";
+import { PISTE_CASING_COLOR, PISTE_STYLES, type MapState, type SkiGrade } from "../mapProtocol";
 import { interpolateByZoom, matchClass, ROUND_LINE, selectMapLayer } from "../style/expressions";
 
-// prettier-ignore
-const PISTE_GRADE: ExpressionSpecification = ["case", matchClass("nordic"), "nordic", [
-  "match", ["get", "difficulty"],
-  "novice", "novice",
-  "easy", "easy",
-  "intermediate", "intermediate",
-  ["advanced", "expert"], "advanced",
-  ["freeride", "extreme"], "freeride",
-  "ungraded",
-]];
+/** Keys are values of the OpenStreetMap tag `piste:difficulty`. */
+const GRADES_BY_DIFFICULTY: Record<string, SkiGrade> = {
+  novice: "novice",
+  easy: "easy",
+  intermediate: "intermediate",
+  advanced: "advanced",
+  expert: "advanced",
+  freeride: "freeride",
+  extreme: "freeride",
+};
+
+/** `getPisteGrade` as an expression. */
+const PISTE_GRADE: ExpressionSpecification = [
+  "case",
+  matchClass("nordic"),
+  "nordic",
+  [
+    "string",
+    ["get", ["to-string", ["get", "difficulty"]], ["literal", GRADES_BY_DIFFICULTY]],
+    "ungraded",
+  ],
+];
+
+export function getPisteGrade(piste: { class?: string; difficulty?: string }): SkiGrade {
+  if (piste.class === "nordic") return "nordic";
+  return GRADES_BY_DIFFICULTY[piste.difficulty ?? ""] ?? "ungraded";
+}
 
 export function createPisteLayers({ colorScheme, layers }: MapState): LayerSpecification[] {
   if (!layers.pistes) return [];

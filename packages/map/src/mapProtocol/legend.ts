@@ -1,7 +1,5 @@
 import type { SlopeBand } from "@toposcope/shared/terrain";
 
-export const DEFAULT_PITCH_DEG = 72;
-
 /** Further out, a screen would need too many of the deepest terrain tiles. */
 export const MIN_STEEPNESS_ZOOM = 10.5;
 export const MIN_SNOW_DEPTH_ZOOM = 8.5;
@@ -26,10 +24,11 @@ export const SNOW_DEPTH_STOPS: [depthCm: number, color: string][] = [
 ];
 
 type TrailGrade = "hiking" | "mountain" | "alpine" | "viaFerrata";
-type RunGrade = "novice" | "easy" | "intermediate" | "advanced" | "freeride" | "ungraded";
+export type SkiGrade =
+  "novice" | "easy" | "intermediate" | "advanced" | "freeride" | "ungraded" | "nordic" | "touring";
 
 export interface LineStyle {
-  grade: TrailGrade | RunGrade | "nordic" | "touring";
+  grade: TrailGrade | SkiGrade;
   color: { light: string; dark: string };
   /** Dash and gap lengths in line widths. */
   dashes?: number[];

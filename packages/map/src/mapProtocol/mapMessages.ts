@@ -3,7 +3,9 @@ import type { Bbox, LatLon } from "@toposcope/shared/geo";
 import type { TileAddress } from "@toposcope/shared/tiles";
 
 import type { TileMethods } from "../bridge";
-import type { MapFeature, MapState, ScreenPoint } from "./mapState";
+import type { MapSelection, MapState, ScreenPoint } from "./mapState";
+
+export const DEFAULT_PITCH_DEG = 72;
 
 export interface MapCamera {
   center: LatLon;
@@ -55,7 +57,7 @@ export type MapEvent =
   | { type: "drawn" }
   | { type: "idle"; view: MapView; status: MapDataStatus }
   | { type: "cameraChange"; view: MapView; isMoving: boolean; isGesture: boolean }
-  | { type: "tap"; point: LatLon; feature: MapFeature | null }
+  | { type: "tap"; point: LatLon; target: MapSelection | null }
   | { type: "longPress"; point: LatLon }
   | { type: "markerTap"; markerId: string }
   | { type: "markerDrag"; markerId: string; point: LatLon }

@@ -3,6 +3,8 @@ import type { PlaybackClock } from "@toposcope/shared/flyover";
 import type { Bbox, LatLon } from "@toposcope/shared/geo";
 import type { UnitSystem } from "@toposcope/shared/units";
 
+import type { SkiGrade } from "./legend";
+
 export interface MapLayers {
   trails: boolean;
   /** Ski lifts and runs. */
@@ -49,7 +51,13 @@ export interface MapFeature extends LatLon {
   elevationM?: number | null;
 }
 
-export type MapSelection = MapFeature | ({ kind: "point" } & LatLon);
+export interface MapPoint extends LatLon {
+  kind: "point";
+  /** The run or touring route on which the point lies. Its `name` can be empty. */
+  skiRoute?: { name: string; grade: SkiGrade };
+}
+
+export type MapSelection = MapFeature | MapPoint;
 
 export type MapLineStyle = "route" | "track" | "offTrail" | "highlight";
 

@@ -3,15 +3,16 @@ import { createSyntheticSource } from "@toposcope/shared/testing";
 
 import { createSurfaceLoader } from "./surface";
 
-// A 2,000 m plateau that ends at the prime meridian, which is a tile border at every zoom.
-const loadSurface = createSurfaceLoader(
-  createElevationLoader(
-    createSyntheticSource({
-      origin: { lat: 47, lon: 0 },
-      getElevationM: (eastM) => (eastM < 0 ? 2000 : NaN),
-    }),
-  ),
-);
+/** The terrain ends at the prime meridian, which is a tile border at every zoom. */
+function createEdgeLoader(getElevationM: (northM: number) => number) {
+  const source = createSyntheticSource({
+    origin: { lat: 47, lon: 0 },
+    getElevationM: (eastM, northM) => (eastM < 0 ? getElevationM(northM) : NaN),
+  });
+  return createSurfaceLoader(createElevationLoader(source));
+}
+
+const loadSurface = createEdgeLoader(() => 2000);
 const INSIDE_TILE = { z: 8, x: 127, y: 90 };
 const OUTSIDE_TILE = { z: 8, x: 128, y: 90 };
 
@@ -29,6 +30,15 @@ describe("createSurfaceLoader", () => {
       .slice(1)
       .map((elevationM, index) => Math.abs(elevationM - profileM[index]!));
     expect(Math.max(...stepsM)).toBeLessThan(50);
+  });
+
+  it("levels ridges of 1,000 m to under 100 m within 10 km of the edge", async () => {
+    const loadRidges = createEdgeLoader((northM) => 2000 + 500 * Math.sin(northM / 1000));
+
+    const { elevationsM } = await loadRidges(OUTSIDE_TILE);
+
+    const columnM = elevationsM.filter((_, index) => index % 512 === 48);
+    expect(Math.max(...columnM) - Math.min(...columnM)).toBeLessThan(100);
   });
 
   it("reaches sea level far from the edge", async () => {

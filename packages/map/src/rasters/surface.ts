@@ -25,6 +25,7 @@ const PARENT_BLEND_WIDTH_PX = 3;
 /** At this zoom missing ground descends to sea level, over at most 30 km. */
 const BASE_ZOOM = 6;
 
+const DIFFUSION_PASS_COUNT = 100;
 const MAX_CACHED_TILE_COUNT = 24;
 
 /**
@@ -57,6 +58,23 @@ function fillFromNearest({ elevationsM, width, height }: ElevationGrid): Float32
   return distancesPx;
 }
 
+/** Blurs the filled pixels, which would otherwise extend each ridge at the edge into a stripe. */
+function diffuseFill({ elevationsM, width }: ElevationGrid, distancesPx: Float32Array): void {
+  const indexes: number[] = [];
+  distancesPx.forEach((distancePx, index) => {
+    if (distancePx > 0 && distancePx <= FADE_WIDTH_PX) indexes.push(index);
+  });
+
+  for (let pass = 0; pass < DIFFUSION_PASS_COUNT; pass++) {
+    for (const index of indexes) {
+      const rowSumM = elevationsM[index - 1]! + elevationsM[index + 1]!;
+      const meanM = (rowSumM + elevationsM[index - width]! + elevationsM[index + width]!) / 4;
+      // The grid's outermost pixels are never filled.
+      if (!Number.isNaN(meanM)) elevationsM[index] = meanM;
+    }
+  }
+}
+
 /** Overwrites `baseElevationsM` with the real terrain, and blends the two beside its edge. */
 function blendIntoBase(grid: ElevationGrid, baseElevationsM: Float32Array): SurfaceTile {
   const elevationsM = baseElevationsM;
@@ -65,6 +83,7 @@ function blendIntoBase(grid: ElevationGrid, baseElevationsM: Float32Array): Surf
 
   const blendWidthPx = grid.z <= BASE_ZOOM ? FADE_WIDTH_PX : PARENT_BLEND_WIDTH_PX;
   const distancesPx = fillFromNearest(grid);
+  if (grid.z <= BASE_ZOOM) diffuseFill(grid, distancesPx);
   for (let row = 0; row < TERRAIN_TILE_SIZE; row++) {
     for (let column = 0; column < TERRAIN_TILE_SIZE; column++) {
       const gridIndex = (row + FADE_WIDTH_PX) * grid.width + column + FADE_WIDTH_PX;

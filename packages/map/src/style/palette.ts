@@ -47,7 +47,7 @@ const WINTER_SURFACES: typeof SUMMER_SURFACES = {
   shadow: "#35598c",
 };
 
-const LIGHT_INKS = {
+const LIGHT_COLORS = {
   sky: "#7db4ee",
   fog: "#e3edf9",
   casing: "#ffffff",
@@ -60,7 +60,7 @@ const LIGHT_INKS = {
   boundary: "#7e6b9b",
 };
 
-const DARK_INKS: typeof LIGHT_INKS = {
+const DARK_COLORS: typeof LIGHT_COLORS = {
   sky: "#0b1220",
   fog: "#324562",
   casing: "#0f172a",
@@ -95,7 +95,7 @@ export function getPalette({ colorScheme, layers }: MapState) {
       surfaces.map(([name, color]) => [name, dimColor(color)]),
     ) as typeof SUMMER_SURFACES),
     ...(layers.snowDepth && { shadow: dimColor(NEUTRAL_SHADOW) }),
-    ...(isDark ? DARK_INKS : LIGHT_INKS),
+    ...(isDark ? DARK_COLORS : LIGHT_COLORS),
     relief: relief.map(([elevationM, color]): ColorStops[number] => [elevationM, dimColor(color)]),
     highlight: isDark ? "rgba(190, 210, 240, 0.4)" : lightHighlight,
     contour: isDark ? "#b6c4d8" : lightContour,

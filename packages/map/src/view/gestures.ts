@@ -1,7 +1,7 @@
 import type { LatLon } from "@toposcope/shared/geo";
 import type { Map as MapLibreMap } from "maplibre-gl";
 
-import type { MapEvent, MapFeature, ScreenPoint } from "../mapProtocol";
+import type { MapEvent, MapSelection, ScreenPoint } from "../mapProtocol";
 import { findMarkerId } from "./markers";
 import { readView } from "./viewport";
 
@@ -12,13 +12,13 @@ const CAMERA_EVENT_INTERVAL_MS = 80;
 interface PressTargets {
   /** Returns null in the sky. */
   findGroundPoint: (point: ScreenPoint) => LatLon | null;
-  findFeature: (point: ScreenPoint) => MapFeature | null;
+  findTapTarget: (point: ScreenPoint) => MapSelection | null;
 }
 
 /** Emits taps and long presses. MapLibre itself handles panning, zooming, rotating and tilting. */
 export function listenForPresses(
   map: MapLibreMap,
-  { findGroundPoint, findFeature }: PressTargets,
+  { findGroundPoint, findTapTarget }: PressTargets,
   emitEvent: (event: MapEvent) => void,
 ): void {
   const container = map.getCanvasContainer();
@@ -51,10 +51,9 @@ export function listenForPresses(
     const markerId = findMarkerId(originalEvent);
     if (markerId) return emitEvent({ type: "markerTap", markerId });
 
-    const feature = findFeature(screenPoint);
-    const point =
-      findGroundPoint(screenPoint) ?? (feature && { lat: feature.lat, lon: feature.lon });
-    if (point) emitEvent({ type: "tap", point, feature });
+    const target = findTapTarget(screenPoint);
+    const point = findGroundPoint(screenPoint) ?? (target && { lat: target.lat, lon: target.lon });
+    if (point) emitEvent({ type: "tap", point, target });
   });
 }
 

@@ -11,7 +11,7 @@ import {
   type MapAppMethods,
   type MapCamera,
   type MapEvent,
-  type MapFeature,
+  type MapSelection,
   type MapState,
   type ScreenPoint,
 } from "../mapProtocol";
@@ -22,7 +22,7 @@ import { createAppTiles, type AppTiles } from "./appTiles";
 import type { BatchingMap } from "./batchingMap";
 import { CameraController } from "./cameraController";
 import { createMap } from "./createMap";
-import { findLift } from "./findLift";
+import { findLine } from "./findLine";
 import { FlyoverPlayer } from "./flyoverPlayer";
 import { listenForCameraChanges, listenForPresses } from "./gestures";
 import { MarkerOverlay } from "./markers";
@@ -121,7 +121,7 @@ export class MapController {
     const { map, app } = this;
     const pressTargets = {
       findGroundPoint: (point: ScreenPoint) => this.findGroundPoint(point),
-      findFeature: (point: ScreenPoint) => this.findFeature(point),
+      findTapTarget: (point: ScreenPoint) => this.findTapTarget(point),
     };
     listenForPresses(map, pressTargets, app.emitEvent);
     listenForCameraChanges(map, (event) => {
@@ -185,10 +185,10 @@ export class MapController {
     return this.projectPoint(point) && point;
   }
 
-  private findFeature(point: ScreenPoint): MapFeature | null {
+  private findTapTarget(point: ScreenPoint): MapSelection | null {
     return (
       this.labels.findFeature(point) ??
-      findLift(this.map, this.getScene(), this.state.layers, point)
+      findLine(this.map, this.getScene(), this.state.layers, point)
     );
   }
 }

@@ -82,7 +82,7 @@ function SelectableMap({
         if (isGesture) awaitsFirstFixRef.current = false;
         if (!isMoving) setCamera(camera);
       }}
-      onTap={(_point, feature) => setSelection(feature)}
+      onSelect={setSelection}
       onLongPress={(point) => {
         haptics.playEffect("impact");
         setSelection({ kind: "point", ...point });

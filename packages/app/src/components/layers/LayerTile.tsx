@@ -7,20 +7,28 @@ interface LayerTileProps {
   label: string;
   icon: IconName;
   isOn: boolean;
+  /** Set for a tile that opens settings instead of switching a layer. */
+  opensPanel?: boolean;
   onPress: () => void;
   testID: string;
 }
 
-export function LayerTile({ label, icon, isOn, ...props }: LayerTileProps) {
+export function LayerTile({ label, icon, isOn, opensPanel = false, ...props }: LayerTileProps) {
   const styles = useStyles();
   const color = isOn ? "primary" : "caption";
 
   return (
-    <Touchable role="switch" aria-label={label} aria-checked={isOn} style={styles.tile} {...props}>
-      <View style={[styles.face, isOn && styles.activeFace]}>
+    <Touchable
+      role={opensPanel ? "button" : "switch"}
+      aria-label={label}
+      aria-checked={opensPanel ? undefined : isOn}
+      style={styles.tile}
+      {...props}
+    >
+      <View style={[styles.iconBox, isOn && styles.activeIconBox]}>
         <Icon name={icon} size={26} color={color} />
       </View>
-      <Text variant="label" color={color} align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color={color} align="center">
         {label}
       </Text>
     </Touchable>
@@ -29,7 +37,7 @@ export function LayerTile({ label, icon, isOn, ...props }: LayerTileProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   tile: { width: "25%", gap: 6, paddingHorizontal: spacing.xs },
-  face: {
+  iconBox: {
     height: 56,
     alignItems: "center",
     justifyContent: "center",
@@ -38,5 +46,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  activeFace: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  activeIconBox: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 }));

@@ -3,16 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "../../theme";
 import { Text } from "../ui";
 
-/** A legend grows less than other text, so that the map above it stays visible. */
-export const MAX_LEGEND_FONT_SCALE = 1.2;
-
 export function LegendScale({ steps }: { steps: { color: string; label: string }[] }) {
   return (
     <View style={styles.scale}>
       {steps.map(({ color, label }) => (
         <View key={label} style={styles.step}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
-          <Text variant="smallLabel" align="center" maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}>
+          <Text variant="smallLabel" align="center">
             {label}
           </Text>
         </View>

@@ -12,7 +12,6 @@ import Svg, { Line } from "react-native-svg";
 
 import { createStyles, spacing, useTheme } from "../../theme";
 import { Text } from "../ui";
-import { MAX_LEGEND_FONT_SCALE } from "./LegendScale";
 
 const LINE_LENGTH = 44;
 const LINE_WIDTH = 2.5;
@@ -48,12 +47,7 @@ export function LineLegend({ layers }: { layers: MapLayers }) {
               strokeDasharray={dashes?.map((length) => length * LINE_WIDTH)}
             />
           </Svg>
-          <Text
-            variant="smallLabel"
-            color="caption"
-            align="center"
-            maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}
-          >
+          <Text variant="smallLabel" color="caption" align="center">
             {t(`layers.grades.${grade}`)}
           </Text>
         </View>

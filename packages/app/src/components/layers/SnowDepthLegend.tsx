@@ -10,7 +10,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { formatDate } from "../details/detailText";
 import { useMapSnapshot } from "../map";
 import { Skeleton, Text } from "../ui";
-import { LegendScale, MAX_LEGEND_FONT_SCALE } from "./LegendScale";
+import { LegendScale } from "./LegendScale";
 
 /** The date is that of the data at the centre of the map. */
 export function SnowDepthLegend() {
@@ -30,13 +30,11 @@ export function SnowDepthLegend() {
   return (
     <View style={styles.legend} testID="map-snow-legend">
       <View style={styles.header}>
-        <Text variant="label" maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}>
-          {t("layers.names.snowDepth")}
-        </Text>
+        <Text variant="label">{t("layers.names.snowDepth")}</Text>
         {isPending ? (
           <Skeleton width={72} />
         ) : (
-          <Text variant="caption" color="caption" maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}>
+          <Text variant="caption" color="caption">
             {snow ? formatDate(snow.date) : t("layers.snowDepth.unavailable")}
           </Text>
         )}

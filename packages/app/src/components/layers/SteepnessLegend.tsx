@@ -7,7 +7,7 @@ import { View, type StyleProp, type TextStyle } from "react-native";
 import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { createStyles, fonts, sizes, spacing, useTheme } from "../../theme";
 import { Icon, Text, Touchable } from "../ui";
-import { LegendScale, MAX_LEGEND_FONT_SCALE } from "./LegendScale";
+import { LegendScale } from "./LegendScale";
 
 const BANDS: SlopeBand[] = ["below27", "27to30", "30to35", "35to40", "above40"];
 
@@ -49,13 +49,7 @@ export function SteepnessLegend() {
 function Note({ text, style }: { text: string; style?: StyleProp<TextStyle> }) {
   const styles = useStyles();
   return (
-    <Text
-      variant="smallLabel"
-      color="caption"
-      align="center"
-      maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}
-      style={[styles.note, style]}
-    >
+    <Text variant="smallLabel" color="caption" align="center" style={[styles.note, style]}>
       {text}
     </Text>
   );

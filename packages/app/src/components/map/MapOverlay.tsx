@@ -3,6 +3,8 @@ import { createContext, use, useEffect, useMemo, useRef, useState, type RefObjec
 import { View, type ViewProps } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
+import { FontScaleLimit } from "../ui";
+
 interface OverlayRegistry {
   views: Set<View>;
   scheduleMeasurement: () => void;
@@ -59,11 +61,13 @@ export function MapOverlay(props: Omit<ViewProps, "onLayout">) {
   }, [registry]);
 
   return (
-    <View
-      ref={viewRef}
-      pointerEvents="box-none"
-      onLayout={registry?.scheduleMeasurement}
-      {...props}
-    />
+    <FontScaleLimit>
+      <View
+        ref={viewRef}
+        pointerEvents="box-none"
+        onLayout={registry?.scheduleMeasurement}
+        {...props}
+      />
+    </FontScaleLimit>
   );
 }

@@ -3,6 +3,7 @@ import type {
   MapEvent,
   MapFeature,
   MapPadding,
+  MapSelection,
   MapState,
   MapView,
 } from "@toposcope/map/mapProtocol";
@@ -49,7 +50,10 @@ interface TerrainMapProps extends ContentProps {
   padding?: Partial<MapPadding>;
   onIdle?: (view: MapView) => void;
   onCameraChange?: (view: MapView, cause: { isMoving: boolean; isGesture: boolean }) => void;
+  /** `feature` is the peak or hut whose label was tapped. */
   onTap?: (point: LatLon, feature: MapFeature | null) => void;
+  /** Called on each tap, with whatever label or line it hit. */
+  onSelect?: (target: MapSelection | null) => void;
   onLongPress?: (point: LatLon) => void;
   onMarkerTap?: (markerId: string) => void;
   /** Called when a dragged marker is released. */
@@ -81,6 +85,10 @@ function useMapState(props: TerrainMapProps, overlayRects: MapState["coveredRect
     flyover: props.flyover,
     flyoverClock: props.flyoverClock,
   };
+}
+
+function getPeakOrHut(target: MapSelection | null): MapFeature | null {
+  return target?.kind === "peak" || target?.kind === "hut" ? target : null;
 }
 
 /** The 3D map. It fills its parent, and releases its WebView when its screen loses focus. */
@@ -119,7 +127,8 @@ export function TerrainMap(props: TerrainMapProps) {
         if (!event.isMoving) setRestingCenter(event.view.camera.center);
         return props.onCameraChange?.(event.view, event);
       case "tap":
-        return props.onTap?.(event.point, event.feature);
+        props.onSelect?.(event.target);
+        return props.onTap?.(event.point, getPeakOrHut(event.target));
       case "longPress":
         return props.onLongPress?.(event.point);
       case "markerTap":

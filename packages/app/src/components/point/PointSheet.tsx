@@ -1,4 +1,4 @@
-import type { LatLon } from "@toposcope/shared/geo";
+import type { MapSelection } from "@toposcope/map/mapProtocol";
 import { useTranslation } from "react-i18next";
 
 import { useDistanceText } from "../../hooks/details/useDistance";
@@ -13,8 +13,19 @@ import { Banner, Skeleton, Stat, StatRow } from "../ui";
 import { SlopeBandScale } from "./SlopeBandScale";
 
 interface PointSheetProps extends SheetCallbacks {
-  /** A named place, or the point of a long press. */
-  point: LatLon & { name?: string; elevationM?: number | null };
+  /** A named place, a point on a ski route, or the point of a long press. */
+  point: MapSelection;
+}
+
+function useHeading(point: MapSelection): { title: string; description: string | false } {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  if (point.kind !== "point") return { title: point.name, description: t("search.kinds.place") };
+  if (!point.skiRoute) return { title: t("point.title"), description: format.coordinates(point) };
+  const { name, grade } = point.skiRoute;
+  const kindName = t(`point.skiRoutes.${grade}`);
+  return { title: name || kindName, description: name !== "" && kindName };
 }
 
 export function PointSheet({ point, ...callbacks }: PointSheetProps) {
@@ -22,18 +33,17 @@ export function PointSheet({ point, ...callbacks }: PointSheetProps) {
   const format = useFormat();
   const distanceText = useDistanceText(point);
   const { data: sample, error, isPending, refetch } = useTerrainSample(point);
-  const elevationM = point.elevationM ?? sample?.elevationM ?? null;
+  const { title, description } = useHeading(point);
+  const elevationM =
+    (point.kind === "point" ? null : point.elevationM) ?? sample?.elevationM ?? null;
   const slopeDeg = sample?.slopeDeg ?? null;
   const aspectDeg = sample?.aspectDeg ?? null;
 
   return (
     <DetailSheet
       kind="point"
-      title={point.name ?? t("point.title")}
-      subtitle={joinFacts([
-        point.name ? t("search.kinds.place") : format.coordinates(point),
-        distanceText,
-      ])}
+      title={title}
+      subtitle={joinFacts([description, distanceText])}
       location={{ lat: point.lat, lon: point.lon }}
       {...callbacks}
     >

@@ -1,7 +1,7 @@
 export const forecast = {
   title: "Weather",
   atElevation: "at {{elevation}}",
-  chipLabel: "Weather at the centre of the map: {{summary}}",
+  chipLabel: "Today’s weather and high at the centre of the map: {{summary}}",
   today: "Today",
   dayLabel: "{{day}}: {{condition}}, from {{min}} to {{max}}",
   outdated: "Outdated",

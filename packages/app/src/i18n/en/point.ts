@@ -1,5 +1,15 @@
 export const point = {
   title: "Point on the map",
+  skiRoutes: {
+    novice: "Beginner run",
+    easy: "Easy run",
+    intermediate: "Medium run",
+    advanced: "Difficult run",
+    freeride: "Freeride run",
+    ungraded: "Ungraded run",
+    nordic: "Nordic track",
+    touring: "Ski touring route",
+  },
   slope: "Slope",
   aspect: "Aspect",
   noTerrain: "There is no terrain data for this point.",
