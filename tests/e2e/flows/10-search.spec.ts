@@ -55,7 +55,7 @@ test("choosing a result centres the map on it", async ({ api, page, phone }) => 
   await page.getByTestId("search-input").fill(place!.name);
   await page.getByTestId("search-row").getByText(place!.name, { exact: true }).click();
 
-  await expect(page.getByTestId("point-name")).toHaveText(place!.name);
+  await expect(page.getByTestId("place-name")).toHaveText(place!.name);
   expect((await projectMapPoint(page, place!)).x).toBeCloseTo(SMALL_VIEWPORT.width / 2, -1);
 
   await test.step("the result is a recent search after a restart", async () => {

@@ -18,7 +18,7 @@ import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 const DETAILS_URL_PATTERN = /\/(peaks|huts|cable-cars)\/osm-|\/forecast/;
 
 function getSheetTitle(page: Page) {
-  return page.getByTestId(/^(peak|hut|cable-car|point)-name$/);
+  return page.getByTestId(/^(peak|hut|cable-car|place|point)-name$/);
 }
 
 async function waitForSheet(page: Page): Promise<void> {

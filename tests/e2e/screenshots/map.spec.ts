@@ -33,7 +33,7 @@ test("map in 2D", async ({ page, phone }) => {
 test("map without data", async ({ page, phone }) => {
   await phone.launchApp({
     stores: FLAT_MAP_STORES,
-    simulator: { isOnline: false, position: { lat: -40, lon: 100 } },
+    simulator: { isOnline: false, position: { lat: -43.6, lon: 170.1 } },
   });
   await expect(page.getByTestId("map-offline")).toBeVisible();
   await captureScreen(page, "map-offline", waitForMapIdle);

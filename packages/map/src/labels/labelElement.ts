@@ -27,6 +27,9 @@ const PEAK_SYMBOL_HEIGHT = 13;
 const HUT_SYMBOL_HEIGHT = 24;
 const SELECTION_PADDING = { x: 10, y: 5 };
 
+const LINE_GAP = 2;
+const SELECTED_LIFT_GAP = 12;
+
 /** Leaves room for a summit count beside the symbol. */
 const MIN_PEAK_WIDTH = 76;
 
@@ -44,6 +47,12 @@ function wrapText({ text, baseline }: Label): string[] {
     (first, second) => Math.abs(first - text.length / 2) - Math.abs(second - text.length / 2),
   );
   return breakIndex ? [text.slice(0, breakIndex).trimEnd(), text.slice(breakIndex)] : [text];
+}
+
+/** The name of a line stands above it. Places and contour heights are centred on their anchors. */
+function getTextAnchorY({ style, baseline, isSelected }: Label, height: number): number {
+  if (style === "lift" && isSelected) return height + SELECTED_LIFT_GAP;
+  return baseline && style !== "contour" ? height + LINE_GAP : height / 2;
 }
 
 /** Computes the size of a label's element without creating it. */
@@ -69,10 +78,8 @@ export function measureLabel(label: Label): LabelMetrics {
         anchorY: HUT_SYMBOL_HEIGHT / 2,
         symbolHeight: HUT_SYMBOL_HEIGHT,
       };
-    case "contour":
-      return { width, height, anchorY: height / 2, symbolHeight: 0 };
     default:
-      return { width, height, anchorY: label.baseline ? height + 2 : height / 2, symbolHeight: 0 };
+      return { width, height, anchorY: getTextAnchorY(label, height), symbolHeight: 0 };
   }
 }
 

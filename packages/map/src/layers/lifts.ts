@@ -1,4 +1,4 @@
-import type { LayerSpecification } from "maplibre-gl";
+import type { ExpressionSpecification, LayerSpecification } from "maplibre-gl";
 
 import type { MapLayers, MapState } from "../mapProtocol";
 import { interpolateByZoom, matchClass, ROUND_LINE, selectMapLayer } from "../style/expressions";
@@ -14,13 +14,19 @@ export function listVisibleLiftClasses({ cableCars, pistes }: MapLayers): string
 export function createLiftLayers(palette: Palette, state: MapState): LayerSpecification[] {
   const { layers, selection } = state;
   const lift = { type: "line", ...selectMapLayer("lift") } as const;
-  const filter = matchClass(...listVisibleLiftClasses(layers));
+  const selectedId = selection?.kind === "lift" ? selection.id : "";
+  const isSelected: ExpressionSpecification = ["==", ["get", "id"], selectedId];
+  const filter: ExpressionSpecification = [
+    "any",
+    isSelected,
+    matchClass(...listVisibleLiftClasses(layers)),
+  ];
 
   return [
     {
       ...lift,
       id: "selected-lift",
-      filter: ["==", ["get", "id"], selection?.kind === "lift" ? selection.id : ""],
+      filter: isSelected,
       layout: ROUND_LINE,
       paint: { "line-color": "#22c55e", "line-opacity": 0.8, "line-width": 7 },
     },

@@ -20,7 +20,7 @@ export interface SheetCallbacks {
 
 interface DetailSheetProps extends SheetCallbacks {
   /** The prefix of the test IDs: `peak-sheet`, `peak-name`, `peak-close`. */
-  kind: "peak" | "hut" | "cable-car" | "point";
+  kind: "peak" | "hut" | "cable-car" | "place" | "point";
   title: string;
   /** Null while it loads. */
   subtitle: string | null;
@@ -33,7 +33,7 @@ interface DetailSheetProps extends SheetCallbacks {
   children: ReactNode;
 }
 
-/** The frame of the peak, hut, cable car and point sheets: header, closing rows and footer. */
+/** The frame of the peak, hut, cable car, place and point sheets: header, closing rows and footer. */
 export function DetailSheet(props: DetailSheetProps) {
   const { kind, location, button, rows, children, onClose, onHeightChange } = props;
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useSelectionStore } from "../../stores/selectionStore";
 import { CableCarSheet } from "../cableCar/CableCarSheet";
 import { HutSheet } from "../hut/HutSheet";
 import { PeakSheet } from "../peak/PeakSheet";
+import { PlaceSheet } from "../point/PlaceSheet";
 import { PointSheet } from "../point/PointSheet";
 
 export function SelectionSheet({ onHeightChange }: { onHeightChange: (height: number) => void }) {
@@ -17,6 +18,7 @@ export function SelectionSheet({ onHeightChange }: { onHeightChange: (height: nu
     case "lift":
       return <CableCarSheet feature={selection} {...callbacks} />;
     case "place":
+      return <PlaceSheet feature={selection} {...callbacks} />;
     case "point":
       return <PointSheet point={selection} {...callbacks} />;
   }

@@ -1,4 +1,4 @@
-import type { MapSelection } from "@toposcope/map/mapProtocol";
+import type { MapPoint } from "@toposcope/map/mapProtocol";
 import { useTranslation } from "react-i18next";
 
 import { useDistanceText } from "../../hooks/details/useDistance";
@@ -13,15 +13,14 @@ import { Banner, Skeleton, Stat, StatRow } from "../ui";
 import { SlopeBandScale } from "./SlopeBandScale";
 
 interface PointSheetProps extends SheetCallbacks {
-  /** A named place, a point on a ski route, or the point of a long press. */
-  point: MapSelection;
+  /** A point on a ski route, or the point of a long press. */
+  point: MapPoint;
 }
 
-function useHeading(point: MapSelection): { title: string; description: string | false } {
+function useHeading(point: MapPoint): { title: string; description: string | false } {
   const { t } = useTranslation();
   const format = useFormat();
 
-  if (point.kind !== "point") return { title: point.name, description: t("search.kinds.place") };
   if (!point.skiRoute) return { title: t("point.title"), description: format.coordinates(point) };
   const { name, grade } = point.skiRoute;
   const kindName = t(`point.skiRoutes.${grade}`);
@@ -34,8 +33,7 @@ export function PointSheet({ point, ...callbacks }: PointSheetProps) {
   const distanceText = useDistanceText(point);
   const { data: sample, error, isPending, refetch } = useTerrainSample(point);
   const { title, description } = useHeading(point);
-  const elevationM =
-    (point.kind === "point" ? null : point.elevationM) ?? sample?.elevationM ?? null;
+  const elevationM = sample?.elevationM ?? null;
   const slopeDeg = sample?.slopeDeg ?? null;
   const aspectDeg = sample?.aspectDeg ?? null;
 
