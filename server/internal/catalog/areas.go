@@ -12,7 +12,8 @@ import (
 // The smallest range and the largest protected area win, so that a summit is in "Wetterstein" rather
 // than "Alps", and in a national park rather than one of its zones. An OSM country boundary wins
 // over an imported polygon. A country extends about 50 m beyond its polygon, because the node of a
-// border summit is often just outside. Subdividing keeps each point-in-polygon test short.
+// border summit is often just outside. Subdividing keeps each point-in-polygon test short,
+// and OFFSET 0 makes it run once.
 const locateSQL = `
 	WITH parts AS MATERIALIZED (
 		SELECT id, kind, name, country_code, ST_Area(geom) AS size, ST_Subdivide(ST_MakeValid(geom), 128) AS geom,
@@ -21,13 +22,17 @@ const locateSQL = `
 		WHERE geom && ` + boundsSQL + ` AND EXISTS (SELECT FROM %[1]s WHERE geom && ST_Expand(areas.geom, 0.001))
 	), enclosed AS (
 		SELECT feature.id,
-			(array_agg(parts.country_code ORDER BY parts.id LIKE 'osm-%%' DESC, ST_Distance(parts.geom, feature.geom), size)
+			(array_agg(parts.country_code ORDER BY parts.id LIKE 'osm-%%' DESC, distance_deg, size)
 				FILTER (WHERE kind = 'country'))[1] AS country_code,
 			bool_or(kind = 'country' AND parts.id LIKE 'osm-%%') AS is_country_from_osm,
 			(array_agg(parts.name ORDER BY size) FILTER (WHERE kind = 'range'))[1] AS range_name,
 			(array_agg(parts.name ORDER BY size DESC) FILTER (WHERE kind = 'protected_area'))[1] AS protected_area
-		FROM parts JOIN %[1]s AS feature ON ST_DWithin(parts.geom, feature.geom, tolerance_deg)
-		WHERE feature.geom && ` + boundsSQL + `
+		FROM parts JOIN %[1]s AS feature ON feature.geom && ST_Expand(parts.geom, tolerance_deg), LATERAL (
+			SELECT CASE WHEN ST_Intersects(parts.geom, feature.geom) THEN 0
+				WHEN tolerance_deg > 0 THEN ST_Distance(parts.geom, feature.geom) END AS distance_deg
+			OFFSET 0
+		) AS measured
+		WHERE distance_deg <= tolerance_deg AND feature.geom && ` + boundsSQL + `
 		GROUP BY feature.id
 	), located AS (
 		SELECT feature.*, is_country_from_osm, enclosed.country_code AS enclosing_country_code,

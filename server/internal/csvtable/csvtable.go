@@ -27,6 +27,7 @@ const (
 
 var (
 	nonAlphanumericPattern = regexp.MustCompile(`[^\pL\pN]`)
+	paragraphBreakPattern  = regexp.MustCompile(`\n\s*\n`)
 	// Excel's "CSV (Macintosh)" ends lines with CR, which encoding/csv does not recognize.
 	lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 )
@@ -153,10 +154,19 @@ func selectCells(record []string, columnsByIndex map[int]string) map[string]stri
 	cells := map[string]string{}
 	for index, text := range record {
 		if column, ok := columnsByIndex[index]; ok {
-			cells[column] = strings.Join(strings.Fields(text), " ")
+			cells[column] = normalizeWhiteSpace(text)
 		}
 	}
 	return cells
+}
+
+// normalizeWhiteSpace keeps the empty line between two paragraphs.
+func normalizeWhiteSpace(text string) string {
+	paragraphs := paragraphBreakPattern.Split(strings.TrimSpace(text), -1)
+	for index, paragraph := range paragraphs {
+		paragraphs[index] = strings.Join(strings.Fields(paragraph), " ")
+	}
+	return strings.Join(paragraphs, "\n\n")
 }
 
 func isBlank(cells []string) bool {

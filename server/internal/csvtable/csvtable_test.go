@@ -40,6 +40,13 @@ func TestRowNumberCountsTitleAndEmptyRows(t *testing.T) {
 	assert.Equal(t, 4, rows[0].Number)
 }
 
+func TestCellKeepsParagraphBreaks(t *testing.T) {
+	rows, err := ReadRows(strings.NewReader("id,dining_hours\na,\"one\r\nline\r\n \r\ntwo\n\n\""), testSchema)
+
+	require.NoError(t, err)
+	assert.Equal(t, "one line\n\ntwo", rows[0].Cells["dining_hours"])
+}
+
 func TestReadRowsErrors(t *testing.T) {
 	filesByError := map[string]string{
 		"no header row has the columns id, dining_hours": "id,hours\na,b\n",

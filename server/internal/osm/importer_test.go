@@ -145,3 +145,38 @@ func TestImportFilesNamesMissingOsmium(t *testing.T) {
 
 	assert.EqualError(t, err, "import "+path+": osmium is not on PATH: install osmium-tool")
 }
+
+func TestRepeatedImportDoesNotRewriteUnchangedRow(t *testing.T) {
+	t.Parallel()
+	db := databasetest.Open(t)
+	osmtest.Import(t, db, buildWay(1, osm.Tags{"highway": "path"}))
+	rowVersions := queryValues[string](t, db, "SELECT xmin::text FROM ways")
+
+	osmtest.Import(t, db, buildWay(1, osm.Tags{"highway": "path"}))
+
+	assert.Equal(t, rowVersions, queryValues[string](t, db, "SELECT xmin::text FROM ways"))
+}
+
+func TestSummitLosesProtectedAreaThatShrinks(t *testing.T) {
+	t.Parallel()
+	db := databasetest.Open(t)
+	tags := osm.Tags{"boundary": "national_park", "name": "Park"}
+	osmtest.Import(t, db, osmtest.NewPeak(1, "Serles", 47.4, 11, 2717), osmtest.NewSquare(2, 47, 11, 0.5, tags))
+
+	osmtest.Import(t, db, osmtest.NewSquare(2, 47, 11, 0.1, tags))
+
+	assert.Empty(t, queryValues[string](t, db, "SELECT id FROM peaks WHERE protected_area = 'Park'"))
+}
+
+func TestImportStoresEveryBatchOfWays(t *testing.T) {
+	t.Parallel()
+	db := databasetest.Open(t)
+	var ways []osm.Feature
+	for id := range int64(2001) {
+		ways = append(ways, buildWay(id, osm.Tags{"highway": "path"}))
+	}
+
+	osmtest.Import(t, db, ways...)
+
+	assert.Equal(t, []int{2001}, queryValues[int](t, db, "SELECT count(*) FROM ways"))
+}

@@ -3,6 +3,7 @@ package osm
 import (
 	"fmt"
 	"slices"
+	"strings"
 )
 
 var (
@@ -12,20 +13,22 @@ var (
 	tablesByLifecycleKey = map[string]*table{"highway": waysTable, "aerialway": liftsTable, "tourism": hutsTable}
 )
 
-// isInactive recognizes both notations: highway=construction and abandoned:highway=path.
-func (t Tags) isInactive(key string) bool {
-	if t[key] != "" {
-		return t.hasValue(key, inactiveStages...)
+// listInactiveTables recognizes both notations: highway=construction and abandoned:highway=path.
+func (t Tags) listInactiveTables() (inactiveTables []*table) {
+	for key, stage := range t {
+		if prefix, mainKey, hasPrefix := strings.Cut(key, ":"); hasPrefix && t[mainKey] == "" {
+			key, stage = mainKey, prefix
+		}
+		if table := tablesByLifecycleKey[key]; table != nil && slices.Contains(inactiveStages, stage) {
+			inactiveTables = append(inactiveTables, table)
+		}
 	}
-	return slices.ContainsFunc(inactiveStages, func(stage string) bool { return t[stage+":"+key] != "" })
+	return inactiveTables
 }
 
 // deleteIfInactive removes the stored way, lift or hut that feature marks as out of use.
 func (s *staging) deleteIfInactive(feature Feature) error {
-	for key, table := range tablesByLifecycleKey {
-		if !feature.Tags.isInactive(key) {
-			continue
-		}
+	for _, table := range feature.Tags.listInactiveTables() {
 		id := formatID(feature.Type, feature.ID)
 		deletion := s.tx.Exec(table.buildChangeSQL("DELETE FROM "+table.name+" WHERE id = ?"), id)
 		if deletion.Error != nil {

@@ -15,7 +15,7 @@ import (
 func (s *Store) ResolveRow(ctx context.Context, schema csvtable.Schema, row csvtable.Row) (string, error) {
 	for _, column := range schema.Required {
 		if row.Cells[column] == "" {
-			return "", fmt.Errorf("%s is empty", column)
+			return "", fmt.Errorf("column %s is empty", column)
 		}
 	}
 	peak, err := s.GetPeak(ctx, strings.ToLower(row.Cells["id"]))

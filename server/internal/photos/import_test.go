@@ -76,7 +76,7 @@ func TestImportCSV(t *testing.T) {
 		for row, expectedError := range map[string]string{
 			"osm-node-1,missing.jpg,Ben,CC0":           `row 3: file "missing.jpg": no such file`,
 			"osm-node-1,photos.csv,Ben,CC0":            `row 3: file "photos.csv": not a JPEG, PNG or WebP image`,
-			"osm-node-1,photo.jpg,,CC0":                "row 3: author is empty",
+			"osm-node-1,photo.jpg,,CC0":                "row 3: column author is empty",
 			"osm-node-1,photo.jpg,Ben,CC0,javascript:": `row 3: url "javascript:" is not an http or https address`,
 		} {
 			require.ErrorContains(t, importRows("osm-node-1,"+smallPath+",Ben,CC0", row), expectedError)

@@ -40,6 +40,10 @@ func parseDate(text string) (time.Time, error) {
 			dates = append(dates, date)
 		}
 	}
+	// A spreadsheet takes 20.10 for a number, and saves it as 20.1.
+	if date, err := time.Parse("2.1", dateText+"0"); err == nil {
+		dates = append(dates, date)
+	}
 	dates = slices.CompactFunc(dates, time.Time.Equal)
 	if len(dates) == 0 {
 		return time.Time{}, fmt.Errorf("invalid date %q: expected a date such as 2027-06-01 or 1 Jun", text)

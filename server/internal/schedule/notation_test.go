@@ -31,6 +31,7 @@ func TestParseSeasonAcceptsYearlyNotations(t *testing.T) {
 func TestParseSeasonErrors(t *testing.T) {
 	tests := []struct{ start, end, expected string }{
 		{"01/02/2027", "2027-09-30", `ambiguous date "01/02/2027" (1 February or 2 January)`},
+		{"15.6", "20.1", `ambiguous date "20.1" (20 January or 20 October)`},
 		{"2027-06-01", "2027-09-31", `season end: invalid date "2027-09-31"`},
 		{"2027-12-20", "2027-04-15", "season end 2027-04-15 precedes its start 2027-12-20"},
 		{"1 Jun", "2027-09-30", "must both have a year or both omit it"},

@@ -80,3 +80,10 @@ func TestReadTileLeavesTheSpaceBetweenFilesMissing(t *testing.T) {
 
 	assert.True(t, terrain.IsMissing(sampleFiles(t, orb.Point{11.33, 47.32}, west, east)))
 }
+
+func TestReadTileInterpolatesAcrossTheBorderOfTwoChunks(t *testing.T) {
+	t.Parallel()
+	path := writeGeoTIFF(t, westGeoreference+" -ot Float32 -r bilinear -outsize 4096 40", getPlaneCell)
+
+	assert.InDelta(t, 1585, sampleFiles(t, westCentre, path), 1)
+}
