@@ -10,6 +10,7 @@ import (
 	"net/http"
 	"strconv"
 	"strings"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 
@@ -31,6 +32,9 @@ var isCompressible = map[string]bool{
 	"image/jpeg":                             false,
 	"image/png":                              false,
 }
+
+// gzipWriters exists because a new writer allocates 800 kB, which takes longer than most bodies.
+var gzipWriters = sync.Pool{New: func() any { return gzip.NewWriter(nil) }}
 
 type digest = [sha256.Size]byte
 
@@ -85,7 +89,9 @@ func (e responseEncoder) handleRequest(c *gin.Context) {
 func (e responseEncoder) compressBody(ctx context.Context, bodyDigest digest, body []byte) ([]byte, error) {
 	return e.compressedBodies.GetOrLoad(ctx, bodyDigest, func(context.Context, digest) ([]byte, error) {
 		var compressed bytes.Buffer
-		writer := gzip.NewWriter(&compressed)
+		writer := gzipWriters.Get().(*gzip.Writer)
+		defer gzipWriters.Put(writer)
+		writer.Reset(&compressed)
 		_, err := writer.Write(body)
 		err = errors.Join(err, writer.Close())
 		return compressed.Bytes(), err
