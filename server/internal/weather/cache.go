@@ -29,6 +29,14 @@ const (
 	refreshConcurrency = 4
 )
 
+// readEntrySQL updates requested_at at most hourly, so that most requests wait for no disk write.
+const readEntrySQL = `
+	WITH requested AS (
+		UPDATE weather_cache SET requested_at = now()
+		WHERE kind = @kind AND query = @key AND requested_at < now() - interval '1 hour'
+	)
+	SELECT value, fetched_at FROM weather_cache WHERE kind = @kind AND query = @key`
+
 var errSourceUnavailable = apierror.New(http.StatusServiceUnavailable, "weather_unavailable", "the weather source is unavailable")
 
 // cache stores a source's values in PostgreSQL, where all processes share them.
@@ -63,10 +71,7 @@ func (c *cache[Query, Value]) loadEntry(ctx context.Context, key string) (string
 		Value     string
 		FetchedAt time.Time
 	}
-	err := c.db.WithContext(ctx).Raw(
-		"UPDATE weather_cache SET requested_at = now() WHERE kind = ? AND query = ? RETURNING value, fetched_at",
-		c.kind, key,
-	).Scan(&entry).Error
+	err := c.db.WithContext(ctx).Raw(readEntrySQL, map[string]any{"kind": c.kind, "key": key}).Scan(&entry).Error
 	if err != nil {
 		return "", fmt.Errorf("read cached %s %s: %w", c.kind, key, err)
 	}

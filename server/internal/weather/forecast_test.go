@@ -131,3 +131,15 @@ func TestRefreshSkipsEntryNotRequestedForTwoDays(t *testing.T) {
 
 	assert.Len(t, source.listQueries(), 1)
 }
+
+func TestRefreshFetchesEntryRequestedAgainAfterTwoDays(t *testing.T) {
+	server, source := startServers(t)
+	getForecast(t, server)
+	setCacheAge(t, server, "fetched_at", "150 minutes")
+	setCacheAge(t, server, "requested_at", "3 days")
+	getForecast(t, server)
+
+	refreshCaches(t, server, source)
+
+	assert.Len(t, source.listQueries(), 2)
+}
