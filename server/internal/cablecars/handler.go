@@ -21,20 +21,13 @@ type Handler struct {
 func (h *Handler) GetCableCar(
 	ctx context.Context, request openapi.GetCableCarRequestObject,
 ) (openapi.GetCableCarResponseObject, error) {
-	cableCar, err := loadCableCar(ctx, h.DB, request.ID)
+	record, err := getLift(ctx, h.DB, request.ID)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, apierror.NewNotFound("cable car %q does not exist", request.ID)
 	}
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetCableCar200JSONResponse(cableCar), nil
-}
-
-func loadCableCar(ctx context.Context, db *gorm.DB, liftID string) (openapi.CableCar, error) {
-	record, err := getLift(ctx, db, liftID)
-	if err != nil {
-		return openapi.CableCar{}, err
-	}
-	return buildResponse(record, time.Now())
+	cableCar, err := buildResponse(record, time.Now())
+	return openapi.GetCableCar200JSONResponse(cableCar), err
 }

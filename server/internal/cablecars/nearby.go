@@ -3,6 +3,7 @@ package cablecars
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/paulmach/orb"
 	"gorm.io/gorm"
@@ -15,8 +16,8 @@ const (
 	maxNearbyCount = 3
 )
 
-const nearbySQL = `
-	SELECT id, round(distance_m) AS distance_m
+var nearbySQL = `
+	SELECT ` + liftColumnsSQL + `, round(distance_m) AS distance_m
 	FROM geography(ST_Point(@lon, @lat, 4326)) AS center,
 		lifts LEFT JOIN lift_schedules ON lift_id = id,
 		ST_Distance(center, geography(ST_Collect(bottom_geom, top_geom))) AS distance_m
@@ -27,21 +28,18 @@ const nearbySQL = `
 
 // ListNearby returns the named cable cars, and the other lifts with a timetable, around center.
 func ListNearby(ctx context.Context, db *gorm.DB, center orb.Point) ([]openapi.NearbyCableCar, error) {
-	var matches []struct {
-		ID        string
-		DistanceM float64
-	}
+	var records []lift
 	arguments := map[string]any{"lon": center.Lon(), "lat": center.Lat(), "radius": nearbyRadiusM, "limit": maxNearbyCount}
-	if err := db.WithContext(ctx).Raw(nearbySQL, arguments).Scan(&matches).Error; err != nil {
+	if err := db.WithContext(ctx).Preload("Schedule").Raw(nearbySQL, arguments).Find(&records).Error; err != nil {
 		return nil, fmt.Errorf("list lifts near %v: %w", center, err)
 	}
-	nearby := make([]openapi.NearbyCableCar, len(matches))
-	for index, match := range matches {
-		cableCar, err := loadCableCar(ctx, db, match.ID)
+	nearby := make([]openapi.NearbyCableCar, len(records))
+	for index, record := range records {
+		cableCar, err := buildResponse(record, time.Now())
 		if err != nil {
 			return nil, err
 		}
-		nearby[index] = openapi.NearbyCableCar{DistanceM: match.DistanceM, CableCar: cableCar}
+		nearby[index] = openapi.NearbyCableCar{DistanceM: record.DistanceM, CableCar: cableCar}
 	}
 	return nearby, nil
 }

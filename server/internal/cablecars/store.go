@@ -41,6 +41,8 @@ type lift struct {
 	Bottom       openapi.Station `gorm:"embedded;embeddedPrefix:bottom_"`
 	Top          openapi.Station `gorm:"embedded;embeddedPrefix:top_"`
 	Schedule     *LiftSchedule   `gorm:"foreignKey:LiftID"`
+	// DistanceM is set by ListNearby only.
+	DistanceM float64
 }
 
 // stationColumnsSQL takes "bottom" or "top". 0.0005° is at most 56 m.
