@@ -11,6 +11,7 @@ import (
 	"toposcope/server/internal/app"
 	"toposcope/server/internal/config"
 	"toposcope/server/internal/database"
+	"toposcope/server/internal/timezone"
 )
 
 func newServeCommand() *cobra.Command {
@@ -20,6 +21,7 @@ func newServeCommand() *cobra.Command {
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			return runWithApp(command.Context(), func(ctx context.Context, application *app.App) error {
+				go timezone.PreloadBoundaries()
 				return application.ServeAPI(ctx, command.OutOrStdout())
 			})
 		},

@@ -16,6 +16,11 @@ var loadFinder = sync.OnceValues(tzf.NewDefaultFinder)
 // locationsByName avoids time.LoadLocation, which reads and parses a file on every call.
 var locationsByName sync.Map
 
+// PreloadBoundaries does the slow part of the first FindLocation, which also reports its error.
+func PreloadBoundaries() {
+	_, _ = loadFinder()
+}
+
 // FindLocation returns the time zone of a position. Open sea has a fixed-offset zone.
 func FindLocation(lat, lon float64) (*time.Location, error) {
 	finder, err := loadFinder()
