@@ -8,7 +8,6 @@ import (
 	"net/http"
 
 	"github.com/paulmach/orb"
-	"github.com/paulmach/orb/maptile"
 	"gorm.io/gorm"
 
 	"toposcope/server/internal/apierror"
@@ -53,19 +52,14 @@ func (h *Handler) GetCatalogTile(ctx context.Context, request openapi.GetCatalog
 	if err != nil {
 		return nil, err
 	}
-	body, err := h.ReadCatalogTile(ctx, tile)
-	return encodedTileResponse(body), err
-}
-
-// ReadCatalogTile returns the JSON body of a catalogue tile.
-func (h *Handler) ReadCatalogTile(ctx context.Context, tile maptile.Tile) ([]byte, error) {
-	return h.Cache.GetBody(ctx, fmt.Sprintf("catalog/%d/%d", tile.X, tile.Y), func(ctx context.Context) ([]byte, error) {
+	body, err := h.Cache.GetBody(ctx, fmt.Sprintf("catalog/%d/%d", tile.X, tile.Y), func(ctx context.Context) ([]byte, error) {
 		entries, err := listEntries(ctx, h.DB, tile.Bound())
 		if err != nil {
 			return nil, err
 		}
 		return json.Marshal(entries)
 	})
+	return encodedTileResponse(body), err
 }
 
 // encodedTileResponse is an openapi.GetCatalogTile200JSONResponse that is already encoded.

@@ -33,12 +33,12 @@ func (*Handler) GetHealth(context.Context, openapi.GetHealthRequestObject) (open
 
 // GetReadiness reports that every service answers.
 func (h *Handler) GetReadiness(ctx context.Context, _ openapi.GetReadinessRequestObject) (openapi.GetReadinessResponseObject, error) {
-	return openapi.GetReadiness204Response{}, h.CheckServices(ctx)
+	return openapi.GetReadiness204Response{}, h.checkServices(ctx)
 }
 
-// CheckServices returns an error with status 503 that names each service that does not answer. The
+// checkServices returns an error with status 503 that names each service that does not answer. The
 // causes contain internal addresses, so they go to the log only.
-func (h *Handler) CheckServices(ctx context.Context) error {
+func (h *Handler) checkServices(ctx context.Context) error {
 	ctx, cancel := context.WithTimeout(ctx, pingTimeout)
 	defer cancel()
 	var (

@@ -16,7 +16,7 @@ func (h *Handler) NewMonitoringHandler(collectors ...prometheus.Collector) http.
 	mux := http.NewServeMux()
 	mux.Handle("GET /metrics", promhttp.HandlerFor(prometheus.Gatherers{prometheus.DefaultGatherer, registry}, promhttp.HandlerOpts{}))
 	mux.HandleFunc("GET /ready", func(writer http.ResponseWriter, request *http.Request) {
-		if err := h.CheckServices(request.Context()); err != nil {
+		if err := h.checkServices(request.Context()); err != nil {
 			http.Error(writer, err.Error(), http.StatusServiceUnavailable)
 			return
 		}

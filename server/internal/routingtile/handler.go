@@ -38,7 +38,7 @@ func (h *Handler) GetRoutingTile(ctx context.Context, request openapi.GetRouting
 	if err != nil {
 		return nil, err
 	}
-	body, err := h.ReadRoutingTile(ctx, tile)
+	body, err := h.readTile(ctx, tile)
 	if err != nil {
 		return nil, err
 	}
@@ -50,8 +50,8 @@ func (h *Handler) GetRoutingTile(ctx context.Context, request openapi.GetRouting
 	}, nil
 }
 
-// ReadRoutingTile returns the body of a tile of Zoom, which is empty when it has no usable way.
-func (h *Handler) ReadRoutingTile(ctx context.Context, tile maptile.Tile) ([]byte, error) {
+// readTile returns the body of a tile of Zoom, which is empty when it has no usable way.
+func (h *Handler) readTile(ctx context.Context, tile maptile.Tile) ([]byte, error) {
 	return h.Cache.GetBody(ctx, fmt.Sprintf("routing/%d/%d", tile.X, tile.Y), func(ctx context.Context) ([]byte, error) {
 		body, err := h.renderTile(ctx, tile)
 		if err != nil {

@@ -44,7 +44,7 @@ func (h *Handler) GetPeakTile(ctx context.Context, request openapi.GetPeakTileRe
 	if err != nil {
 		return nil, err
 	}
-	body, err := h.ReadPeakTile(ctx, tile)
+	body, err := h.readTile(ctx, "render_peak_tile", tile)
 	if err != nil {
 		return nil, err
 	}
@@ -59,11 +59,6 @@ func (h *Handler) GetPeakTile(ctx context.Context, request openapi.GetPeakTileRe
 // ReadMapTile returns the body of a map tile, which is empty when the tile has no features.
 func (h *Handler) ReadMapTile(ctx context.Context, tile maptile.Tile) ([]byte, error) {
 	return h.readTile(ctx, "render_map_tile", tile)
-}
-
-// ReadPeakTile returns the body of a peak tile, which is empty when the tile has no summits.
-func (h *Handler) ReadPeakTile(ctx context.Context, tile maptile.Tile) ([]byte, error) {
-	return h.readTile(ctx, "render_peak_tile", tile)
 }
 
 func (h *Handler) readTile(ctx context.Context, sqlFunction string, tile maptile.Tile) ([]byte, error) {
