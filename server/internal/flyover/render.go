@@ -16,6 +16,10 @@ import (
 	"toposcope/server/internal/terrain"
 )
 
+// renderGCPercent replaces GOGC during a rendering, of which a process runs one at a time. The
+// default would double a heap that consists of large arrays and is cheap to collect.
+const renderGCPercent = 25
+
 // shownSourceKinds lists the imports whose data a video shows.
 var shownSourceKinds = []string{"osm", terrain.SourceKind, "geonames"}
 
@@ -25,6 +29,9 @@ func NewRenderFunc(db *gorm.DB, objects *objectstore.Store, mapTiles scene.MapTi
 		if err := video.CheckFFmpeg(); err != nil {
 			return nil, err
 		}
+		// An idle worker would otherwise keep the memory until its next garbage collection.
+		defer debug.FreeOSMemory()
+		defer debug.SetGCPercent(debug.SetGCPercent(renderGCPercent))
 		attributions, err := listAttributions(ctx, db)
 		if err != nil {
 			return nil, err

@@ -1,4 +1,4 @@
-// Package canvas draws anti-aliased shapes and text on opaque images.
+// Package canvas draws anti-aliased shapes and text, and converts the result for video.
 package canvas
 
 import (
@@ -26,6 +26,17 @@ func (c *Canvas) GetRow(y int) []Color {
 	return c.Pixels[y*c.Width:][:c.Width]
 }
 
+// Fill sets every pixel to color.
+func (c *Canvas) Fill(color Color) {
+	fillColors(c.Pixels, color)
+}
+
+func fillColors(pixels []Color, color Color) {
+	for index := range pixels {
+		pixels[index] = color
+	}
+}
+
 // FillMask paints color through mask, whose origin is placed at offset.
 func (c *Canvas) FillMask(mask *image.Alpha, offset image.Point, color Color, opacity float64) {
 	rect := mask.Rect.Add(offset).Intersect(image.Rect(0, 0, c.Width, c.Height))
@@ -46,18 +57,25 @@ func (c *Canvas) FillMask(mask *image.Alpha, offset image.Point, color Color, op
 func (c *Canvas) FillMaskAt(mask *image.Alpha, position Point, color Color, opacity float64) {
 	left, top := math.Floor(position.X), math.Floor(position.Y)
 	right, down := int((position.X-left)*FullWeight), int((position.Y-top)*FullWeight)
-	shiftedRow := image.NewAlpha(image.Rect(mask.Rect.Min.X, 0, mask.Rect.Max.X+1, 1))
-	rowAbove := make([]int, len(shiftedRow.Pix))
-	for y := mask.Rect.Min.Y; y <= mask.Rect.Max.Y; y++ {
-		previous := 0
-		for index, above := range rowAbove {
-			alpha := int(mask.AlphaAt(mask.Rect.Min.X+index, y).A)
-			mixed := alpha*(FullWeight-right) + previous*right
-			shiftedRow.Pix[index] = uint8((mixed*(FullWeight-down) + above*down) / (FullWeight * FullWeight))
-			previous, rowAbove[index] = alpha, mixed
+	shifted := image.NewAlpha(image.Rectangle{Min: mask.Rect.Min, Max: mask.Rect.Max.Add(image.Pt(1, 1))})
+	both := right * down / FullWeight
+	for y := range mask.Rect.Dy() {
+		upper, lower := shifted.Pix[y*shifted.Stride:], shifted.Pix[(y+1)*shifted.Stride:]
+		for x, alpha := range mask.Pix[y*mask.Stride:][:mask.Rect.Dx()] {
+			if alpha == 0 {
+				continue
+			}
+			upper[x] += scaleAlpha(alpha, FullWeight+both-right-down)
+			upper[x+1] += scaleAlpha(alpha, right-both)
+			lower[x] += scaleAlpha(alpha, down-both)
+			lower[x+1] += scaleAlpha(alpha, both)
 		}
-		c.FillMask(shiftedRow, image.Pt(int(left), int(top)+y), color, opacity)
 	}
+	c.FillMask(shifted, image.Pt(int(left), int(top)), color, opacity)
+}
+
+func scaleAlpha(alpha uint8, weight int) uint8 {
+	return uint8(int(alpha) * weight >> 8)
 }
 
 // ComputeMask returns the mask whose pixels have the coverage, from 0 to 1, of their centres.

@@ -2,6 +2,7 @@ package canvas_test
 
 import (
 	"image"
+	"image/color"
 	"testing"
 
 	"eliasnaur.com/font/roboto/robotobold"
@@ -23,13 +24,25 @@ func TestMixKeepsTheChannelsApart(t *testing.T) {
 	assert.Equal(t, canvas.Color(0xbf4080), canvas.Mix(0xff0080, 0x00ff80, 0.25))
 }
 
-func TestEncodeYUVUsesLimitedRangeBT709(t *testing.T) {
-	red := &canvas.Canvas{Width: 2, Height: 2, Pixels: []canvas.Color{0xff0000, 0xff0000, 0xff0000, 0xff0000}}
-	encoded := make([]byte, red.GetYUVSize())
+func TestConvertToYUVUsesLimitedRangeBT709(t *testing.T) {
+	assert.Equal(t, canvas.YUV{Y: 63, Cb: 102, Cr: 240}, canvas.ConvertToYUV(0xff0000))
+}
 
-	red.EncodeYUV(encoded)
+func TestFlushToMixesByTransparency(t *testing.T) {
+	for opacity, expected := range map[float64]color.YCbCr{
+		0:   {Y: 63, Cb: 102, Cr: 240},
+		0.5: {Y: 150, Cb: 115, Cr: 184},
+		1:   {Y: 235, Cb: 128, Cr: 128},
+	} {
+		frame, layer := image.NewYCbCr(image.Rect(0, 0, 2, 2), image.YCbCrSubsampleRatio420), canvas.New(2, 2)
+		layer.Fill(0xff0000)
+		layer.FlushTo(frame)
+		layer.Fill(canvas.Mix(canvas.Transparent, white, opacity))
 
-	assert.Equal(t, []byte{63, 63, 63, 63, 102, 240}, encoded)
+		layer.FlushTo(frame)
+
+		assert.Equal(t, expected, frame.YCbCrAt(1, 1))
+	}
 }
 
 func TestFillMaskAtSharesAPixelBetweenNeighbors(t *testing.T) {

@@ -1,19 +1,23 @@
 package canvas
 
-// Color is an opaque colour in the form 0xRRGGBB.
+// Color has the form 0xTTRRGGBB. TT is the transparency, by whose complement the other channels are
+// premultiplied, so 0xRRGGBB is opaque.
 type Color uint32
+
+// Transparent leaves what lies beneath it unchanged.
+const Transparent Color = 0xff000000
 
 // FullWeight is the integer weight that stands for 1.
 const FullWeight = 256
 
-// SpreadChannels gives each channel 16 bits, so that one multiplication weights all three.
+// SpreadChannels gives each channel 16 bits, so that one multiplication weights all four.
 func SpreadChannels(color Color) uint64 {
-	return (uint64(color) | uint64(color)<<24) & 0xff_00ff_00ff
+	return (uint64(color) | uint64(color)<<24) & 0xff_00ff_00ff_00ff
 }
 
 // PackChannels divides a sum of spread colours by FullWeight.
 func PackChannels(sum uint64) Color {
-	channels := (sum + 0x80_0080_0080) >> 8 & 0xff_00ff_00ff
+	channels := (sum + 0x80_0080_0080_0080) >> 8 & 0xff_00ff_00ff_00ff
 	return Color(channels | channels>>24)
 }
 
@@ -28,7 +32,7 @@ func Mix(from, to Color, fraction float64) Color {
 }
 
 // MixCorners interpolates spread colours bilinearly, for PackChannels. x and y run from 0 at topLeft
-// to FullWeight. With the spreading included it would be too large for the compiler to inline.
+// to FullWeight.
 func MixCorners(topLeft, topRight, bottomLeft, bottomRight, x, y uint64) uint64 {
 	both := x * y / FullWeight
 	return topLeft*(FullWeight+both-x-y) + topRight*(x-both) + bottomLeft*(y-both) + bottomRight*both

@@ -67,8 +67,9 @@ func (s *Stroke) AddDashedLine(points []Point, period float64) {
 // Paint draws the segments on target.
 func (s *Stroke) Paint(target *Canvas, lineWidth float64, color Color, opacity float64) {
 	for _, index := range s.reachedIndexes {
-		coverage := ClampFraction(lineWidth/2 + 0.5 - math.Sqrt(float64(s.squaredDistances[index])))
-		target.Pixels[index] = Mix(target.Pixels[index], color, coverage*opacity)
+		if coverage := ClampFraction(lineWidth/2 + 0.5 - math.Sqrt(float64(s.squaredDistances[index]))); coverage > 0 {
+			target.Pixels[index] = Mix(target.Pixels[index], color, coverage*opacity)
+		}
 	}
 }
 

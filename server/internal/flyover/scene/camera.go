@@ -11,9 +11,11 @@ import (
 const (
 	// focalLengthPerWidth equals FOCAL_LENGTH_PER_WIDTH, with which the app frames the shots.
 	focalLengthPerWidth = 1.369
-	nearDepthM          = 20
-	baseVisibilityM     = 40_000
-	visibilityPerRange  = 3
+	// The target lies below the middle of the image, which brings the skyline out from under the title.
+	targetHeightShare  = 0.535
+	nearDepthM         = 20
+	baseVisibilityM    = 40_000
+	visibilityPerRange = 3
 )
 
 // Pose describes a camera that looks at Target from the distance RangeM. Pitch 0 is straight down.
@@ -28,15 +30,16 @@ type Camera struct {
 	eye                                        Vector
 	sinBearing, cosBearing, sinPitch, cosPitch float64
 	// These are in pixels.
-	centerX, centerY, focalLength float64
+	height, centerX, centerY, focalLength float64
 }
 
 // NewCamera returns the camera of an image of the given size.
 func NewCamera(pose Pose, width, height int) *Camera {
 	camera := &Camera{
 		RangeM:      pose.RangeM,
+		height:      float64(height),
 		centerX:     float64(width) / 2,
-		centerY:     float64(height) / 2,
+		centerY:     targetHeightShare * float64(height),
 		focalLength: focalLengthPerWidth * float64(width),
 	}
 	camera.sinBearing, camera.cosBearing = math.Sincos(pose.BearingDeg * math.Pi / 180)

@@ -66,7 +66,7 @@ type featurePainter struct {
 }
 
 func newFeaturePainter(tile *canvas.Canvas, key tileKey, layers mvt.Layers, texelSizeM float64) featurePainter {
-	origin := canvas.Point{X: 0.5 - float64(key.x&1*tileSize), Y: 0.5 - float64(key.y&1*tileSize)}
+	origin := canvas.Point{X: 1 - float64(key.x&1*tileSize), Y: 1 - float64(key.y&1*tileSize)}
 	return featurePainter{tile: tile, layers: layers, texelSizeM: texelSizeM, origin: origin}
 }
 

@@ -16,27 +16,38 @@ func newField(grid pixelGrid, rect image.Rectangle, values []float32) *field {
 	return &field{grid: grid, width: rect.Dx(), height: rect.Dy(), values: values}
 }
 
-// sampleValue interpolates bilinearly. The edge cells continue outward.
-func (f *field) sampleValue(x, y float64) float64 {
-	column, fractionX := splitCoordinate(x*f.grid.pixelsPerM+f.grid.originX, f.width)
-	row, fractionY := splitCoordinate(y*f.grid.pixelsPerM+f.grid.originY, f.height)
-	return float64(interpolateCells(f.values[row*f.width+column:], f.width, fractionX, fractionY))
+// transect is a straight line in the plane, through (x, y) along a unit vector.
+type transect struct{ x, y, directionX, directionY float64 }
+
+// addSamples adds the bilinearly interpolated value at each of offsetsM along line, multiplied by
+// weight, to sums. The edge cells continue outward.
+func (f *field) addSamples(sums []float32, line transect, offsetsM []float32, weight float32) {
+	scale := f.grid.pixelsPerM
+	originX, originY := float32(line.x*scale+f.grid.originX), float32(line.y*scale+f.grid.originY)
+	stepX, stepY := float32(line.directionX*scale), float32(line.directionY*scale)
+	values, width, height := f.values, f.width, f.height
+	for index, offsetM := range offsetsM[:len(sums)] {
+		column, fractionX := splitCoordinate(originX+offsetM*stepX, width)
+		row, fractionY := splitCoordinate(originY+offsetM*stepY, height)
+		sums[index] += weight * interpolateCells(values, row*width+column, width, fractionX, fractionY)
+	}
 }
 
-func splitCoordinate(coordinate float64, cellCount int) (index int, fraction float32) {
+func splitCoordinate(coordinate float32, cellCount int) (index int, fraction float32) {
 	if coordinate <= 0 {
 		return 0, 0
 	}
 	if index = int(coordinate); index >= cellCount-1 {
 		return cellCount - 2, 1
 	}
-	return index, float32(coordinate - float64(index))
+	return index, coordinate - float32(index)
 }
 
-// interpolateCells interpolates between cells[0] and its neighbours to the right and below.
-func interpolateCells(cells []float32, stride int, fractionX, fractionY float32) float32 {
-	upper := cells[0] + (cells[1]-cells[0])*fractionX
-	lower := cells[stride] + (cells[stride+1]-cells[stride])*fractionX
+// interpolateCells interpolates between cells[index] and its neighbours to the right and below.
+func interpolateCells(cells []float32, index, stride int, fractionX, fractionY float32) float32 {
+	upper := cells[index] + (cells[index+1]-cells[index])*fractionX
+	index += stride
+	lower := cells[index] + (cells[index+1]-cells[index])*fractionX
 	return upper + (lower-upper)*fractionY
 }
 

@@ -9,6 +9,7 @@ import (
 	"github.com/paulmach/orb/maptile"
 	"golang.org/x/sync/errgroup"
 
+	"toposcope/server/internal/flyover/canvas"
 	"toposcope/server/internal/terrain"
 )
 
@@ -20,6 +21,8 @@ const (
 	maxLevelCellCount  = 5 << 20
 	minCoverageCellM   = 150
 	coverageBlurRadius = 4
+	// Two levels blend over this share of the range between their cell sizes.
+	levelBlendShare = 0.5
 )
 
 // ElevationSource is implemented by terrain.Sampler.
@@ -134,5 +137,5 @@ func (h *Heights) selectLevels(cellSizeM float64) (coarse, fine *heightLevel, fi
 	if index >= lastIndex {
 		return h.levels[lastIndex], h.levels[lastIndex], 0
 	}
-	return h.levels[index], h.levels[index+1], position - float64(index)
+	return h.levels[index], h.levels[index+1], canvas.ClampFraction(0.5 + (position-float64(index)-0.5)/levelBlendShare)
 }

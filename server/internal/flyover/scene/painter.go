@@ -41,7 +41,7 @@ func newTilePainter(sources Sources, heights *Heights) *tilePainter {
 }
 
 // paintTile draws the layers in the order of the app's map.
-func (p *tilePainter) paintTile(ctx context.Context, key tileKey, tile *canvas.Canvas) error {
+func (p *tilePainter) paintTile(ctx context.Context, key tileKey, texels *tileTexels) error {
 	surface, err := loadRelief(ctx, p.sources.Elevations, p.heights.plane, key)
 	if err != nil {
 		return err
@@ -51,6 +51,7 @@ func (p *tilePainter) paintTile(ctx context.Context, key tileKey, tile *canvas.C
 	if err != nil {
 		return err
 	}
+	tile := canvas.New(tileStride, tileStride)
 	features := newFeaturePainter(tile, key, layers, surface.texelSizeM)
 	surface.paintGround(tile)
 	features.paintAreas(landCoverStyles)
@@ -58,6 +59,7 @@ func (p *tilePainter) paintTile(ctx context.Context, key tileKey, tile *canvas.C
 	features.paintAreas(waterStyles)
 	features.paintLines(lineStyles)
 	p.fadeMissingTerrain(tile, key)
+	texels.copyCanvas(tile)
 	return nil
 }
 
@@ -83,13 +85,20 @@ func (p *tilePainter) fadeMissingTerrain(tile *canvas.Canvas, key tileKey) {
 	if level.coverage == nil {
 		return
 	}
-	left, top := float64(key.x*tileSize)-grid.originX, float64(key.y*tileSize)-grid.originY
+	left, top := float64(key.x*tileSize)-0.5-grid.originX, float64(key.y*tileSize)-0.5-grid.originY
+	var offsetsM [tileStride]float32
+	for x := range offsetsM {
+		offsetsM[x] = float32(float64(x) * texelSizeM)
+	}
 	for y := range tileStride {
+		var coverages [tileStride]float32
+		line := transect{x: left * texelSizeM, y: (top + float64(y)) * texelSizeM, directionX: 1}
+		level.coverage.addSamples(coverages[:], line, offsetsM[:], 1)
 		row := tile.GetRow(y)
 		for x, color := range row {
 			// The coverage is one half at the edge itself.
-			if coverage := level.coverage.sampleValue((left+float64(x))*texelSizeM, (top+float64(y))*texelSizeM); coverage < 1 {
-				row[x] = canvas.Mix(color, hazeColor, canvas.Smoothstep(1, 0.6, coverage))
+			if coverages[x] < 1 {
+				row[x] = canvas.Mix(color, hazeColor, canvas.Smoothstep(1, 0.6, float64(coverages[x])))
 			}
 		}
 	}

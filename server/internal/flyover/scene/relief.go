@@ -20,11 +20,12 @@ const (
 	// The unit vector to the sun, which is 42° above the map's azimuth of 265°.
 	sunEast, sunSouth, sunUp = -0.740, 0.065, 0.669
 
+	// Large cells flatten the slopes, so their light is computed for steeper ones.
+	exaggerationExponent = 0.15
+
 	// A cell is compared with the ground this many cells away to tell ridges from valleys.
 	curvatureRadius = 5
 	reliefMargin    = curvatureRadius + 1
-	// A tile's first texel lies on the corner between two cells.
-	firstTexelCell = reliefMargin - 0.5
 
 	contourIntervalM     = 25
 	contoursPerIndexLine = 4
@@ -68,15 +69,16 @@ func loadRelief(ctx context.Context, source ElevationSource, plane Plane, key ti
 		lights:        make([]float32, len(raster.ElevationsM)),
 		spreadColors:  make([]uint64, len(raster.ElevationsM)),
 	}
+	exaggeration := math.Pow(cellSizeM/minCellSizeM, exaggerationExponent)
 	for y := curvatureRadius; y < surface.stride-curvatureRadius; y++ {
 		for x := curvatureRadius; x < surface.stride-curvatureRadius; x++ {
-			surface.shadeCell(y*surface.stride+x, cellSizeM)
+			surface.shadeCell(y*surface.stride+x, cellSizeM, exaggeration)
 		}
 	}
 	return surface, nil
 }
 
-func (r *relief) shadeCell(index int, cellSizeM float64) {
+func (r *relief) shadeCell(index int, cellSizeM, exaggeration float64) {
 	cells, stride := r.elevationsM, r.stride
 	elevationM := float64(cells[index])
 	riseEast := float64(cells[index+1]-cells[index-1]) / (2 * cellSizeM)
@@ -85,7 +87,8 @@ func (r *relief) shadeCell(index int, cellSizeM float64) {
 	surroundingsM := float64(cells[index-curvatureRadius]+cells[index+curvatureRadius]+
 		cells[index-curvatureRadius*stride]+cells[index+curvatureRadius*stride]) / 4
 	convexity := (elevationM - surroundingsM) / (curvatureRadius * cellSizeM)
-	normalUp := 1 / math.Sqrt(1+squaredGradient)
+	riseEast, riseSouth = riseEast*exaggeration, riseSouth*exaggeration
+	normalUp := 1 / math.Sqrt(1+squaredGradient*exaggeration*exaggeration)
 	light := (sunUp-riseEast*sunEast-riseSouth*sunSouth)*normalUp - sunUp
 	// Slopes that face the sun are almost equally bright, so a light from the south shows their shape.
 	if light > 0 {
@@ -113,7 +116,7 @@ func getGroundColor(elevationM, gradient float64) canvas.Color {
 
 // locateTexel returns the cell above and left of a texel, and the texel's offset from it.
 func (r *relief) locateTexel(x, y int) (index int, fractionX, fractionY float32) {
-	cellX, cellY := firstTexelCell+float32(x)*r.cellsPerTexel, firstTexelCell+float32(y)*r.cellsPerTexel
+	cellX, cellY := reliefMargin-0.5+(float32(x)-0.5)*r.cellsPerTexel, reliefMargin-0.5+(float32(y)-0.5)*r.cellsPerTexel
 	column, row := int(cellX), int(cellY)
 	return row*r.stride + column, cellX - float32(column), cellY - float32(row)
 }
@@ -136,10 +139,10 @@ func (r *relief) paintLightAndContours(tile *canvas.Canvas) {
 		row := tile.GetRow(y)
 		for x, color := range row {
 			index, fractionX, fractionY := r.locateTexel(x, y)
-			color = applyLight(color, float64(interpolateCells(r.lights[index:], r.stride, fractionX, fractionY)))
+			color = applyLight(color, float64(interpolateCells(r.lights, index, r.stride, fractionX, fractionY)))
 			if contourOpacity > 0 {
-				elevationM := float64(interpolateCells(r.elevationsM[index:], r.stride, fractionX, fractionY))
-				risePerTexelM := float64(interpolateCells(r.gradients[index:], r.stride, fractionX, fractionY)) * r.texelSizeM
+				elevationM := float64(interpolateCells(r.elevationsM, index, r.stride, fractionX, fractionY))
+				risePerTexelM := float64(interpolateCells(r.gradients, index, r.stride, fractionX, fractionY)) * r.texelSizeM
 				color = canvas.Mix(color, contourColor, contourOpacity*getContourCoverage(elevationM, risePerTexelM))
 			}
 			row[x] = color

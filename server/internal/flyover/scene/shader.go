@@ -7,78 +7,100 @@ import (
 	"toposcope/server/internal/flyover/canvas"
 )
 
-const (
-	// The pixels of a run share their zoom and haze, and their texture positions are interpolated.
-	runLength = 8
-	// A run is halved when its middle deviates from a straight line by this share of the depth.
-	maxRunCurvature = 0.0008
-)
-
-// rowShader shades the pixels of one image row.
+// rowShader shades one image row at a time, in runs of pixels that share their tile and haze.
 type rowShader struct {
 	shading               shadingTable
 	reader, coarserReader textureReader
-	coarserColors         [runLength]canvas.Color
-	ray                   *rowRay
-	background            canvas.Color
+	ray                   rowRay
 	depthsM               []float32
+	positions             []texelVector
+	// coarserRow receives the samples of the coarser zoom, where two zooms blend.
+	row, coarserRow run
 }
 
-// DrawTerrain draws the ground of buffer and the sky on frame, which has the buffer's size and a
-// width that is a multiple of 8. It can leave out the pixels in covered.
-func (t *Texture) DrawTerrain(frame *canvas.Canvas, camera *Camera, buffer *DepthBuffer, covered image.Rectangle) {
+// DrawTerrain draws the ground of buffer and the sky on frame, a 4:2:0 image of the buffer's size.
+// It leaves out the ground in covered.
+func (t *Texture) DrawTerrain(frame *image.YCbCr, camera *Camera, buffer *DepthBuffer, covered image.Rectangle) {
+	width := buffer.width
 	shader := rowShader{
-		shading:       newShadingTable(t.plane, camera, frame.Width),
-		reader:        newTextureReader(t),
-		coarserReader: newTextureReader(t),
+		shading:       newShadingTable(t.plane, camera, width),
+		reader:        textureReader{texture: t},
+		coarserReader: textureReader{texture: t, minShift: 1},
+		positions:     make([]texelVector, width),
+		coarserRow:    run{make([]uint8, width), make([]uint8, width/2), make([]uint8, width/2)},
 	}
-	for y := range frame.Height {
-		row := frame.GetRow(y)
-		shader.ray, shader.background = newRowRay(t.plane, camera, y), getSkyColor(camera, y)
-		shader.depthsM = buffer.depthsM[y*buffer.width:]
-		isRowCovered := y >= covered.Min.Y && y < covered.Max.Y
-		for column := 0; column < len(row); column += runLength {
-			if !isRowCovered || column < covered.Min.X || column+runLength > covered.Max.X {
-				shader.shadeRun(row[column:column+runLength], column)
-			}
+	for y := range buffer.height {
+		shader.ray, shader.depthsM = newRowRay(t.plane, camera, y), buffer.getRow(y)
+		shader.row = run{lumas: frame.Y[frame.YOffset(0, y):][:width]}
+		if offset := frame.COffset(0, y); y%2 == 0 {
+			shader.row.blues, shader.row.reds = frame.Cb[offset:][:width/2], frame.Cr[offset:][:width/2]
+		}
+		sky := canvas.ConvertToYUV(getSkyColor(camera, y))
+		if y >= covered.Min.Y && y < covered.Max.Y {
+			shader.shadeColumns(0, covered.Min.X, sky)
+			shader.shadeColumns(covered.Max.X, width, sky)
+		} else {
+			shader.shadeColumns(0, width, sky)
 		}
 	}
 	smoothSilhouettes(frame, buffer.silhouettes)
 }
 
-func (s *rowShader) shadeRun(pixels []canvas.Color, column int) {
-	depthsM, half, last := s.depthsM[column:][:len(pixels)], len(pixels)/2, len(pixels)-1
-	if last > 0 && !isStraight(depthsM) {
-		s.shadeRun(pixels[:half], column)
-		s.shadeRun(pixels[half:], column+half)
-		return
-	}
-	entry := s.shading.getEntry(depthsM[half])
-	if entry.haze == canvas.FullWeight {
-		for index := range pixels {
-			pixels[index] = s.background
-		}
-		return
-	}
-	start := s.ray.getPosition(column, depthsM[0])
-	step := s.ray.getPosition(column+last, depthsM[last]).Sub(start).Div(max(1, last))
-	s.reader.sampleRun(pixels, int(entry.zoom), start, step)
-	if entry.coarserWeight > 0 {
-		coarserColors := s.coarserColors[:len(pixels)]
-		s.coarserReader.sampleRun(coarserColors, int(entry.zoom)-1, start, step)
-		for index, color := range coarserColors {
-			pixels[index] = canvas.MixWeighted(pixels[index], color, uint64(entry.coarserWeight))
+func (s *rowShader) shadeColumns(column, limit int, sky canvas.YUV) {
+	for column < limit {
+		if entry := s.shading.getEntry(s.depthsM[column]); entry.isSky() {
+			column = s.shadeSky(column, limit, sky)
+		} else {
+			column = s.shadeGround(column, limit, entry)
 		}
 	}
-	canvas.TintPixels(pixels, entry.hazeColor, uint64(entry.haze))
 }
 
-// isStraight reports whether an even number of depths lie on one plane of the ground, or in the sky.
-func isStraight(depthsM []float32) bool {
-	firstM, lastM, half := depthsM[0], depthsM[len(depthsM)-1], len(depthsM)/2
-	deviationM := (firstM + lastM - depthsM[half-1] - depthsM[half]) / 2
-	return firstM <= silhouetteDepthRatio*lastM && lastM <= silhouetteDepthRatio*firstM &&
-		deviationM <= maxRunCurvature*firstM && -deviationM <= maxRunCurvature*firstM
+// shadeSky shades a run from column start on, and returns the first column after it.
+func (s *rowShader) shadeSky(start, limit int, sky canvas.YUV) int {
+	end := start
+	for _, depthM := range s.depthsM[start:limit] {
+		if depthM != 0 && !s.shading.getEntry(depthM).isSky() {
+			break
+		}
+		end++
+	}
+	target := s.row.sliceColumns(start, end)
+	fillValues(target.lumas, sky.Y)
+	fillValues(target.blues, sky.Cb)
+	fillValues(target.reds, sky.Cr)
+	return end
+}
+
+// shadeGround is shadeSky for the ground.
+func (s *rowShader) shadeGround(start, limit int, entry *shadingEntry) int {
+	key, end := s.ray.locateRun(s.positions, s.depthsM[:limit], int(entry.zoom), start)
+	target, positions := s.row.sliceColumns(start, end), s.positions[start:end]
+	s.reader.sampleRun(&target, start, key, positions, &entry.haze)
+	if weight := int(entry.coarserWeight); weight > 0 {
+		coarser := s.coarserRow.sliceColumns(start, end)
+		s.coarserReader.sampleRun(&coarser, start, key, positions, &entry.haze)
+		mixValues(target.lumas, coarser.lumas, weight)
+		mixValues(target.blues, coarser.blues, weight)
+		mixValues(target.reds, coarser.reds, weight)
+	}
+	return end
+}
+
+func fillValues(values []uint8, value uint8) {
+	for index := range values {
+		values[index] = value
+	}
+}
+
+func mixValues(values, others []uint8, weight int) {
+	for index, other := range others[:len(values)] {
+		values[index] = mixValue(values[index], other, weight)
+	}
+}
+
+func mixValue(from, to uint8, weight int) uint8 {
+	return from + uint8(((int(to)-int(from))*weight+canvas.FullWeight/2)>>8)
 }
 
 func getSkyColor(camera *Camera, y int) canvas.Color {
@@ -88,14 +110,20 @@ func getSkyColor(camera *Camera, y int) canvas.Color {
 	return canvas.Mix(color, skyColor, canvas.Smoothstep(-1.5, 10, altitudeDeg))
 }
 
-// smoothSilhouettes mixes the pixel that a silhouette crosses from the pixels above and below it.
-func smoothSilhouettes(frame *canvas.Canvas, silhouettes []silhouette) {
+func smoothSilhouettes(frame *image.YCbCr, silhouettes []silhouette) {
 	for _, edge := range silhouettes {
-		row := int(edge.y)
-		if row < 1 || row >= frame.Height-1 {
-			continue
+		smoothEdge(frame.Y, frame.YStride, edge.column, edge.y)
+		if edge.column%2 == 0 {
+			smoothEdge(frame.Cb, frame.CStride, edge.column/2, edge.y/2)
+			smoothEdge(frame.Cr, frame.CStride, edge.column/2, edge.y/2)
 		}
-		index := row*frame.Width + edge.column
-		frame.Pixels[index] = canvas.Mix(frame.Pixels[index+frame.Width], frame.Pixels[index-frame.Width], float64(edge.y)-float64(row))
+	}
+}
+
+// smoothEdge mixes the value that an edge crosses at height y from the values above and below it.
+func smoothEdge(values []uint8, stride, column int, y float32) {
+	if row := int(y); row >= 1 && row < len(values)/stride-1 {
+		index := row*stride + column
+		values[index] = mixValue(values[index+stride], values[index-stride], int((y-float32(row))*canvas.FullWeight))
 	}
 }

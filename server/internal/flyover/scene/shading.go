@@ -1,7 +1,6 @@
 package scene
 
 import (
-	"image"
 	"math"
 
 	"toposcope/server/internal/flyover/canvas"
@@ -16,7 +15,7 @@ const (
 
 	minTexelSizeM = 1.5
 	// A zoom is shown until its texels shrink to this many pixels. Smaller texels would shimmer.
-	minTexelSizePx = 0.85
+	minTexelSizePx = 1
 	// A zoom fades into the next coarser one over this last share of its depth range.
 	zoomBlendShare = 0.35
 
@@ -28,9 +27,15 @@ const (
 
 type shadingEntry struct {
 	zoom uint8
-	// These weights are relative to canvas.FullWeight.
-	coarserWeight, haze uint16
-	hazeColor           canvas.Color
+	// coarserWeight is relative to canvas.FullWeight.
+	coarserWeight uint16
+	haze          tint
+}
+
+var skyEntry shadingEntry
+
+func (e *shadingEntry) isSky() bool {
+	return e.haze.clarity == 0
 }
 
 // shadingTable holds what depends only on a pixel's depth.
@@ -51,8 +56,7 @@ func newShadingTable(plane Plane, camera *Camera, frameWidth int) shadingTable {
 		table[index] = shadingEntry{
 			zoom:          uint8(zoom),
 			coarserWeight: uint16(canvas.FullWeight * canvas.ClampFraction(1-(exactZoom-zoom)/zoomBlendShare)),
-			haze:          uint16(canvas.FullWeight * haze),
-			hazeColor:     canvas.Mix(nearHazeColor, hazeColor, canvas.Smoothstep(0.1, 0.9, haze)),
+			haze:          newTint(canvas.Mix(nearHazeColor, hazeColor, canvas.Smoothstep(0.1, 0.9, haze)), haze),
 		}
 	}
 	return table
@@ -64,33 +68,9 @@ func getDepthIndex(depthM float32) uint {
 }
 
 // getEntry returns full haze for the sky, and for ground beyond the visibility.
-func (t shadingTable) getEntry(depthM float32) shadingEntry {
+func (t shadingTable) getEntry(depthM float32) *shadingEntry {
 	if index := getDepthIndex(depthM); index < uint(len(t)) {
-		return t[index]
+		return &t[index]
 	}
-	return shadingEntry{haze: canvas.FullWeight}
-}
-
-// rowRay converts the depths of one image row to texture positions.
-type rowRay struct{ eyeX, eyeY, firstX, firstY, stepX, stepY float64 }
-
-func newRowRay(plane Plane, camera *Camera, y int) *rowRay {
-	grid := plane.getPixelGrid(positionZoom)
-	forward, _ := camera.getRowDirection(float64(y) + 0.5)
-	right := (0.5 - camera.centerX) / camera.focalLength
-	return &rowRay{
-		eyeX:   camera.eye.X*grid.pixelsPerM + grid.originX,
-		eyeY:   camera.eye.Y*grid.pixelsPerM + grid.originY,
-		firstX: (forward*camera.sinBearing + right*camera.cosBearing) * grid.pixelsPerM,
-		firstY: (right*camera.sinBearing - forward*camera.cosBearing) * grid.pixelsPerM,
-		stepX:  camera.cosBearing / camera.focalLength * grid.pixelsPerM,
-		stepY:  camera.sinBearing / camera.focalLength * grid.pixelsPerM,
-	}
-}
-
-func (r *rowRay) getPosition(column int, depthM float32) image.Point {
-	return image.Point{
-		X: int(r.eyeX + float64(depthM)*(r.firstX+float64(column)*r.stepX)),
-		Y: int(r.eyeY + float64(depthM)*(r.firstY+float64(column)*r.stepY)),
-	}
+	return &skyEntry
 }

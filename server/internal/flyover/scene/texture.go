@@ -3,38 +3,30 @@ package scene
 import (
 	"cmp"
 	"context"
-	"image"
 	"maps"
 	"runtime"
 	"slices"
 
 	"golang.org/x/sync/errgroup"
-
-	"toposcope/server/internal/flyover/canvas"
 )
 
 const (
 	tileSizeBits = 8
 	tileSize     = 1 << tileSizeBits
-	// Texels lie on the corners of the terrain's pixel grid, so adjacent tiles share a row of them.
-	tileStride = tileSize + 1
-	// maxTileCount limits a texture to 130 MB.
-	maxTileCount = 500
-	// Positions in the texture are integer pixels of positionZoom.
-	positionZoom = 26
-	fractionBits = 8
+	// A tile has a border of one texel, so that interpolation never needs a neighbouring tile.
+	tileStride = tileSize + 2
+	// maxTileCount limits a texture to 70 MB.
+	maxTileCount = 700
+	// tileExtent is the width of a tile in the unit of positions.
+	tileExtent = tileSize << fractionBits
 )
 
 // tileKey addresses a quarter of the terrain tile of the same zoom.
 type tileKey struct{ zoom, x, y int }
 
-func getTileKey(zoom int, position image.Point) tileKey {
-	shift := uint(positionZoom-zoom+tileSizeBits) % 64
-	return tileKey{zoom, position.X >> shift, position.Y >> shift}
-}
-
-func (k tileKey) getParent() tileKey {
-	return tileKey{k.zoom - 1, k.x >> 1, k.y >> 1}
+// getAncestor returns the tile that is shift zooms coarser.
+func (k tileKey) getAncestor(shift int) tileKey {
+	return tileKey{k.zoom - shift, k.x >> shift, k.y >> shift}
 }
 
 // TileSet collects the texture tiles that a video shows.
@@ -46,14 +38,14 @@ func (s TileSet) AddVisibleTiles(plane Plane, camera *Camera, buffer *DepthBuffe
 	var previous tileKey
 	for y := range buffer.height {
 		ray := newRowRay(plane, camera, y)
-		for column, depthM := range buffer.depthsM[y*buffer.width:][:buffer.width] {
+		for column, depthM := range buffer.getRow(y) {
 			entry := shading.getEntry(depthM)
-			if entry.haze == canvas.FullWeight {
+			if entry.isSky() {
 				continue
 			}
-			if key := getTileKey(int(entry.zoom), ray.getPosition(column, depthM)); key != previous {
+			if key, _ := ray.locatePixel(int(entry.zoom), column, depthM); key != previous {
 				// The parent is blended in, and stands in for slivers that buffer is too coarse to find.
-				s[key], s[key.getParent()], previous = true, true, key
+				s[key], s[key.getAncestor(1)], previous = true, true, key
 			}
 		}
 	}
@@ -62,7 +54,7 @@ func (s TileSet) AddVisibleTiles(plane Plane, camera *Camera, buffer *DepthBuffe
 // Texture is a sparse mipmap of the lit map.
 type Texture struct {
 	plane Plane
-	tiles map[tileKey]*canvas.Canvas
+	tiles map[tileKey]*tileTexels
 }
 
 // PaintTexture paints tiles in parallel. Beyond maxTileCount it leaves out the deepest zooms.
@@ -74,69 +66,14 @@ func PaintTexture(ctx context.Context, sources Sources, heights *Heights, tiles 
 		excessZoom := keys[maxTileCount].zoom
 		keys = slices.DeleteFunc(keys, func(key tileKey) bool { return key.zoom >= excessZoom })
 	}
-	texture := &Texture{plane: heights.plane, tiles: map[tileKey]*canvas.Canvas{}}
+	texture := &Texture{plane: heights.plane, tiles: map[tileKey]*tileTexels{}}
 	painter := newTilePainter(sources, heights)
 	group, ctx := errgroup.WithContext(ctx)
 	group.SetLimit(runtime.GOMAXPROCS(0))
 	for _, key := range keys {
-		tile := canvas.New(tileStride, tileStride)
-		texture.tiles[key] = tile
-		group.Go(func() error { return painter.paintTile(ctx, key, tile) })
+		texels := new(tileTexels)
+		texture.tiles[key] = texels
+		group.Go(func() error { return painter.paintTile(ctx, key, texels) })
 	}
 	return texture, group.Wait()
-}
-
-type tileTexels = [tileStride * tileStride]canvas.Color
-
-var hazeTile = (*tileTexels)(slices.Repeat([]canvas.Color{hazeColor}, tileStride*tileStride))
-
-// textureReader remembers its last tile, which the next pixel nearly always shares.
-type textureReader struct {
-	texture *Texture
-	key     tileKey
-	// texels belongs to the tile of key or to its nearest ancestor, or else to hazeTile.
-	texels *tileTexels
-	shift  uint
-}
-
-func newTextureReader(texture *Texture) textureReader {
-	reader := textureReader{texture: texture}
-	reader.selectTile(tileKey{})
-	return reader
-}
-
-func (r *textureReader) selectTile(key tileKey) {
-	r.key, r.texels = key, hazeTile
-	for ; key.zoom >= 0; key = key.getParent() {
-		if tile := r.texture.tiles[key]; tile != nil {
-			r.texels = (*tileTexels)(tile.Pixels)
-			r.shift = uint(positionZoom - key.zoom - fractionBits)
-			return
-		}
-	}
-}
-
-// sampleRun fills colors from evenly spaced positions.
-func (r *textureReader) sampleRun(colors []canvas.Color, zoom int, start, step image.Point) {
-	end := start.Add(step.Mul(len(colors) - 1))
-	key := getTileKey(zoom, start)
-	if key != getTileKey(zoom, end) {
-		for index := range colors {
-			r.sampleRun(colors[index:index+1], zoom, start.Add(step.Mul(index)), step)
-		}
-		return
-	}
-	if key != r.key {
-		r.selectTile(key)
-	}
-	texels, shift := r.texels, r.shift%64
-	for offset := range colors {
-		x, y := uint64(start.X>>shift), uint64(start.Y>>shift)
-		index := y>>fractionBits%tileSize*tileStride + x>>fractionBits%tileSize
-		colors[offset] = canvas.PackChannels(canvas.MixCorners(
-			canvas.SpreadChannels(texels[index]), canvas.SpreadChannels(texels[index+1]),
-			canvas.SpreadChannels(texels[index+tileStride]), canvas.SpreadChannels(texels[index+tileStride+1]),
-			x%canvas.FullWeight, y%canvas.FullWeight))
-		start = start.Add(step)
-	}
 }

@@ -15,7 +15,7 @@ const (
 	chartAreaAlpha  = 0.16
 	// The lowest point stays this many pixels above the chart's base.
 	chartFloorHeight = 8
-	// A level route must not theme mountainous.
+	// A level route must not look mountainous.
 	minChartSpanM = 100
 )
 

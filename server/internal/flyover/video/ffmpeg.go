@@ -26,11 +26,12 @@ func CheckFFmpeg() error {
 // EncodeVideo returns the video as H.264 in MP4. The encoder writes to memory, so a process that is
 // killed while it renders leaves no file, and its ffmpeg ends with the broken pipe.
 func (r *Renderer) EncodeVideo(ctx context.Context, frameRate int, reportProgress ProgressFunc) ([]byte, error) {
-	// A flyover is one continuous shot, so the encoder need not search for cuts and fades.
+	// A flyover is one continuous shot of even detail. With a constant quantizer and no search for
+	// cuts and fades, the encoder needs no lookahead, which would take a quarter of its time.
 	arguments := strings.Fields(fmt.Sprintf(`
 		-f rawvideo -pixel_format yuv420p -video_size %dx%d -framerate %d -i pipe:0
-		-c:v libx264 -preset superfast -crf 23 -maxrate 8M -bufsize 16M -threads %d
-		-b_strategy 0 -weightp 0 -sc_threshold 0
+		-c:v libx264 -preset superfast -qp 22 -threads %d
+		-b_strategy 0 -weightp 0 -sc_threshold 0 -x264-params sync-lookahead=0
 		-color_range tv -colorspace bt709 -color_primaries bt709 -color_trc bt709
 		-f nut pipe:1`, frameWidth, frameHeight, frameRate, getWorkerCount()))
 	stream, err := runFFmpeg(ctx, arguments, func(input io.Writer) error {

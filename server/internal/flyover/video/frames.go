@@ -3,6 +3,7 @@ package video
 import (
 	"context"
 	"fmt"
+	"image"
 	"io"
 
 	"golang.org/x/sync/errgroup"
@@ -18,19 +19,18 @@ type ProgressFunc func(progress float64) error
 func (r *Renderer) writeFrames(ctx context.Context, output io.Writer, frameRate int, reportProgress ProgressFunc) error {
 	frameCount := r.flight.DurationS * frameRate
 	group, ctx := errgroup.WithContext(ctx)
-	queues := make([]chan []byte, getWorkerCount())
+	queues := make([]chan *image.YCbCr, getWorkerCount())
 	for worker := range queues {
-		queues[worker] = make(chan []byte)
+		queues[worker] = make(chan *image.YCbCr)
 		group.Go(func() error {
 			buffers := newFrameBuffers()
-			// The writer is done with one array by the time it accepts the other.
-			encoded, spare := make([]byte, buffers.frame.GetYUVSize()), make([]byte, buffers.frame.GetYUVSize())
+			// The writer is done with one frame by the time it accepts the other.
+			frame, spare := newFrame(), newFrame()
 			for index := worker; index < frameCount; index += len(queues) {
-				r.renderFrame(buffers, float64(index)/float64(frameCount-1))
-				buffers.frame.EncodeYUV(encoded)
+				r.renderFrame(frame, buffers, float64(index)/float64(frameCount-1))
 				select {
-				case queues[worker] <- encoded:
-					encoded, spare = spare, encoded
+				case queues[worker] <- frame:
+					frame, spare = spare, frame
 				case <-ctx.Done():
 					return ctx.Err()
 				}
@@ -43,12 +43,14 @@ func (r *Renderer) writeFrames(ctx context.Context, output io.Writer, frameRate 
 }
 
 // collectFrames takes a frame from each queue in turn.
-func collectFrames(ctx context.Context, output io.Writer, queues []chan []byte, frameCount int, reportProgress ProgressFunc) error {
+func collectFrames(ctx context.Context, output io.Writer, queues []chan *image.YCbCr, frameCount int, reportProgress ProgressFunc) error {
 	for index := range frameCount {
 		select {
-		case encoded := <-queues[index%len(queues)]:
-			if _, err := output.Write(encoded); err != nil {
-				return fmt.Errorf("write frame %d: %w", index, err)
+		case frame := <-queues[index%len(queues)]:
+			for _, plane := range [][]byte{frame.Y, frame.Cb, frame.Cr} {
+				if _, err := output.Write(plane); err != nil {
+					return fmt.Errorf("write frame %d: %w", index, err)
+				}
 			}
 		case <-ctx.Done():
 			return ctx.Err()

@@ -1,6 +1,7 @@
 package video
 
 import (
+	"math"
 	"slices"
 
 	"toposcope/server/internal/flyover/canvas"
@@ -12,7 +13,7 @@ const (
 	lineWidth        = 8
 	lineCasingWidth  = 13
 	aheadWidth       = 4
-	aheadCasingWidth = 7
+	aheadCasingWidth = 7.5
 	markerSize       = 23
 	markerCasingSize = 32
 	markerHaloSize   = 62
@@ -22,6 +23,8 @@ const (
 	lineDepthTolerance = 0.05
 	// A segment with an end this far outside the frame is left out.
 	lineCullMargin = 400
+	// Shorter segments are merged, because each costs the area of its round ends.
+	minSegmentLength = 2
 )
 
 // linePainter draws the line in screen space, so that its width does not change with distance.
@@ -38,18 +41,18 @@ func (p linePainter) drawLine(progress float64) {
 	marker := scene.InterpolateVector(positions[index], positions[index+1], fraction)
 
 	p.traceSection(slices.Concat([]scene.Vector{marker}, positions[index+1:]), index, aheadCasingWidth)
-	p.stroke.Paint(p.frame, aheadCasingWidth, p.color, 0.35)
-	p.stroke.Paint(p.frame, aheadWidth, white, 1)
+	p.stroke.Paint(p.overlay, aheadCasingWidth, p.color, 0.8)
+	p.stroke.Paint(p.overlay, aheadWidth, white, 1)
 
 	p.traceSection(slices.Concat(positions[:index+1], []scene.Vector{marker}), 0, lineCasingWidth)
-	p.stroke.Paint(p.frame, lineCasingWidth, white, 1)
-	p.stroke.Paint(p.frame, lineWidth, p.color, 1)
+	p.stroke.Paint(p.overlay, lineCasingWidth, white, 1)
+	p.stroke.Paint(p.overlay, lineWidth, p.color, 1)
 
 	for _, end := range []scene.Vector{positions[0], positions[len(positions)-1]} {
 		if point := p.camera.ProjectPoint(end); p.isVisible(point) {
 			p.traceDisc(point, endCasingSize)
-			p.stroke.Paint(p.frame, endCasingSize, white, 1)
-			p.stroke.Paint(p.frame, endSize, textColor, 1)
+			p.stroke.Paint(p.overlay, endCasingSize, white, 1)
+			p.stroke.Paint(p.overlay, endSize, textColor, 1)
 		}
 	}
 }
@@ -61,9 +64,9 @@ func (p linePainter) drawMarker(progress float64) {
 		return
 	}
 	p.traceDisc(point, markerHaloSize)
-	p.stroke.Paint(p.frame, markerHaloSize, p.color, 0.22)
-	p.stroke.Paint(p.frame, markerCasingSize, white, 1)
-	p.stroke.Paint(p.frame, markerSize, p.color, 1)
+	p.stroke.Paint(p.overlay, markerHaloSize, p.color, 0.22)
+	p.stroke.Paint(p.overlay, markerCasingSize, white, 1)
+	p.stroke.Paint(p.overlay, markerSize, p.color, 1)
 }
 
 // traceSection traces the visible segments of positions, the first of which is firstSegment of the line.
@@ -75,6 +78,9 @@ func (p linePainter) traceSection(positions []scene.Vector, firstSegment int, wi
 		to := p.camera.ProjectPoint(position)
 		isGap := line[index+1].DistanceM == line[index].DistanceM
 		if !isGap && p.isVisible(from) && p.isVisible(to) {
+			if math.Hypot(to.X-from.X, to.Y-from.Y) < minSegmentLength {
+				continue
+			}
 			p.stroke.AddSegment(from.Point, to.Point)
 		}
 		from = to

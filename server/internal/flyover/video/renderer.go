@@ -128,32 +128,40 @@ func (r *Renderer) renderPreviews(cameras []*scene.Camera, labels []*label) (sce
 
 // frameBuffers is the memory that one goroutine reuses for its frames.
 type frameBuffers struct {
-	frame  *canvas.Canvas
-	depths *scene.DepthBuffer
-	stroke *canvas.Stroke
+	// overlay receives everything that lies over the terrain. It is transparent between frames.
+	overlay *canvas.Canvas
+	depths  *scene.DepthBuffer
+	stroke  *canvas.Stroke
 }
 
 func newFrameBuffers() *frameBuffers {
+	overlay := canvas.New(frameWidth, frameHeight)
+	overlay.Fill(canvas.Transparent)
 	return &frameBuffers{
-		frame:  canvas.New(frameWidth, frameHeight),
-		depths: scene.NewDepthBuffer(frameWidth, frameHeight),
-		stroke: canvas.NewStroke(frameWidth, frameHeight),
+		overlay: overlay,
+		depths:  scene.NewDepthBuffer(frameWidth, frameHeight),
+		stroke:  canvas.NewStroke(frameWidth, frameHeight),
 	}
 }
 
-// renderFrame draws the frame at time, a fraction of the duration, into buffers.frame.
-func (r *Renderer) renderFrame(buffers *frameBuffers, time float64) {
+func newFrame() *image.YCbCr {
+	return image.NewYCbCr(image.Rect(0, 0, frameWidth, frameHeight), image.YCbCrSubsampleRatio420)
+}
+
+// renderFrame draws the frame at time, a fraction of the duration.
+func (r *Renderer) renderFrame(frame *image.YCbCr, buffers *frameBuffers, time float64) {
 	pose, progress := r.flight.getPose(time)
 	camera := scene.NewCamera(pose, frameWidth, frameHeight)
 	buffers.depths.CastRays(r.heights, camera)
-	r.texture.DrawTerrain(buffers.frame, camera, buffers.depths, r.panel.background.Rect.Inset(panelRadius/2))
+	r.texture.DrawTerrain(frame, camera, buffers.depths, r.panel.background.Rect.Inset(panelRadius/2))
 
 	line := linePainter{frameBuffers: buffers, flight: r.flight, camera: camera, color: r.theme.lineColor}
 	line.drawLine(progress)
-	r.heading.drawOn(buffers.frame)
+	r.heading.drawOn(buffers.overlay)
 	for _, shown := range r.labels {
-		shown.drawOn(buffers.frame, camera, time)
+		shown.drawOn(buffers.overlay, camera, time)
 	}
 	line.drawMarker(progress)
-	r.panel.drawOn(buffers.frame, buffers.stroke, progress)
+	r.panel.drawOn(buffers.overlay, buffers.stroke, progress)
+	buffers.overlay.FlushTo(frame)
 }
