@@ -60,3 +60,15 @@ test("a failed export names its cause and is retried", async ({ page }) => {
 
   await expect(page.getByTestId("flyover-percentage")).toHaveText("42%");
 });
+
+test("a video that finishes on another screen opens from its notice", async ({ page }) => {
+  await stubExportState(page, { status: "queued" });
+  await page.getByTestId("flyover-export").click();
+  await page.getByTestId("flyover-queued").waitFor();
+  await page.getByTestId("flyover-back").click();
+
+  await stubExportState(page, { status: "ready" });
+  await page.getByRole("button", { name: "Watch", exact: true }).click();
+
+  await expect(page.getByRole("heading", { name: "Your video" })).toBeVisible();
+});

@@ -3,8 +3,8 @@ import { buildTrack } from "@toposcope/shared/testing";
 import { expect, test } from "../fixtures";
 import { getMapFrame } from "../helpers/map";
 import { skipMapRendering } from "../helpers/mapPage";
+import { buildGpxText, pickGpxFile } from "../helpers/routes";
 import { SMALL_VIEWPORT } from "../helpers/screenshot";
-import { buildGpx, pickActivityFile } from "../helpers/tracking";
 
 const WALK = buildTrack([{ distanceM: 4000, durationS: 3660 }], { intervalS: 10 });
 
@@ -13,7 +13,7 @@ test.use({ viewport: SMALL_VIEWPORT });
 test("a free user plays the flyover of an activity offline", async ({ page, phone }) => {
   await skipMapRendering(page);
   await phone.launchApp({ path: "/activities", plan: "free", simulator: { isOnline: false } });
-  await pickActivityFile(page, buildGpx("Valley walk", WALK));
+  await pickGpxFile(page, "activities-import", buildGpxText("Valley walk", WALK));
   await page.getByTestId("activities-import-confirm").click();
   await page.getByTestId("flyover-open").click();
   await expect(page.getByTestId("flyover-distance")).toHaveText("0.00 km");

@@ -8,7 +8,6 @@ import type { Fix } from "@toposcope/shared/tracking";
 
 import type { Phone } from "../fixtures";
 import { skipMapRendering } from "./mapPage";
-import { buildGpxText, pickGpxFile } from "./routes";
 
 const WALKING_SPEED_MPS = 1.25;
 
@@ -96,7 +95,3 @@ export async function expandActivitySheet(page: Page): Promise<void> {
   await page.mouse.move(x, 0, { steps: 5 });
   await page.mouse.up();
 }
-
-export const buildGpx = buildGpxText;
-export const pickActivityFile = (page: Page, text: string) =>
-  pickGpxFile(page, "activities-import", text);

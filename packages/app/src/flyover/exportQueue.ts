@@ -15,6 +15,7 @@ import {
   saveExportState,
   savePlannedRequest,
   type ExportState,
+  type FlyoverExport,
   type UnfinishedExport,
   type UnplannedRequest,
 } from "../db/user/flyoverExports";
@@ -25,7 +26,7 @@ interface SyncOptions extends Pick<TerrainService, "planFlyover"> {
   api: ApiClient;
   userDatabase: Database;
   userId: string;
-  onFinish: (result: Pick<FlyoverRequest, "title"> & ExportState) => void;
+  onFinish: (result: FlyoverExport) => void;
 }
 
 /**

@@ -34,7 +34,8 @@ export function useClimbActions() {
   });
 
   function writeWithUndo(message: string, write: () => Promise<unknown>, undo: typeof write) {
-    mutate(write, { onSuccess: () => showSnackbar({ message, onUndo: () => mutate(undo) }) });
+    const action = { label: t("common.undo"), onPress: () => mutate(undo) };
+    mutate(write, { onSuccess: () => showSnackbar({ message, action }) });
   }
 
   return {

@@ -2,8 +2,7 @@ import { create } from "zustand";
 
 export interface SnackbarContent {
   message: string;
-  /** Adds an "Undo" button. */
-  onUndo?: () => void;
+  action?: { label: string; onPress: () => void };
 }
 
 interface SnackbarState {

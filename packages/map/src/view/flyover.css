@@ -31,17 +31,27 @@
   stroke-width: 4.5;
 }
 
-.flyover .head-halo {
+.flyover .end-casing {
+  stroke: #ffffff;
+  stroke-width: 12;
+}
+
+.flyover .end {
+  stroke: #0f172a;
+  stroke-width: 6;
+}
+
+.flyover .marker-halo {
   stroke-width: 36;
   stroke-opacity: 0.22;
 }
 
-.flyover .head-casing {
+.flyover .marker-casing {
   stroke: #ffffff;
   stroke-width: 19;
 }
 
-.flyover .head {
+.flyover .marker-core {
   stroke-width: 13;
 }
 

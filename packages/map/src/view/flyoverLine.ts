@@ -12,7 +12,8 @@ const POINTS_PER_SIGHT_TEST = 8;
 const PATH_CLASSES = {
   ahead: ["ahead-casing", "ahead"],
   travelled: ["travelled-casing", "travelled"],
-  marker: ["head-halo", "head-casing", "head"],
+  ends: ["end-casing", "end"],
+  marker: ["marker-halo", "marker-casing", "marker-core"],
 };
 
 function formatPoint({ x, y }: ScreenPoint): string {
@@ -36,6 +37,14 @@ function traceLine(points: FlyoverPoint[], firstIndex: number, scene: Scene): st
   return data;
 }
 
+/** Returns SVG subpaths of no length, which draw their round caps. */
+function traceDots(points: FlyoverPoint[], scene: Scene): string {
+  return points
+    .map((point) => scene.projectPoint(toMercator(point)))
+    .map((screenPoint) => (screenPoint ? `M${formatPoint(screenPoint)}h0` : ""))
+    .join("");
+}
+
 /** Draws the growing line above the canvas: a map layer would redraw the terrain's textures each frame. */
 export class FlyoverLine {
   private readonly svg = document.createElementNS(SVG_NAMESPACE, "svg");
@@ -51,14 +60,14 @@ export class FlyoverLine {
 
   drawLine({ path: { line }, lineStyle }: MapFlyover, progress: number, scene: Scene): void {
     const marker = getLinePointAt(line, progress);
-    const markerPoint = scene.projectPoint(toMercator(marker));
+    const ends = [line[0]!, line.at(-1)!].filter((end) => !scene.isBehindTerrain(toMercator(end)));
     const index = Math.floor(progress * (line.length - 1));
 
     this.svg.setAttribute("class", `flyover ${lineStyle}`);
     this.setPathData("ahead", traceLine([marker, ...line.slice(index + 1)], index, scene));
     this.setPathData("travelled", traceLine([...line.slice(0, index + 1), marker], 0, scene));
-    // A path of no length draws its round cap.
-    this.setPathData("marker", markerPoint ? `M${formatPoint(markerPoint)}h0` : "");
+    this.setPathData("ends", traceDots(ends, scene));
+    this.setPathData("marker", traceDots([marker], scene));
   }
 
   private setPathData(part: keyof typeof PATH_CLASSES, data: string): void {

@@ -10,6 +10,9 @@ import { FlyoverLine } from "./flyoverLine";
 import { getPaddedRect } from "./projection";
 import { readViewport } from "./viewport";
 
+/** A wider view is framed as one of this shape, which keeps an overview clear of the attribution. */
+const MAX_WIDTH_PER_HEIGHT = 0.85;
+
 /** Moves the camera along `MapState.flyover`, by the clock that the app shares with the page. */
 export class FlyoverPlayer {
   private line: FlyoverLine | null = null;
@@ -55,7 +58,7 @@ export class FlyoverPlayer {
   }: FlyoverKeyframe): void {
     const viewport = { ...readViewport(this.map), padding: this.getState().padding };
     const { width, height } = getPaddedRect(viewport);
-    const focalLength = FOCAL_LENGTH_PER_WIDTH * Math.min(width, height);
+    const focalLength = FOCAL_LENGTH_PER_WIDTH * Math.min(width, MAX_WIDTH_PER_HEIGHT * height);
     if (focalLength <= 0) return;
 
     this.map.setCenterClampedToGround(false);

@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { openVideo } from "../../flyover/openVideo";
 import { useFlyoverExport } from "../../hooks/flyover/useFlyoverExport";
 import type { FlyoverSubject } from "../../hooks/flyover/useFlyoverSubject";
 import { Banner, Button, ErrorBanner } from "../ui";
@@ -59,12 +59,7 @@ function ExportAction({
         <Button
           icon="play-circle"
           label={t("flyover.watch")}
-          onPress={() =>
-            router.push({
-              pathname: "/flyover/video",
-              params: { exportId: current.id, title: current.title },
-            })
-          }
+          onPress={() => openVideo(current)}
           testID="flyover-watch"
         />
       );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radii, sizes, spacing } from "../../theme";
-import { Card, MapButton, Text } from "../ui";
+import { Card, FontScaleLimit, MapButton, Text } from "../ui";
 
 export function FlyoverHeader({ title, subtitle }: { title?: string; subtitle?: string }) {
   const { t } = useTranslation();
@@ -20,18 +20,14 @@ export function FlyoverHeader({ title, subtitle }: { title?: string; subtitle?: 
       />
       {title !== undefined && (
         <Card variant="floating" style={styles.card}>
-          <Text
-            variant="row"
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            testID="flyover-title"
-          >
-            {title}
-          </Text>
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {subtitle}
-          </Text>
+          <FontScaleLimit>
+            <Text variant="row" role="heading" numberOfLines={1} testID="flyover-title">
+              {title}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          </FontScaleLimit>
         </Card>
       )}
     </View>
@@ -48,7 +44,7 @@ const styles = StyleSheet.create({
   },
   card: {
     flexShrink: 1,
-    height: sizes.mapButton,
+    minHeight: sizes.mapButton,
     justifyContent: "center",
     gap: 0,
     paddingVertical: 0,

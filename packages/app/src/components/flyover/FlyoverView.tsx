@@ -9,8 +9,15 @@ import { usePlayback } from "../../hooks/flyover/usePlayback";
 import { useFormat } from "../../hooks/useFormat";
 import { useMapLayers } from "../../stores/mapStore";
 import { createStyles, radii, shadows, sizes, spacing } from "../../theme";
-import { createCamera, MapPlaceholder, TerrainMap } from "../map";
-import { Skeleton, StatRow } from "../ui";
+import {
+  createCamera,
+  MapOverlay,
+  MapPlaceholder,
+  MapStatusBanner,
+  TerrainMap,
+  useMapSnapshot,
+} from "../map";
+import { FontScaleLimit, Skeleton, StatRow } from "../ui";
 import { ExportControls } from "./ExportControls";
 import { FlyoverHeader } from "./FlyoverHeader";
 import { PlaybackControls } from "./PlaybackControls";
@@ -29,6 +36,7 @@ export function FlyoverView({ subject }: { subject: FlyoverSubject }) {
   const playback = usePlayback(path.durationS);
   const flyover = useMemo(() => ({ path, lineStyle }), [lineStyle, path]);
   const distance = format.distance(path.line.at(-1)!.distanceM);
+  const headerHeight = insets.top + spacing.sm + sizes.mapButton;
   const subtitle = `${t(`flyover.kinds.${subject.kind}`)} · ${distance.text}`;
 
   return (
@@ -37,11 +45,15 @@ export function FlyoverView({ subject }: { subject: FlyoverSubject }) {
         is3d
         layers={{ ...layers, ...HIDDEN_LAYERS }}
         initialCamera={createCamera(path.keyframes[0]!)}
-        padding={{ top: insets.top + spacing.sm + sizes.mapButton, bottom: radii.sheet }}
+        padding={{ top: headerHeight, bottom: radii.sheet }}
         flyover={flyover}
         flyoverClock={playback.clock}
         onIdle={isMotionReduced ? undefined : playback.startOnce}
-      />
+      >
+        <MapOverlay style={[styles.status, { top: headerHeight + spacing.sm }]}>
+          <MissingTilesBanner />
+        </MapOverlay>
+      </TerrainMap>
       <FlyoverHeader title={subject.title} subtitle={subtitle} />
       <Panel>
         <PlaybackControls path={path} playback={playback} />
@@ -49,6 +61,12 @@ export function FlyoverView({ subject }: { subject: FlyoverSubject }) {
       </Panel>
     </View>
   );
+}
+
+/** The banner's other states offer to move the camera, which the flyover controls. */
+function MissingTilesBanner() {
+  const hasFailedTiles = useMapSnapshot((snapshot) => snapshot.status?.hasFailedTiles);
+  return hasFailedTiles ? <MapStatusBanner /> : null;
 }
 
 export function FlyoverSkeleton() {
@@ -79,13 +97,14 @@ function Panel({ children }: PropsWithChildren) {
 
   return (
     <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1 },
+  status: { position: "absolute", left: spacing.lg, right: spacing.lg },
   panel: {
     gap: spacing.sm,
     marginTop: -radii.sheet,

@@ -47,7 +47,7 @@ export function PlaybackControls({ path, playback }: { path: FlyoverPath; playba
             testID="flyover-speed"
           >
             <View style={styles.speed}>
-              <Text variant="control" align="center" maxFontSizeMultiplier={1.2}>
+              <Text variant="control" align="center">
                 {t("flyover.speed", { speed: playback.speed })}
               </Text>
             </View>

@@ -115,7 +115,14 @@ function LoopingVideo({ uri }: { uri: string }) {
   if (status === "error")
     return <Chip tone="floating" label={t("flyover.video.unplayable")} style={styles.status} />;
   // Android clips only a texture view to the rounded corners.
-  return <VideoView player={player} surfaceType="textureView" style={styles.video} />;
+  return (
+    <VideoView
+      accessibilityLabel={t("flyover.video.title")}
+      player={player}
+      surfaceType="textureView"
+      style={styles.video}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -9,6 +9,14 @@ import { joinFacts } from "../details/detailText";
 import { Chip, Skeleton, Stat, Text } from "../ui";
 import { formatDimensions } from "./regionText";
 
+const COUNT_CHIPS = [
+  { field: "peakCount", icon: "triangle", key: "peaks" },
+  { field: "hutCount", icon: "home", key: "huts" },
+  { field: "cableCarCount", icon: "train", key: "lifts" },
+] as const;
+/** The row keeps this height while it is loading or empty, so that the sheet does not jump. */
+const CHIP_HEIGHT = 28;
+
 interface EstimateHeadingProps {
   name: string;
   bbox: Bbox;
@@ -59,12 +67,16 @@ export function EstimateContents({ estimate }: { estimate: RegionEstimate | unde
     <View style={styles.contents}>
       {estimate ? (
         <View style={styles.chips}>
-          <Chip icon="triangle" label={t("regions.picker.peaks", { count: estimate.peakCount })} />
-          <Chip icon="home" label={t("regions.picker.huts", { count: estimate.hutCount })} />
-          <Chip icon="train" label={t("regions.picker.lifts", { count: estimate.cableCarCount })} />
+          {COUNT_CHIPS.filter(({ field }) => estimate[field] > 0).map(({ field, icon, key }) => (
+            <Chip
+              key={key}
+              icon={icon}
+              label={t(`regions.picker.${key}`, { count: estimate[field] })}
+            />
+          ))}
         </View>
       ) : (
-        <Skeleton width="80%" height={28} radius={radii.pill} />
+        <Skeleton width="80%" height={CHIP_HEIGHT} radius={radii.pill} />
       )}
       <Text variant="caption">{t("regions.picker.contents")}</Text>
     </View>
@@ -76,5 +88,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   outdated: { opacity: 0.4 },
   contents: { gap: spacing.sm, marginTop: -spacing.xs },
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  chips: { minHeight: CHIP_HEIGHT, flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
 });

@@ -14,6 +14,7 @@ import { useMapStore } from "../../stores/mapStore";
 import { MapPlaceholder, WORLD_CAMERA } from "../map";
 import { ErrorState, ListSkeleton, Screen, SheetPanel } from "../ui";
 import { RegionMap } from "./RegionMap";
+import { RegionMapControls } from "./RegionMapControls";
 
 const INITIAL_RADIUS_M = 10_000;
 /** Leaves room for a detour or an escape route. */
@@ -70,6 +71,7 @@ function RegionsSkeleton() {
   return (
     <View style={styles.screen}>
       <MapPlaceholder />
+      <RegionMapControls isPicking={false} onBack={router.back} />
       <SheetPanel>
         <ListSkeleton rowCount={3} />
       </SheetPanel>

@@ -60,7 +60,10 @@ function ClearRecentButton() {
     setEntries([]);
     // The keyboard would cover the snackbar.
     Keyboard.dismiss();
-    showSnackbar({ message: t("search.recentCleared"), onUndo: () => setEntries(entries) });
+    showSnackbar({
+      message: t("search.recentCleared"),
+      action: { label: t("common.undo"), onPress: () => setEntries(entries) },
+    });
   }
 
   return (

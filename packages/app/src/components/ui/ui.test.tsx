@@ -109,12 +109,12 @@ it("closes a Sheet on Android's back button", async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-it("calls onUndo when a snackbar's Undo is pressed", async () => {
-  const onUndo = jest.fn();
+it("calls onPress when a snackbar's action is pressed", async () => {
+  const onPress = jest.fn();
   await renderWithServices(<Text>Routes</Text>);
-  act(() => showSnackbar({ message: "Route deleted", onUndo }));
+  act(() => showSnackbar({ message: "Route deleted", action: { label: "Undo", onPress } }));
 
   fireEvent.press(await screen.findByText("Undo"));
 
-  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(onPress).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,9 @@
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import type { FlyoverExport } from "../../db/user/flyoverExports";
 import { syncExports } from "../../flyover/exportQueue";
+import { openVideo } from "../../flyover/openVideo";
 import { useAppData } from "../../providers/AppDataContext";
 import { useTerrainService } from "../../providers/TerrainProvider";
 import { showSnackbar } from "../../stores/snackbarStore";
@@ -25,6 +27,20 @@ export function useExportSync(): void {
   const user = useUser();
   const isOnline = useIsOnline();
 
+  function announceResult(result: FlyoverExport) {
+    const isShown = queryClient
+      .getQueriesData<FlyoverExport | null>({ queryKey: EXPORTS_QUERY_KEY, type: "active" })
+      .some(([, shown]) => shown?.id === result.id);
+    if (isShown) return;
+
+    const isReady = result.status === "ready";
+    const watch = { label: t("flyover.notice.watch"), onPress: () => openVideo(result) };
+    showSnackbar({
+      message: t(`flyover.notice.${isReady ? "ready" : "failed"}`, { title: result.title }),
+      action: isReady ? watch : undefined,
+    });
+  }
+
   async function runSync(userId: string): Promise<number> {
     try {
       return await syncExports({
@@ -32,15 +48,7 @@ export function useExportSync(): void {
         userDatabase,
         userId,
         planFlyover,
-        onFinish({ status, title }) {
-          const isShown = queryClient
-            .getQueryCache()
-            .find({ queryKey: EXPORTS_QUERY_KEY, exact: false, type: "active" });
-          if (isShown) return;
-          showSnackbar({
-            message: t(`flyover.notice.${status === "ready" ? "ready" : "failed"}`, { title }),
-          });
-        },
+        onFinish: announceResult,
       });
     } finally {
       await queryClient.invalidateQueries({ queryKey: EXPORTS_QUERY_KEY });

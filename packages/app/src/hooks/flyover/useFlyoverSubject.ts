@@ -2,17 +2,14 @@ import { useQuery } from "@tanstack/react-query";
 import type { FlyoverPath, FlyoverRequest } from "@toposcope/shared/api";
 import type { FlyoverSource } from "@toposcope/shared/flyover";
 import type { TravelMode } from "@toposcope/shared/route";
-import { sampleTrack, type ActivityType } from "@toposcope/shared/tracking";
+import type { ActivityType } from "@toposcope/shared/tracking";
 
 import type { Database } from "../../db/database";
-import { getActivity } from "../../db/user/activities";
-import { listFixes } from "../../db/user/fixes";
+import { getActivity, getTrackSamples } from "../../db/user/activities";
 import type { FlyoverSubjectId } from "../../db/user/flyoverExports";
 import { getRoute } from "../../db/user/routes";
 import { useAppData } from "../../providers/AppDataContext";
 import { useTerrainService } from "../../providers/TerrainProvider";
-
-const TRACK_SAMPLE_COUNT = 3000;
 
 interface Description {
   title: string;
@@ -42,8 +39,8 @@ async function readRoute(database: Database, routeId: string): Promise<StoredSub
 async function readActivity(database: Database, activityId: string): Promise<StoredSubject> {
   const activity = await getActivity(database, activityId);
   if (!activity) return null;
-  const { name, type, startedAt, distanceM, ascentM } = activity;
-  const samples = sampleTrack(await listFixes(database, activityId), distanceM, TRACK_SAMPLE_COUNT);
+  const { name, type, startedAt, ascentM } = activity;
+  const samples = await getTrackSamples(database, activity);
   return { title: name, kind: type, lineStyle: "track", changedAt: startedAt, samples, ascentM };
 }
 

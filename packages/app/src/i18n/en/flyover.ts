@@ -45,6 +45,7 @@ export const flyover = {
   notice: {
     ready: "Your video of “{{title}}” is ready",
     failed: "The video of “{{title}}” could not be made",
+    watch: "Watch",
   },
   video: {
     title: "Your video",
