@@ -89,6 +89,14 @@ func (w *Worker) storeVideo(ctx context.Context, key Key) error {
 	if err := w.objects.PutObject(ctx, key.GetObjectKey(), "video/mp4", bytes.NewReader(content)); err != nil {
 		return err
 	}
+	// The account can have been deleted meanwhile, and nothing else would then delete its video.
+	exportCount, err := selectExport(w.db, key).Count(ctx, "*")
+	if err != nil {
+		return fmt.Errorf("count flyover %q: %w", key.ID, err)
+	}
+	if exportCount == 0 {
+		return w.objects.DeleteObject(ctx, key.GetObjectKey())
+	}
 	return finishExports(ctx, selectExport(w.db, key), nil)
 }
 

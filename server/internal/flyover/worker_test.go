@@ -104,3 +104,14 @@ func TestExpireExportsFailsAnExportThatIsUnfinishedAfterAnHour(t *testing.T) {
 
 	assert.Equal(t, "render_timeout", f.getExport().Failure.Code)
 }
+
+func TestAccountDeletedDuringRenderingLeavesNoVideo(t *testing.T) {
+	f := newFixture(t)
+	deleteAccount := func(context.Context, openapi.FlyoverRequest, video.ProgressFunc) ([]byte, error) {
+		return []byte("video"), f.DB.Exec("DELETE FROM users WHERE id = ?", f.user.ID).Error
+	}
+
+	require.NoError(t, f.runAttempt(deleteAccount, false))
+
+	assert.False(t, f.hasStoredVideo())
+}
