@@ -5,20 +5,12 @@ import (
 	"image/color"
 	"testing"
 
-	"eliasnaur.com/font/roboto/robotobold"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"toposcope/server/internal/flyover/canvas"
 )
 
 const white = 0xffffff
-
-func loadFace(t *testing.T) *canvas.Face {
-	face, err := canvas.NewFace(robotobold.TTF, 20)
-	require.NoError(t, err)
-	return face
-}
 
 func TestMixKeepsTheChannelsApart(t *testing.T) {
 	assert.Equal(t, canvas.Color(0xbf4080), canvas.Mix(0xff0080, 0x00ff80, 0.25))
@@ -62,24 +54,4 @@ func TestStrokeHasSmoothEdges(t *testing.T) {
 	stroke.Paint(target, 2, white, 1)
 
 	assert.Equal(t, []canvas.Color{0, 0x808080, white, 0x808080, 0}, target.Pixels)
-}
-
-func TestKeepDrawable(t *testing.T) {
-	for text, expected := range map[string]string{
-		"a'; $(x) %{n} <b>":          "a'; $(x) %{n} <b>",
-		"Grießkar Écrins Łomnica":    "Grießkar Écrins Łomnica",
-		"Όλυμπος Эльбрус":            "Όλυμπος Эльбрус",
-		"Piz Palu\u0308":             "Piz Palü",
-		"Evening\nride \U0001F6B4 2": "Evening ride 2",
-	} {
-		assert.Equal(t, expected, loadFace(t).KeepDrawable(text))
-	}
-}
-
-func TestWrapTextBreaksAtSpaces(t *testing.T) {
-	assert.Equal(t, []string{"Around the", "Karwendel"}, loadFace(t).WrapText("Around the Karwendel", 140, 2))
-}
-
-func TestWrapTextMarksACut(t *testing.T) {
-	assert.Equal(t, []string{"Around the K…"}, loadFace(t).WrapText("Around the Karwendel", 140, 1))
 }

@@ -46,8 +46,7 @@ func (p *tilePainter) paintTile(ctx context.Context, key tileKey, texels *tileTe
 	if err != nil {
 		return err
 	}
-	address := maptile.New(uint32(key.x>>1&(1<<key.zoom-1)), uint32(key.y>>1), maptile.Zoom(key.zoom))
-	layers, err := p.mapTiles.GetOrLoad(ctx, address, p.loadMapTile)
+	layers, err := p.mapTiles.GetOrLoad(ctx, key.getAddress(), p.loadMapTile)
 	if err != nil {
 		return err
 	}

@@ -7,6 +7,7 @@ import (
 	"runtime"
 	"slices"
 
+	"github.com/paulmach/orb/maptile"
 	"golang.org/x/sync/errgroup"
 )
 
@@ -27,6 +28,16 @@ type tileKey struct{ zoom, x, y int }
 // getAncestor returns the tile that is shift zooms coarser.
 func (k tileKey) getAncestor(shift int) tileKey {
 	return tileKey{k.zoom - shift, k.x >> shift, k.y >> shift}
+}
+
+// getAddress returns the map tile that contains the tile.
+func (k tileKey) getAddress() maptile.Tile {
+	return maptile.New(uint32(k.x>>1&(1<<k.zoom-1)), uint32(k.y>>1), maptile.Zoom(k.zoom))
+}
+
+// getPaintOrder visits all zooms of an area together, while its terrain is cached.
+func (k tileKey) getPaintOrder() uint64 {
+	return k.getAddress().Quadkey()<<(64-2*k.zoom) | uint64(k.zoom)
 }
 
 // TileSet collects the texture tiles that a video shows.
@@ -59,13 +70,12 @@ type Texture struct {
 
 // PaintTexture paints tiles in parallel. Beyond maxTileCount it leaves out the deepest zooms.
 func PaintTexture(ctx context.Context, sources Sources, heights *Heights, tiles TileSet) (*Texture, error) {
-	keys := slices.SortedFunc(maps.Keys(tiles), func(a, b tileKey) int {
-		return cmp.Or(a.zoom-b.zoom, a.y>>1-b.y>>1, a.x>>1-b.x>>1)
-	})
+	keys := slices.SortedFunc(maps.Keys(tiles), func(a, b tileKey) int { return a.zoom - b.zoom })
 	if len(keys) > maxTileCount {
 		excessZoom := keys[maxTileCount].zoom
 		keys = slices.DeleteFunc(keys, func(key tileKey) bool { return key.zoom >= excessZoom })
 	}
+	slices.SortFunc(keys, func(a, b tileKey) int { return cmp.Compare(a.getPaintOrder(), b.getPaintOrder()) })
 	texture := &Texture{plane: heights.plane, tiles: map[tileKey]*tileTexels{}}
 	painter := newTilePainter(sources, heights)
 	group, ctx := errgroup.WithContext(ctx)

@@ -67,6 +67,11 @@ func (f *flight) getPose(time float64) (pose scene.Pose, progress float64) {
 	}, scene.Interpolate(from.Progress, to.Progress, fraction)
 }
 
+func (f *flight) getMarker(progress float64) scene.Vector {
+	index, fraction := findInterval(len(f.positions), progress)
+	return scene.InterpolateVector(f.positions[index], f.positions[index+1], fraction)
+}
+
 type statistics struct{ distanceM, elevationM, ascentM float64 }
 
 func (f *flight) getStatistics(progress float64) statistics {

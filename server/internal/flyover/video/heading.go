@@ -22,14 +22,14 @@ const (
 
 // textItem is rendered text at its position in the frame.
 type textItem struct {
-	mask     *image.Alpha
+	canvas.TextLine
 	position image.Point
 	color    canvas.Color
 }
 
 func drawTexts(frame *canvas.Canvas, items ...textItem) {
 	for _, item := range items {
-		frame.FillMask(item.mask, item.position, item.color, 1)
+		frame.FillMask(item.Mask, item.position, item.color, 1)
 	}
 }
 
@@ -42,18 +42,18 @@ type heading struct {
 func newHeading(theme *theme, title, subtitle string) *heading {
 	const maxWidth = frameWidth - 2*headingMargin
 	result := &heading{bottom: headingTop}
-	addLines := func(face *canvas.Face, text string, maxLineCount, lineHeight int, color canvas.Color) {
-		for _, line := range face.WrapText(face.KeepDrawable(text), maxWidth, maxLineCount) {
+	addLines := func(lines []canvas.TextLine, lineHeight int, color canvas.Color) {
+		for _, line := range lines {
 			result.bottom += lineHeight
-			result.texts = append(result.texts, textItem{face.RenderText(line), image.Pt(headingMargin, result.bottom), color})
+			result.texts = append(result.texts, textItem{line, image.Pt(headingMargin, result.bottom), color})
 		}
 	}
-	if theme.title.MeasureText(title) <= maxWidth {
-		addLines(theme.title, title, 1, titleLineHeight, textColor)
+	if lines := theme.title.RenderLines(title, maxWidth, maxTitleLineCount); len(lines) == 1 {
+		addLines(lines, titleLineHeight, textColor)
 	} else {
-		addLines(theme.longTitle, title, maxTitleLineCount, longTitleLineHeight, textColor)
+		addLines(theme.longTitle.RenderLines(title, maxWidth, maxTitleLineCount), longTitleLineHeight, textColor)
 	}
-	addLines(theme.subtitle, subtitle, 1, subtitleOffset, secondaryTextColor)
+	addLines(theme.subtitle.RenderLines(subtitle, maxWidth, 1), subtitleOffset, secondaryTextColor)
 	return result
 }
 

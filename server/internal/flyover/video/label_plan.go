@@ -30,18 +30,23 @@ type sighting struct {
 	*label
 	point canvas.Point
 	score float64
+	// isUnderMarker keeps a label from appearing, but does not hide one that the marker passes.
+	isUnderMarker bool
 }
 
-func listSightings(labels []*label, camera *scene.Camera, depths *scene.DepthBuffer) []sighting {
+func listSightings(labels []*label, camera *scene.Camera, depths *scene.DepthBuffer, marker scene.Vector) []sighting {
+	markerPoint := camera.ProjectPoint(marker)
 	var sightings []sighting
 	for _, candidate := range labels {
 		point := camera.ProjectPoint(candidate.position)
 		relativeDepth := point.DepthM / getMaxLabelDepthM(camera.RangeM)
 		if point.IsInFront() && relativeDepth < 1 && !depths.IsHidden(point, lineDepthTolerance) {
+			markerOffset := image.Pt(int((markerPoint.X-point.X)*previewScale), int((markerPoint.Y-point.Y)*previewScale))
 			sightings = append(sightings, sighting{
-				label: candidate,
-				point: canvas.Point{X: point.X * previewScale, Y: point.Y * previewScale},
-				score: candidate.importance - depthPenalty*relativeDepth,
+				label:         candidate,
+				point:         canvas.Point{X: point.X * previewScale, Y: point.Y * previewScale},
+				score:         candidate.importance - depthPenalty*relativeDepth,
+				isUnderMarker: markerOffset.In(centerText(candidate.name, nameBaseline).Inset(-markerCasingSize / 2)),
 			})
 		}
 	}
@@ -64,12 +69,16 @@ func planLabels(labels []*label, previews [][]sighting, area image.Rectangle) []
 }
 
 func placeLabels(sightings []sighting, previewIndex int, area image.Rectangle) {
+	getPreviousOpacity := func(candidate sighting) float64 { return candidate.opacities[max(0, previewIndex-1)] }
 	getRank := func(candidate sighting) float64 {
-		return candidate.score + shownLabelBonus*candidate.opacities[max(0, previewIndex-1)]
+		return candidate.score + shownLabelBonus*getPreviousOpacity(candidate)
 	}
 	slices.SortStableFunc(sightings, func(a, b sighting) int { return cmp.Compare(getRank(b), getRank(a)) })
 	var occupied []image.Rectangle
 	for _, candidate := range sightings {
+		if candidate.isUnderMarker && getPreviousOpacity(candidate) == 0 {
+			continue
+		}
 		rect := candidate.rect.Add(image.Pt(int(candidate.point.X), int(candidate.point.Y)))
 		if len(occupied) < maxShownLabelCount && rect.In(area) && !slices.ContainsFunc(occupied, rect.Overlaps) {
 			occupied = append(occupied, rect.Inset(-labelPadding))

@@ -12,8 +12,8 @@ import (
 
 var labelArea = image.Rect(0, 0, frameWidth, frameHeight)
 
-func buildSighting(name string, score float64) sighting {
-	return sighting{label: &label{name: name, rect: image.Rect(-50, -60, 50, 0)}, point: canvas.Point{X: 300, Y: 300}, score: score}
+func buildSighting(score float64) sighting {
+	return sighting{label: &label{rect: image.Rect(-50, -60, 50, 0)}, point: canvas.Point{X: 300, Y: 300}, score: score}
 }
 
 func repeatPreview(count int, sightings ...sighting) [][]sighting {
@@ -21,7 +21,7 @@ func repeatPreview(count int, sightings ...sighting) [][]sighting {
 }
 
 func TestPlanLabelsFadesALabelIn(t *testing.T) {
-	summit := buildSighting("Alpspitze", 1)
+	summit := buildSighting(1)
 
 	planLabels([]*label{summit.label}, slices.Concat(repeatPreview(1), repeatPreview(20, summit)), labelArea)
 
@@ -29,15 +29,22 @@ func TestPlanLabelsFadesALabelIn(t *testing.T) {
 }
 
 func TestPlanLabelsOmitsASummitInViewForOneSecond(t *testing.T) {
-	summit := buildSighting("Alpspitze", 1)
+	summit := buildSighting(1)
 	previews := slices.Concat(repeatPreview(5), repeatPreview(10, summit), repeatPreview(5))
 
 	assert.Empty(t, planLabels([]*label{summit.label}, previews, labelArea))
 }
 
 func TestPlanLabelsKeepsAShownLabelWhenAnotherOverlapsIt(t *testing.T) {
-	minor, major := buildSighting("Kreuzeck", 0.2), buildSighting("Alpspitze", 0.9)
+	minor, major := buildSighting(0.2), buildSighting(0.9)
 	previews := slices.Concat(repeatPreview(5, minor), repeatPreview(20, minor, major))
 
 	assert.Equal(t, []*label{minor.label}, planLabels([]*label{minor.label, major.label}, previews, labelArea))
+}
+
+func TestPlanLabelsShowsNoNewLabelUnderTheMarker(t *testing.T) {
+	summit := buildSighting(1)
+	summit.isUnderMarker = true
+
+	assert.Empty(t, planLabels([]*label{summit.label}, repeatPreview(20, summit), labelArea))
 }

@@ -27,11 +27,13 @@ const (
 	haloOpacity       = 0.92
 )
 
+var symbolRect = image.Rect(-symbolHalfWidth, -symbolHeight, symbolHalfWidth, 0)
+
 // label names a summit.
 type label struct {
 	position        scene.Vector
 	importance      float64
-	name, elevation string
+	name, elevation canvas.TextLine
 	// rect is relative to the summit's position in the frame, as are the masks.
 	rect image.Rectangle
 	// opacities has a value for each preview.
@@ -51,9 +53,7 @@ func loadLabels(ctx context.Context, sources Sources, flight *flight, theme *the
 	if err != nil {
 		return nil, err
 	}
-	summits = slices.DeleteFunc(summits, func(peak peaks.Peak) bool {
-		return peak.ElevationM == nil || theme.name.KeepDrawable(peak.Name) == ""
-	})
+	summits = slices.DeleteFunc(summits, func(peak peaks.Peak) bool { return peak.ElevationM == nil })
 	points := make([]orb.Point, len(summits))
 	for index, peak := range summits {
 		points[index] = orb.Point{peak.Lon, peak.Lat}
@@ -65,36 +65,34 @@ func loadLabels(ctx context.Context, sources Sources, flight *flight, theme *the
 	}
 	var labels []*label
 	for index, peak := range summits {
-		if !math.IsNaN(groundsM[index]) {
-			labels = append(labels, newLabel(theme, peak, flight.plane.ProjectPoint(peak.Lat, peak.Lon, groundsM[index])))
+		names := theme.name.RenderLines(peak.Name, maxLabelWidth, 1)
+		if len(names) == 0 || math.IsNaN(groundsM[index]) {
+			continue
 		}
+		quantity := theme.formatElevation(*peak.ElevationM)
+		name, elevation := names[0], theme.detail.RenderLine(quantity.value+" "+quantity.unit)
+		labels = append(labels, &label{
+			position:   flight.plane.ProjectPoint(peak.Lat, peak.Lon, groundsM[index]),
+			importance: peak.Importance,
+			name:       name,
+			elevation:  elevation,
+			rect:       symbolRect.Union(centerText(name, nameBaseline)).Union(centerText(elevation, elevationBaseline)),
+		})
 	}
 	return labels, nil
 }
 
-func newLabel(theme *theme, peak peaks.Peak, position scene.Vector) *label {
-	elevation := theme.formatElevation(*peak.ElevationM)
-	result := &label{
-		position:   position,
-		importance: peak.Importance,
-		name:       theme.name.WrapText(theme.name.KeepDrawable(peak.Name), maxLabelWidth, 1)[0],
-		elevation:  elevation.value + " " + elevation.unit,
-	}
-	halfWidth := max(theme.name.MeasureText(result.name), theme.detail.MeasureText(result.elevation))/2 + haloRadius
-	result.rect = image.Rect(-halfWidth, nameBaseline+elevationBaseline, halfWidth, 0)
-	return result
+// centerText returns where the mask of text lies in a label.
+func centerText(text canvas.TextLine, baseline int) image.Rectangle {
+	return text.Mask.Rect.Add(image.Pt(-text.Width/2, baseline))
 }
 
-func (l *label) renderMasks(theme *theme) {
+func (l *label) renderMasks() {
 	l.ink = canvas.ComputeMask(l.rect, func(point canvas.Point) float64 {
 		return symbolHalfWidth*(1+point.Y/symbolHeight) - math.Abs(point.X) + 0.5
 	})
-	addText := func(face *canvas.Face, text string, baseline int) {
-		mask := face.RenderText(text)
-		draw.Draw(l.ink, mask.Rect.Add(image.Pt(-face.MeasureText(text)/2, baseline)), mask, mask.Rect.Min, draw.Over)
-	}
-	addText(theme.name, l.name, nameBaseline)
-	addText(theme.detail, l.elevation, elevationBaseline)
+	draw.Draw(l.ink, centerText(l.name, nameBaseline), l.name.Mask, l.name.Mask.Rect.Min, draw.Over)
+	draw.Draw(l.ink, centerText(l.elevation, elevationBaseline), l.elevation.Mask, l.elevation.Mask.Rect.Min, draw.Over)
 	l.halo = canvas.DilateMask(l.ink, haloRadius)
 }
 

@@ -37,8 +37,8 @@ type linePainter struct {
 
 func (p linePainter) drawLine(progress float64) {
 	positions := p.flight.positions
-	index, fraction := findInterval(len(positions), progress)
-	marker := scene.InterpolateVector(positions[index], positions[index+1], fraction)
+	index, _ := findInterval(len(positions), progress)
+	marker := p.flight.getMarker(progress)
 
 	p.traceSection(slices.Concat([]scene.Vector{marker}, positions[index+1:]), index, aheadCasingWidth)
 	p.stroke.Paint(p.overlay, aheadCasingWidth, p.color, 0.8)
@@ -58,8 +58,7 @@ func (p linePainter) drawLine(progress float64) {
 }
 
 func (p linePainter) drawMarker(progress float64) {
-	index, fraction := findInterval(len(p.flight.positions), progress)
-	point := p.camera.ProjectPoint(scene.InterpolateVector(p.flight.positions[index], p.flight.positions[index+1], fraction))
+	point := p.camera.ProjectPoint(p.flight.getMarker(progress))
 	if !point.IsInFront() {
 		return
 	}

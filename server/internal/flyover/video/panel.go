@@ -43,19 +43,19 @@ type panel struct {
 }
 
 func newPanel(theme *theme, flight *flight, attributions []string) *panel {
-	brandLeft := contentRight - theme.name.MeasureText(brandName)
-	credits := theme.credit.KeepDrawable(strings.Join(attributions, " · "))
-	creditLines := theme.credit.WrapText(credits, brandLeft-creditGap-contentLeft, maxCreditLines)
-	top := frameHeight - panelMargin - panelHeight - (len(creditLines)-1)*creditLineHeight
+	brand := theme.name.RenderLine(brandName)
+	brandLeft := contentRight - brand.Width
+	creditLines := theme.credit.RenderLines(strings.Join(attributions, " · "), brandLeft-creditGap-contentLeft, maxCreditLines)
+	top := frameHeight - panelMargin - panelHeight - max(0, len(creditLines)-1)*creditLineHeight
 
-	texts := []textItem{{theme.name.RenderText(brandName), image.Pt(brandLeft, top+creditBaseline), brandColor}}
+	texts := []textItem{{brand, image.Pt(brandLeft, top+creditBaseline), brandColor}}
 	for index, line := range creditLines {
 		position := image.Pt(contentLeft, top+creditBaseline+index*creditLineHeight)
-		texts = append(texts, textItem{theme.credit.RenderText(line), position, captionColor})
+		texts = append(texts, textItem{line, position, captionColor})
 	}
 	for index, caption := range captions {
 		position := image.Pt(contentLeft+index*columnWidth, top+captionBaseline)
-		texts = append(texts, textItem{theme.caption.RenderText(caption), position, captionColor})
+		texts = append(texts, textItem{theme.caption.RenderLine(caption), position, captionColor})
 	}
 	return &panel{
 		theme:      theme,
@@ -87,10 +87,8 @@ func (p *panel) drawOn(frame *canvas.Canvas, stroke *canvas.Stroke, progress flo
 	}
 	for index, quantity := range quantities {
 		position := image.Pt(contentLeft+index*columnWidth, p.top+valueBaseline)
-		unitPosition := position.Add(image.Pt(p.theme.title.MeasureText(quantity.value)+unitGap, 0))
-		drawTexts(frame,
-			textItem{p.theme.title.RenderText(quantity.value), position, textColor},
-			textItem{p.theme.subtitle.RenderText(quantity.unit), unitPosition, captionColor})
+		value, unit := p.theme.title.RenderLine(quantity.value), p.theme.subtitle.RenderLine(quantity.unit)
+		drawTexts(frame, textItem{value, position, textColor}, textItem{unit, position.Add(image.Pt(value.Width+unitGap, 0)), captionColor})
 	}
 	p.chart.drawOn(frame, stroke, progress, p.theme.lineColor)
 }

@@ -93,7 +93,7 @@ func (r *Renderer) loadScene(ctx context.Context, sources Sources) error {
 	tiles, sightings := r.renderPreviews(cameras, labels)
 	r.labels = planLabels(labels, sightings, image.Rect(0, r.heading.bottom, frameWidth, r.panel.top).Inset(labelPadding))
 	for _, shown := range r.labels {
-		shown.renderMasks(r.theme)
+		shown.renderMasks()
 	}
 	r.texture, err = scene.PaintTexture(ctx, scene.Sources{Elevations: sources.Terrain, MapTiles: sources.MapTiles}, r.heights, tiles)
 	return err
@@ -115,7 +115,8 @@ func (r *Renderer) renderPreviews(cameras []*scene.Camera, labels []*label) (sce
 			for index := worker; index < len(cameras); index += len(tileSets) {
 				depths.CastRays(r.heights, cameras[index])
 				tileSets[worker].AddVisibleTiles(r.flight.plane, cameras[index], depths, frameWidth)
-				sightings[index] = listSightings(labels, cameras[index], depths)
+				_, progress := r.flight.getPose(float64(index) / float64(len(cameras)-1))
+				sightings[index] = listSightings(labels, cameras[index], depths, r.flight.getMarker(progress))
 			}
 		})
 	}

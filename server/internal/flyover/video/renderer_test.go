@@ -75,10 +75,10 @@ func TestHeadingDrawsATitleWithMetacharactersAsText(t *testing.T) {
 	const title = "a'; $(x) %{n} <b>"
 	theme := getRenderer(t).theme
 
-	assert.Equal(t, theme.title.RenderText(title), newHeading(theme, title, "").texts[0].mask)
+	assert.Equal(t, theme.title.RenderLine(title), newHeading(theme, title, "").texts[0].TextLine)
 }
 
-func TestImperialStyleFormatsFeetAndMiles(t *testing.T) {
+func TestImperialThemeFormatsFeetAndMiles(t *testing.T) {
 	theme := &theme{isImperial: true}
 
 	assert.Equal(t, quantity{"9,718", "ft"}, theme.formatElevation(2962))

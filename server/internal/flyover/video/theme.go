@@ -1,11 +1,9 @@
 package video
 
 import (
-	"errors"
 	"math"
 
-	"eliasnaur.com/font/roboto/robotobold"
-	"eliasnaur.com/font/roboto/robotomedium"
+	"github.com/go-text/typesetting/font"
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
 
@@ -26,6 +24,8 @@ const (
 const (
 	metersPerFoot = 0.3048
 	metersPerMile = 1609.344
+	// With a decimal, a larger value would reach the next column of the panel.
+	maxFractionalDistance = 999.9
 )
 
 var lineColors = map[openapi.FlyoverRequestLineStyle]canvas.Color{
@@ -38,28 +38,29 @@ type theme struct {
 	lineColor  canvas.Color
 	isImperial bool
 
-	title, longTitle, subtitle, name, caption, detail, credit *canvas.Face
+	title, longTitle, subtitle, name, caption, detail, credit canvas.Face
 }
 
 func newTheme(request openapi.FlyoverRequest) (*theme, error) {
-	var faceErrors []error
-	loadFace := func(trueType []byte, sizePx float64) *canvas.Face {
-		face, err := canvas.NewFace(trueType, sizePx)
-		faceErrors = append(faceErrors, err)
-		return face
+	fonts, err := canvas.LoadFonts()
+	if err != nil {
+		return nil, err
 	}
-	result := &theme{
+	fonts.AddSystemFonts()
+	newFace := func(weight font.Weight, sizePx int) canvas.Face {
+		return canvas.Face{Fonts: fonts, Weight: weight, SizePx: sizePx}
+	}
+	return &theme{
 		lineColor:  lineColors[request.LineStyle],
 		isImperial: request.UnitSystem == openapi.FlyoverRequestUnitSystemImperial,
-		title:      loadFace(robotobold.TTF, 50),
-		longTitle:  loadFace(robotobold.TTF, 40),
-		subtitle:   loadFace(robotomedium.TTF, 26),
-		name:       loadFace(robotobold.TTF, 22),
-		caption:    loadFace(robotomedium.TTF, 21),
-		detail:     loadFace(robotomedium.TTF, 18),
-		credit:     loadFace(robotomedium.TTF, 16),
-	}
-	return result, errors.Join(faceErrors...)
+		title:      newFace(font.WeightBold, 50),
+		longTitle:  newFace(font.WeightBold, 40),
+		subtitle:   newFace(font.WeightMedium, 26),
+		name:       newFace(font.WeightBold, 22),
+		caption:    newFace(font.WeightMedium, 21),
+		detail:     newFace(font.WeightMedium, 18),
+		credit:     newFace(font.WeightMedium, 16),
+	}, nil
 }
 
 type quantity struct{ value, unit string }
@@ -77,5 +78,9 @@ func (t *theme) formatDistance(distanceM float64) quantity {
 	if t.isImperial {
 		value, unit = distanceM/metersPerMile, "mi"
 	}
-	return quantity{message.NewPrinter(language.English).Sprintf("%.1f", value), unit}
+	format := "%.1f"
+	if value > maxFractionalDistance {
+		format = "%.0f"
+	}
+	return quantity{message.NewPrinter(language.English).Sprintf(format, value), unit}
 }
