@@ -25,7 +25,7 @@ async function printTrackTotals(filePath: string, { type }: { type: ActivityType
   const fixes = await readJsonFile(filePath, fixesSchema);
   const harness = await openTrackingHarness(fixes[0]?.t ?? 0);
   await harness.startRecording(type);
-  await harness.deliverFixes(fixes);
+  await harness.mergeFixes(fixes);
   const { distanceM, ascentM, durationS } = await harness.finishRecording();
   await harness.database.close();
   printJson({ distanceM, ascentM, durationS });

@@ -15,6 +15,8 @@ import { openNodeDatabase } from "./nodeDatabase";
 
 export const ACTIVITY_ID = "activity-1";
 
+const MERGE_BATCH_SIZE = 200;
+
 const resolveEmpty = () => Promise.resolve();
 
 export function buildLockScreen(overrides: Partial<LockScreenService> = {}): LockScreenService {
@@ -91,6 +93,13 @@ export async function openTrackingHarness(
       for (const fix of fixes) {
         this.storeFixes([fix]);
         await this.processFix(toDeviceFix(fix));
+      }
+    },
+    /** As `deliverFixes`, but commits many fixes at a time, as the recorder does after a restart. */
+    async mergeFixes(fixes: Fix[]) {
+      for (let index = 0; index < fixes.length; index += MERGE_BATCH_SIZE) {
+        this.storeFixes(fixes.slice(index, index + MERGE_BATCH_SIZE));
+        await this.recorder.savePendingFixes();
       }
     },
     /** Discards everything in memory, as the end of the process does. */

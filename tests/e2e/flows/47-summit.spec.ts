@@ -1,10 +1,11 @@
 import { searchCatalog } from "@toposcope/shared/api";
-import { offsetPoint } from "@toposcope/shared/testing";
+import { offsetPoint, TRACK_START } from "@toposcope/shared/testing";
 
 import { expect, test } from "../fixtures";
 import { SUMMIT_NAME } from "../helpers/island";
 import { skipMapRendering } from "../helpers/mapPage";
-import { recordTrack } from "../helpers/tracking";
+import { findWaypoint } from "../helpers/routes";
+import { deliverFixes, launchRecording, recordTrack } from "../helpers/tracking";
 
 test("a summit crossed offline is verified on reconnection", async ({ api, page, phone }) => {
   const { data: results } = await searchCatalog({ client: api, query: { q: SUMMIT_NAME } });
@@ -25,4 +26,13 @@ test("a summit crossed offline is verified on reconnection", async ({ api, page,
   await phone.updateState({ isOnline: true });
 
   await expect(page.getByTestId(`climb-status-${results[0]!.id}`)).toContainText("Verified");
+});
+
+test("reaching a summit is announced during the recording", async ({ api, page, phone }) => {
+  const fix = { ...TRACK_START, ...(await findWaypoint(api, SUMMIT_NAME)), ele: 3500 };
+  await launchRecording(page, phone);
+
+  await deliverFixes(page, [fix]);
+
+  await expect(page.getByTestId("track-summit")).toContainText(SUMMIT_NAME);
 });

@@ -8,10 +8,11 @@ import type { Fix } from "@toposcope/shared/tracking";
 import { SUMMIT_NAME, TOWN_NAME } from "./island";
 import { getMapFrame } from "./map";
 
-const GARMISCH_ASCENT: [Waypoint, Waypoint] = [
-  { lat: 47.4712, lon: 11.0632 },
-  { lat: 47.43853, lon: 11.04983, name: "Osterfelderkopf" },
-];
+const GARMISCH_WAYPOINTS = {
+  start: { lat: 47.4712, lon: 11.0632 },
+  easy: { lat: 47.4525, lon: 11.08032, name: "Kreuzjoch" },
+  hard: { lat: 47.4191, lon: 11.0665, name: "Schützensteig" },
+};
 
 /** `stores` for a launch with an unsaved draft. Undo restores the last of `earlierDrafts`. */
 export function buildDraftStores(draft: Partial<Draft>, ...earlierDrafts: Partial<Draft>[]) {
@@ -67,9 +68,13 @@ export async function findWaypoint(client: ApiClient, name: string): Promise<Lat
   return { lat: data[0]!.lat, lon: data[0]!.lon };
 }
 
-/** A start in the valley and a summit: on the island or, with REGION_DIRECTORY, in Tyrol's data. */
-export async function findAscentWaypoints(client: ApiClient): Promise<[Waypoint, Waypoint]> {
-  if (process.env.REGION_DIRECTORY) return GARMISCH_ASCENT;
+/** A start in the valley and a destination: on the island or, with REGION_DIRECTORY, in Tyrol's data. */
+export async function findAscentWaypoints(
+  client: ApiClient,
+  difficulty: "easy" | "hard" = "easy",
+): Promise<[Waypoint, Waypoint]> {
+  if (process.env.REGION_DIRECTORY)
+    return [GARMISCH_WAYPOINTS.start, GARMISCH_WAYPOINTS[difficulty]];
   const summit = { ...(await findWaypoint(client, SUMMIT_NAME)), name: SUMMIT_NAME };
   return [await findWaypoint(client, TOWN_NAME), summit];
 }

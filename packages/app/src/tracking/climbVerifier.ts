@@ -1,12 +1,7 @@
 import type { CatalogEntry } from "@toposcope/shared/api";
-import { getCircleBbox, getDistanceM } from "@toposcope/shared/geo";
+import { getDistanceM } from "@toposcope/shared/geo";
 import { createTaskQueue } from "@toposcope/shared/taskQueue";
-import {
-  CATALOG_TILE_ZOOM,
-  formatTileKey,
-  listTilesInBbox,
-  type TileAddress,
-} from "@toposcope/shared/tiles";
+import { CATALOG_TILE_ZOOM, listTilesAround, type TileAddress } from "@toposcope/shared/tiles";
 import {
   findSummitTimeMs,
   SUMMIT_RADIUS_M,
@@ -118,13 +113,9 @@ export class ClimbVerifier {
   }
 
   private async readNearbyPeaks(fixes: TrackFix[]) {
-    const addresses = thinFixes(fixes, SUMMIT_RADIUS_M).flatMap((fix) =>
-      listTilesInBbox(getCircleBbox(fix, 2 * SUMMIT_RADIUS_M), CATALOG_TILE_ZOOM),
-    );
-    const addressesByKey = new Map(addresses.map((address) => [formatTileKey(address), address]));
-    const results = await Promise.allSettled(
-      [...addressesByKey.values()].map(this.options.readCatalogTile),
-    );
+    const points = thinFixes(fixes, SUMMIT_RADIUS_M);
+    const addresses = listTilesAround(points, 2 * SUMMIT_RADIUS_M, CATALOG_TILE_ZOOM);
+    const results = await Promise.allSettled(addresses.map(this.options.readCatalogTile));
 
     const center = fixes[0]!;
     const radiusM = Math.max(...fixes.map((fix) => getDistanceM(center, fix))) + SUMMIT_RADIUS_M;

@@ -3,6 +3,7 @@ import {
   applyFixes,
   createRecordingState,
   createRouteIndex,
+  getFinalTotals,
   pauseRecordingState,
   resumeRecordingState,
   type TrackFix,
@@ -136,7 +137,7 @@ export class Recorder {
       const { activityId, isPaused, state } = await this.stopAndMergeFixes();
       const isInterrupted = isPaused || this.store.getState().isRecovered;
       const endedAt = isInterrupted && state.lastFix ? new Date(state.lastFix.t) : clock.now();
-      const { totals } = pauseRecordingState(state, endedAt.getTime()).statistics;
+      const totals = getFinalTotals(state, endedAt.getTime());
       const fixes = await listFixes(database, activityId);
       await database.runTransaction((transaction) =>
         finishActivity(transaction, activityId, { totals, fixes, endedAt }),

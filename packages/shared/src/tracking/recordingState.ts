@@ -2,7 +2,14 @@ import type { ActivityType, Fix, TrackFix } from "./fix";
 import { filterFix, INITIAL_FIX_FILTER, type FixFilter } from "./fixFilter";
 import type { RouteIndex } from "./routeIndex";
 import { advanceRouteProgress, type RouteProgress } from "./routeProgress";
-import { addFix, closeSegment, createStatistics, openSegment, type Statistics } from "./statistics";
+import {
+  addFix,
+  closeSegment,
+  createStatistics,
+  openSegment,
+  type Statistics,
+  type TrackTotals,
+} from "./statistics";
 
 /**
  * Everything needed to continue a recording. It is stored as JSON with each fix, so a change to
@@ -33,6 +40,11 @@ export function createRecordingState(type: ActivityType, timeMs: number): Record
 
 export function pauseRecordingState(state: RecordingState, timeMs: number): RecordingState {
   return { ...state, statistics: closeSegment(state.statistics, timeMs) };
+}
+
+/** Returns the totals that a recording has if it ends at `timeMs`. */
+export function getFinalTotals(state: RecordingState, timeMs: number): TrackTotals {
+  return closeSegment(state.statistics, timeMs).totals;
 }
 
 export function resumeRecordingState(state: RecordingState, timeMs: number): RecordingState {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,10 +9,12 @@ import { spacing } from "../../theme";
 import { joinFacts } from "../details/detailText";
 import { IconButton, RenameDialog, Text } from "../ui";
 import { formatDayAndTime } from "./activityDates";
+import { SummitCountChip } from "./SummitCountChip";
 
 const MAX_LARGE_TITLE_LENGTH = 18;
 
-export function ActivityHeader({ activity }: { activity: Activity }) {
+/** It does not render again during a replay. */
+export const ActivityHeader = memo(function ActivityHeader({ activity }: { activity: Activity }) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -25,24 +27,29 @@ export function ActivityHeader({ activity }: { activity: Activity }) {
   ];
 
   return (
-    <View style={styles.header}>
-      <View style={styles.text}>
+    <View>
+      <View style={styles.titleRow}>
         <Text
           variant={activity.name.length > MAX_LARGE_TITLE_LENGTH ? "smallTitle" : "title"}
           role="heading"
+          style={styles.title}
           testID="activity-name"
         >
           {activity.name}
         </Text>
-        <Text variant="subtitle">{joinFacts(details)}</Text>
+        <IconButton
+          icon="create-outline"
+          color="caption"
+          accessibilityLabel={t("common.rename")}
+          onPress={() => setIsRenaming(true)}
+          style={styles.rename}
+          testID="activity-rename"
+        />
       </View>
-      <IconButton
-        icon="create-outline"
-        color="caption"
-        accessibilityLabel={t("common.rename")}
-        onPress={() => setIsRenaming(true)}
-        testID="activity-rename"
-      />
+      <View style={styles.details}>
+        <Text variant="subtitle">{joinFacts(details)}</Text>
+        <SummitCountChip activityId={activity.id} />
+      </View>
       <RenameDialog
         isOpen={isRenaming}
         title={t("activities.detail.renameTitle")}
@@ -55,9 +62,17 @@ export function ActivityHeader({ activity }: { activity: Activity }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", marginRight: -spacing.sm },
-  text: { flex: 1 },
+  titleRow: { flexDirection: "row" },
+  title: { flex: 1 },
+  rename: { marginVertical: -spacing.xs, marginRight: -spacing.sm },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
 });

@@ -6,28 +6,22 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Activity } from "../../db/user/activities";
 import { useActivity, useTrackSamples } from "../../hooks/activities/useActivities";
 import { useReplay } from "../../hooks/activities/useReplay";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { radii, spacing, useTheme } from "../../theme";
 import { ElevationChart } from "../charts/ElevationChart";
 import { MapPlaceholder } from "../map";
+import { MapPanel } from "../routes/MapPanel";
 import { TotalsRow } from "../tracking/TotalsRow";
-import {
-  EmptyState,
-  ErrorBanner,
-  ErrorState,
-  MapButton,
-  Screen,
-  SheetPanel,
-  Skeleton,
-} from "../ui";
+import { EmptyState, ErrorBanner, ErrorState, MapButton, Screen, Skeleton } from "../ui";
 import { ActivityActions, DeleteActivityRow } from "./ActivityActions";
 import { ActivityDetails } from "./ActivityDetails";
 import { ActivityHeader } from "./ActivityHeader";
 import { ReplayMap } from "./ReplayMap";
 
 const CHART_HEIGHT = 112;
-/** The collapsed sheet ends beneath the chart or, where that hides half the map, above it. */
-const SHEET_HEIGHT_WITH_CHART = 346;
-const SHEET_HEIGHT_WITHOUT_CHART = SHEET_HEIGHT_WITH_CHART - CHART_HEIGHT - spacing.lg;
+/** The handle and the gap above the footer. */
+const SHEET_FRAME_HEIGHT = 40;
+const MAX_SHEET_HEIGHT_RATIO = 0.55;
 
 export function ActivityScreen({ activityId }: { activityId: string }) {
   const { t } = useTranslation();
@@ -61,10 +55,22 @@ function ActivityView({ activity }: { activity: Activity }) {
   const window = useWindowDimensions();
   const { data: samples, error, isPending, refetch } = useTrackSamples(activity);
   const replay = useReplay(activity.distanceM);
-  const isChartShown = window.height > 2 * SHEET_HEIGHT_WITH_CHART;
-  const sheetHeight =
-    (isChartShown ? SHEET_HEIGHT_WITH_CHART : SHEET_HEIGHT_WITHOUT_CHART) +
+  const [summarySize, handleSummaryLayout] = useLayoutSize();
+  const [footerSize, handleFooterLayout] = useLayoutSize();
+  const minSheetHeight =
+    SHEET_FRAME_HEIGHT +
+    summarySize.height +
+    footerSize.height +
     Math.max(insets.bottom, spacing.lg);
+  const heightWithChart = minSheetHeight + spacing.lg + CHART_HEIGHT;
+  // The collapsed sheet ends beneath the chart or, where that leaves too little map, above it.
+  const sheetHeight =
+    heightWithChart < MAX_SHEET_HEIGHT_RATIO * window.height ? heightWithChart : minSheetHeight;
+  const footer = (
+    <View onLayout={handleFooterLayout} style={styles.footer}>
+      <ActivityActions activity={activity} />
+    </View>
+  );
 
   return (
     <View style={styles.screen} testID="activity-screen">
@@ -80,9 +86,11 @@ function ActivityView({ activity }: { activity: Activity }) {
         style={[styles.back, { top: insets.top + spacing.sm }]}
         testID="activity-back"
       />
-      <SheetPanel collapsedHeight={sheetHeight} footer={<ActivityActions activity={activity} />}>
-        <ActivityHeader activity={activity} />
-        <TotalsRow totals={activity} size="medium" testID="activity" />
+      <MapPanel collapsedHeight={sheetHeight} footer={footer}>
+        <View onLayout={handleSummaryLayout} style={styles.summary}>
+          <ActivityHeader activity={activity} />
+          <TotalsRow totals={activity} size="medium" testID="activity" />
+        </View>
         {isPending && <Skeleton height={CHART_HEIGHT} radius={radii.control} />}
         {error && <ErrorBanner error={error} onRetry={refetch} />}
         {samples && (
@@ -97,12 +105,14 @@ function ActivityView({ activity }: { activity: Activity }) {
         )}
         <ActivityDetails activity={activity} />
         <DeleteActivityRow activityId={activity.id} />
-      </SheetPanel>
+      </MapPanel>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  summary: { gap: spacing.lg },
+  footer: { gap: spacing.sm },
   back: { position: "absolute", left: spacing.lg },
 });

@@ -1,24 +1,20 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Activity } from "../../db/user/activities";
 import { useTrackSamples } from "../../hooks/activities/useActivities";
-import { useActivityClimbs } from "../../hooks/activities/useClimbLog";
 import { useServices } from "../../providers/ServicesContext";
 import { spacing } from "../../theme";
 import { MapPlaceholder } from "../map";
 import { TotalsRow } from "../tracking/TotalsRow";
-import { Card, Chip, Text, Touchable } from "../ui";
+import { Card, Text, Touchable } from "../ui";
 import { formatDayAndTime } from "./activityDates";
+import { SummitCountChip } from "./SummitCountChip";
 import { TrackMap } from "./TrackMap";
 
 export function LatestActivityCard({ activity }: { activity: Activity }) {
-  const { t } = useTranslation();
   const { clock } = useServices();
   const samples = useTrackSamples(activity).data;
-  const climbs = useActivityClimbs(activity.id);
-  const isVerified = climbs.some(({ verified }) => verified);
   const openActivity = () => router.push(`/activities/${activity.id}`);
 
   return (
@@ -40,13 +36,7 @@ export function LatestActivityCard({ activity }: { activity: Activity }) {
             </Text>
             <Text variant="caption">{formatDayAndTime(activity.startedAt, clock.now())}</Text>
           </View>
-          {climbs.length > 0 && (
-            <Chip
-              tone={isVerified ? "success" : "neutral"}
-              icon={isVerified ? "checkmark-circle" : undefined}
-              label={t("activities.summitCount", { count: climbs.length })}
-            />
-          )}
+          <SummitCountChip activityId={activity.id} />
         </View>
         <TotalsRow totals={activity} testID="latest-activity" />
       </Touchable>

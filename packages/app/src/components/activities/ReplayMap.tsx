@@ -32,7 +32,7 @@ export function ReplayMap({ samples, replay, bottomPadding }: ReplayMapProps) {
   return (
     <TrackMap
       samples={samples}
-      cursorDistanceM={replay.distanceM}
+      cursorDistanceM={replay.distanceM ?? 0}
       isCameraControlled={isFollowing}
       padding={{ top: barTop + sizes.mapButton, bottom: bottomPadding }}
     >

@@ -10,11 +10,12 @@ import { useTranslation } from "react-i18next";
 import { useDraftName } from "../../hooks/routes/useDraftName";
 import type { PlannedRouteState } from "../../hooks/routes/usePlannedRoute";
 import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
+import { MapPanel } from "../routes/MapPanel";
 import { ProfileChip } from "../routes/ProfileChip";
 import { RouteOverview, RouteOverviewSkeleton, SheetHeading } from "../routes/RouteOverview";
 import { SectionSheet } from "../routes/SectionSheet";
 import type { RouteView } from "../routes/useRouteView";
-import { Button, ButtonRow, RenameDialog, SheetPanel } from "../ui";
+import { Button, ButtonRow, RenameDialog } from "../ui";
 import { ProfileSheet } from "./ProfileSheet";
 import { useSaveDraft } from "./useSaveDraft";
 
@@ -66,7 +67,7 @@ export function PlannerSheet({
 
   return (
     <>
-      <SheetPanel
+      <MapPanel
         collapsedHeight={hasOverview ? collapsedHeight : undefined}
         footer={hasOverview && footer}
         onHeightChange={onHeightChange}
@@ -77,7 +78,7 @@ export function PlannerSheet({
         </SheetHeading>
         {hasOverview &&
           (plan ? <RouteOverview plan={plan} view={view} /> : <RouteOverviewSkeleton />)}
-      </SheetPanel>
+      </MapPanel>
       {plan && <SectionSheet plan={plan} view={view} />}
       <ProfileSheet
         isOpen={isProfileOpen}

@@ -12,7 +12,8 @@ import {
   TerrainMap,
   type TerrainMapHandle,
 } from "../map";
-import { SheetPanel, Skeleton } from "../ui";
+import { Skeleton } from "../ui";
+import { MapPanel } from "./MapPanel";
 import { ProfileChip } from "./ProfileChip";
 import { RouteActions } from "./RouteActions";
 import { limitPitch } from "./routeCamera";
@@ -63,7 +64,7 @@ export function RouteDetail({ route }: { route: Route }) {
           tools={<CompassButton />}
         />
       </TerrainMap>
-      <SheetPanel
+      <MapPanel
         collapsedHeight={collapsedHeight}
         onHeightChange={setSheetHeight}
         footer={<RouteActions route={route} />}
@@ -72,7 +73,7 @@ export function RouteDetail({ route }: { route: Route }) {
           <ProfileChip profile={route.profile} />
         </SheetHeading>
         <RouteOverview plan={route} view={view} />
-      </SheetPanel>
+      </MapPanel>
       <SectionSheet plan={route} view={view} />
     </View>
   );
@@ -82,10 +83,10 @@ export function RouteDetailSkeleton() {
   return (
     <View style={styles.screen}>
       <MapPlaceholder />
-      <SheetPanel>
+      <MapPanel>
         <Skeleton width="60%" height={22} />
         <RouteOverviewSkeleton />
-      </SheetPanel>
+      </MapPanel>
     </View>
   );
 }

@@ -97,7 +97,7 @@ export function OffTrailBanner({ plan }: { plan: RoutePlan }) {
       isFloating
       tone="warning"
       icon="footsteps"
-      title={t("routes.offTrail.title", { distance: format.distance(Math.ceil(lengthM)).text })}
+      title={t("routes.offTrail.title", { distance: format.distance(Math.max(1, lengthM)).text })}
       message={t("routes.offTrail.message")}
       testID="route-off-trail"
     />

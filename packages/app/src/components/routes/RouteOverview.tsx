@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: -spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   overview: { gap: spacing.sm },
   statistics: { flexDirection: "row", justifyContent: "space-between" },
 });

@@ -29,7 +29,9 @@ export function frameSection(map: TerrainMapHandle, { points, aspectDeg }: Route
   );
 }
 
-/** A tilted camera sees a slope only from below. A map that is seen from above keeps its bearing. */
+/** A tilted camera sees a slope only from below. A map that is seen from above has north up. */
 function getUphillView(map: TerrainMapHandle, uphillDeg: number): FitOptions {
-  return map.getCamera().pitchDeg > 0 ? { bearingDeg: uphillDeg, pitchDeg: ROUTE_PITCH_DEG } : {};
+  return map.getCamera().pitchDeg > 0
+    ? { bearingDeg: uphillDeg, pitchDeg: ROUTE_PITCH_DEG }
+    : { bearingDeg: 0 };
 }

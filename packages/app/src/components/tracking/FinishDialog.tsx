@@ -1,3 +1,4 @@
+import { getFinalTotals } from "@toposcope/shared/tracking";
 import { useTranslation } from "react-i18next";
 
 import { useLiveStatistics } from "../../hooks/tracking/useLiveStatistics";
@@ -14,7 +15,7 @@ interface FinishDialogProps {
 /** The recording continues while this is open, so that a stray press of Stop loses nothing. */
 export function FinishDialog({ recording, onClose }: FinishDialogProps) {
   const { t } = useTranslation();
-  const { totals } = useLiveStatistics(recording);
+  const { nowMs } = useLiveStatistics(recording);
   const finish = useFinishRecording();
   const isEmpty = recording.state.fixCount === 0;
 
@@ -34,7 +35,7 @@ export function FinishDialog({ recording, onClose }: FinishDialogProps) {
     <RecordingDialog
       title={t(isEmpty ? "tracking.finish.emptyTitle" : "tracking.finish.title")}
       message={isEmpty ? t("tracking.finish.emptyMessage") : undefined}
-      totals={isEmpty ? null : totals}
+      totals={isEmpty ? null : getFinalTotals(recording.state, nowMs)}
       actions={isEmpty ? [continueAction] : [saveAction, continueAction]}
       error={finish.error}
       onDismiss={onClose}

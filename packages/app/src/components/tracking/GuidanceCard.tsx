@@ -5,23 +5,25 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useLiveStatistics } from "../../hooks/tracking/useLiveStatistics";
+import { useReachedSummit } from "../../hooks/tracking/useReachedSummit";
 import { useFormat } from "../../hooks/useFormat";
 import { useServices } from "../../providers/ServicesContext";
-import { createStyles, radii, shadows, spacing, type ColorName } from "../../theme";
+import type { ColorName } from "../../theme";
 import { formatInstruction } from "../../tracking/guidanceText";
 import { getRecordingGuidance, hasSignal, type Recording } from "../../tracking/recording";
 import { useMapSnapshot } from "../map";
-import { Icon, Text } from "../ui";
+import { Icon } from "../ui";
+import { TrackCard } from "./TrackCard";
 
 /** Says where to go next on the followed route. It must be a child of the map. */
 export function GuidanceCard({ recording }: { recording: Recording }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const format = useFormat();
   const { clock } = useServices();
   const guidance = getRecordingGuidance(recording);
   const { status } = useLiveStatistics(recording);
-  if (!guidance || !hasSignal(status)) return null;
+  const summit = useReachedSummit(recording);
+  if (!guidance || !hasSignal(status) || (summit && guidance.kind === "arrived")) return null;
 
   function formatArrival({ remainingDurationS }: OnRouteGuidance): string {
     const arrival = dayjs(clock.now()).add(remainingDurationS, "second");
@@ -57,32 +59,22 @@ export function GuidanceCard({ recording }: { recording: Recording }) {
     }
   }
 
-  const [title, ...details] = listLines(guidance);
   const isOffRoute = guidance.kind === "offRoute";
   const color = isOffRoute ? "danger" : "onInverse";
   return (
-    <View accessible style={[styles.card, isOffRoute && styles.offRoute]} testID="track-guidance">
-      {guidance.kind === "arrived" ? (
-        <Icon name="flag" size={26} color="primaryOnInverse" />
-      ) : (
-        <DirectionArrow azimuthDeg={guidance.azimuthDeg} color={color} />
-      )}
-      <View style={styles.text}>
-        <Text variant="heading" color={color} numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {title}
-        </Text>
-        {details.length > 0 && (
-          <Text
-            variant="caption"
-            color={color}
-            maxFontSizeMultiplier={1.3}
-            style={!isOffRoute && styles.dimmed}
-          >
-            {details.join("\n")}
-          </Text>
-        )}
-      </View>
-    </View>
+    <TrackCard
+      icon={
+        guidance.kind === "arrived" ? (
+          <Icon name="flag" size={26} color="primaryOnInverse" />
+        ) : (
+          <DirectionArrow azimuthDeg={guidance.azimuthDeg} color={color} />
+        )
+      }
+      lines={listLines(guidance)}
+      color={color}
+      backgroundColor={isOffRoute ? "dangerTint" : "inverse"}
+      testID="track-guidance"
+    />
   );
 }
 
@@ -95,18 +87,3 @@ function DirectionArrow({ azimuthDeg, color }: { azimuthDeg: number; color: Colo
     </View>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.inverse,
-    boxShadow: shadows.medium,
-  },
-  offRoute: { backgroundColor: colors.dangerTint },
-  text: { flex: 1 },
-  dimmed: { opacity: 0.82 },
-}));

@@ -3,17 +3,26 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useLiveStatistics } from "../../hooks/tracking/useLiveStatistics";
+import { useReachedSummit } from "../../hooks/tracking/useReachedSummit";
 import { useRecorderSnapshot } from "../../hooks/tracking/useTracking";
 import { useFormat } from "../../hooks/useFormat";
 import { sizes, spacing, useTheme } from "../../theme";
-import type { Recording } from "../../tracking/recording";
-import { Icon, Text, Touchable } from "../ui";
+import { hasSignal, type Recording } from "../../tracking/recording";
+import { FontScaleLimit, Icon, Text, Touchable } from "../ui";
 import { STATUS_STYLES } from "./trackingIcons";
+
+const SUMMIT_STYLE = { tone: "success", icon: "trophy" } as const;
 
 /** Shows an unfinished recording above the tab bar, and leads back to it. */
 export function RecordingBanner() {
   const { recording } = useRecorderSnapshot();
-  return recording && <LiveBanner recording={recording} />;
+  return (
+    recording && (
+      <FontScaleLimit>
+        <LiveBanner recording={recording} />
+      </FontScaleLimit>
+    )
+  );
 }
 
 function LiveBanner({ recording }: { recording: Recording }) {
@@ -21,7 +30,8 @@ function LiveBanner({ recording }: { recording: Recording }) {
   const { colors } = useTheme();
   const format = useFormat();
   const { status, totals } = useLiveStatistics(recording);
-  const { tone, icon } = STATUS_STYLES[status];
+  const isSummitShown = useReachedSummit(recording) !== null && hasSignal(status);
+  const { tone, icon } = isSummitShown ? SUMMIT_STYLE : STATUS_STYLES[status];
 
   return (
     <View style={{ backgroundColor: colors[`${tone}Tint`] }}>
@@ -33,9 +43,9 @@ function LiveBanner({ recording }: { recording: Recording }) {
       >
         <Icon name={icon} size={14} color={tone} />
         <Text variant="control" color={tone} numberOfLines={1} style={styles.status}>
-          {t(`tracking.status.${status}`)}
+          {t(isSummitShown ? "tracking.summitReached" : `tracking.status.${status}`)}
         </Text>
-        <Text variant="control" color={tone} maxFontSizeMultiplier={1.3} style={styles.figures}>
+        <Text variant="control" color={tone} style={styles.figures}>
           {`${format.elapsedTime(totals.durationS)} · ${format.preciseDistance(totals.distanceM).text}`}
         </Text>
         <Icon name="chevron-forward" size={16} color={tone} />

@@ -23,6 +23,7 @@ import {
 } from "../map";
 import { frameRoute } from "../routes/routeCamera";
 import { buildRouteLines } from "../routes/routeLines";
+import { buildWaypointMarker } from "../routes/waypointMarkers";
 import { MapButton } from "../ui";
 import { toTrackLine } from "./trackLine";
 
@@ -61,6 +62,7 @@ export function RecordingMap({ recording, position, bottomPadding, children }: R
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const [isFollowing, setIsFollowing] = useState(true);
   const { route, lines, liveLines } = useRecordingLines(recording);
+  const markers = useMemo(() => route?.waypoints.map(buildWaypointMarker), [route]);
   const previewedRoute = recording ? null : route;
   const hasCurrentFix =
     recording && hasSignal(getRecordingStatus(recording, clock.now().getTime()));
@@ -90,6 +92,7 @@ export function RecordingMap({ recording, position, bottomPadding, children }: R
       position={center}
       lines={lines}
       liveLines={liveLines}
+      markers={markers}
       onCameraChange={(_view, { isGesture }) => isGesture && setIsFollowing(false)}
     >
       <MapOverlay style={[styles.buttons, { bottom: bottomPadding + spacing.screen }]}>

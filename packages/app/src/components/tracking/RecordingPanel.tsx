@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { useSetPaused } from "../../hooks/tracking/useRecorderCommands";
 import { spacing } from "../../theme";
 import type { Recording } from "../../tracking/recording";
-import { Button, ErrorBanner, SheetPanel } from "../ui";
+import { MapPanel } from "../routes/MapPanel";
+import { Button, ErrorBanner } from "../ui";
 import { FinishDialog } from "./FinishDialog";
 import { LiveStatistics } from "./LiveStatistics";
 
@@ -43,10 +44,10 @@ export function RecordingPanel({ recording, onHeightChange }: RecordingPanelProp
 
   return (
     <>
-      <SheetPanel isAboveTabBar onHeightChange={onHeightChange} footer={controls}>
+      <MapPanel isAboveTabBar onHeightChange={onHeightChange} footer={controls}>
         <LiveStatistics recording={recording} />
         {setPaused.error && <ErrorBanner error={setPaused.error} />}
-      </SheetPanel>
+      </MapPanel>
       {isFinishing && <FinishDialog recording={recording} onClose={() => setIsFinishing(false)} />}
     </>
   );

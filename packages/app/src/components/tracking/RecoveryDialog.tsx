@@ -1,4 +1,4 @@
-import { getLiveTotals } from "@toposcope/shared/tracking";
+import { getFinalTotals } from "@toposcope/shared/tracking";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -15,7 +15,7 @@ export function RecoveryDialog() {
   const finish = useFinishRecording();
   if (!recording || !isRecovered) return null;
 
-  const { lastFix, statistics } = recording.state;
+  const { lastFix } = recording.state;
   const resumeAction: Action = {
     label: t("tracking.recovery.resume"),
     isLoading: setPaused.isPending,
@@ -33,7 +33,7 @@ export function RecoveryDialog() {
     <RecordingDialog
       title={t("tracking.recovery.title")}
       message={t("tracking.recovery.message", { name: recording.name })}
-      totals={lastFix && getLiveTotals(statistics, lastFix.t)}
+      totals={lastFix && getFinalTotals(recording.state, lastFix.t)}
       actions={lastFix ? [resumeAction, saveAction] : [resumeAction]}
       error={setPaused.error ?? finish.error}
       testID="recovery"

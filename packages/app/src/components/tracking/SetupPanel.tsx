@@ -8,7 +8,8 @@ import { useFormat } from "../../hooks/useFormat";
 import type { Position } from "../../services/locationService";
 import { useTrackSetupStore } from "../../stores/trackSetupStore";
 import { spacing } from "../../theme";
-import { Button, Chip, ErrorBanner, SheetPanel, Text } from "../ui";
+import { MapPanel } from "../routes/MapPanel";
+import { Button, Chip, ErrorBanner, Text } from "../ui";
 import { ActivityTypePicker } from "./ActivityTypePicker";
 import { RoutePicker } from "./RoutePicker";
 
@@ -25,7 +26,7 @@ export function SetupPanel({ position, onHeightChange }: SetupPanelProps) {
   const start = useStartRecording();
 
   return (
-    <SheetPanel
+    <MapPanel
       isAboveTabBar
       onHeightChange={onHeightChange}
       footer={
@@ -49,7 +50,7 @@ export function SetupPanel({ position, onHeightChange }: SetupPanelProps) {
         <RoutePicker routes={routes} route={route} onChange={setRouteId} />
         {start.error && <ErrorBanner error={start.error} />}
       </View>
-    </SheetPanel>
+    </MapPanel>
   );
 }
 

@@ -11,6 +11,7 @@ import { GuidanceCard } from "./GuidanceCard";
 import { RecordingMap } from "./RecordingMap";
 import { RecordingPanel } from "./RecordingPanel";
 import { SetupPanel } from "./SetupPanel";
+import { SummitCard } from "./SummitCard";
 import { TrackNotices } from "./TrackNotices";
 
 export function TrackScreen() {
@@ -36,6 +37,7 @@ export function TrackScreen() {
     <View style={styles.screen} testID="track-screen">
       <RecordingMap recording={recording} position={position} bottomPadding={panelHeight}>
         {recording && <GuidanceCard recording={recording} />}
+        {recording && <SummitCard recording={recording} />}
         <TrackNotices isLocationOff={positionError !== null} />
       </RecordingMap>
       {recording ? (

@@ -19,6 +19,7 @@ export function useLiveStatistics(recording: Recording) {
   }, [recording.isPaused]);
 
   return {
+    nowMs,
     status: getRecordingStatus(recording, nowMs),
     totals: getLiveTotals(recording.state.statistics, nowMs),
   };

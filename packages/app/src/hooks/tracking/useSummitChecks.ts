@@ -1,11 +1,9 @@
 import { focusManager, onlineManager, useQueryClient } from "@tanstack/react-query";
 import dayjs from "dayjs";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useAppData } from "../../providers/AppDataContext";
 import { useServices } from "../../providers/ServicesContext";
-import { showSnackbar } from "../../stores/snackbarStore";
 import { ACTIVITIES_QUERY_KEY } from "../activities/useActivities";
 import { CLIMBS_QUERY_KEY } from "../useClimbs";
 import { useTracking } from "./useTracking";
@@ -13,9 +11,8 @@ import { useTracking } from "./useTracking";
 /** A climb can count for a challenge until 30 days after the end of its month. */
 const RECHECK_PERIOD_DAYS = 61;
 
-/** Checks tracks whenever peak data may have become available, and announces the results. */
+/** Checks tracks whenever peak data may have become available. */
 export function useSummitChecks(): void {
-  const { t } = useTranslation();
   const { clock, haptics } = useServices();
   const { responseCache } = useAppData();
   const { climbVerifier } = useTracking();
@@ -29,10 +26,9 @@ export function useSummitChecks(): void {
           void queryClient.invalidateQueries({ queryKey: ACTIVITIES_QUERY_KEY });
         } else if (climb) {
           haptics.playEffect("success");
-          showSnackbar({ message: t("tracking.summitReached", { name: climb.peakName }) });
         }
       }),
-    [climbVerifier, haptics, queryClient, t],
+    [climbVerifier, haptics, queryClient],
   );
 
   useEffect(() => {

@@ -17,7 +17,7 @@ export const tracking = {
   activityType: "Activity type",
   follow: "Keep the map on my position",
   openRecording: "Open the recording",
-  summitReached: "Summit reached: {{name}}",
+  summitReached: "Summit reached",
   types: { hike: "Hike", ski: "Ski", climb: "Climb", bike: "Bike", other: "Other" },
   defaultName: {
     morning: "Morning {{noun}}",
