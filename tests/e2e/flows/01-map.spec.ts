@@ -12,6 +12,7 @@ import {
   moveMapCamera,
   tapMapLabel,
   tapMapPoint,
+  waitForMapIdle,
 } from "../helpers/map";
 import { skipMapRendering } from "../helpers/mapPage";
 import { findWaypoint } from "../helpers/routes";
@@ -68,6 +69,24 @@ test("a press on the map opens the sheet of its target", async ({ api, page, pho
   });
 });
 
+test("a tap on a run shows its name and grade", async ({ api, page, phone }) => {
+  const { top } = (await listAreaCableCars(api)).find(({ kind }) => kind === "chair_lift")!;
+  const camera = { center: top, zoom: 13.5, bearingDeg: 0, pitchDeg: 0 };
+  await phone.launchApp({
+    stores: { "toposcope.map": { is3d: false, season: "winter", camera } },
+    simulator: { gps: "searching" },
+  });
+  await waitForMapIdle(page);
+  const runName = await getMapFrame(page).locator(".label.piste").first().innerText();
+
+  await tapMapLabel(page, runName);
+
+  await expect(page.getByTestId("point-name")).toHaveText(runName);
+  await expect(page.getByTestId("point-sheet")).toContainText(
+    /(Beginner|Easy|Medium|Difficult) run/,
+  );
+});
+
 test("a zoomed-out map survives failures", async ({ api, page, phone }) => {
   const center = await findWaypoint(api, SUMMIT_NAME);
   const camera = { center, zoom: 8, bearingDeg: 0, pitchDeg: 0 };
@@ -95,10 +114,7 @@ test("a zoomed-out map survives failures", async ({ api, page, phone }) => {
   });
 });
 
-test("after a switch to 3D the summit's symbol is at the position marker", async ({
-  page,
-  phone,
-}) => {
+test("a map that is switched to 3D follows the ground", async ({ page, phone }) => {
   await phone.launchApp({ stores: FLAT_MAP_STORES });
   await getMapFrame(page).locator(".position").waitFor({ state: "attached" });
 
@@ -107,10 +123,20 @@ test("after a switch to 3D the summit's symbol is at the position marker", async
   // At the default pitch, software rendering draws every tile up to the horizon.
   await moveMapCamera(page, { pitchDeg: 40 });
 
-  const symbol = (await getMapLabel(page, SUMMIT_NAME).locator(".symbol").boundingBox())!;
   const marker = (await getMapFrame(page).locator(".position").boundingBox())!;
 
-  expect(Math.abs(symbol.y + symbol.height - (marker.y + marker.height / 2))).toBeLessThan(6);
+  await test.step("the summit's symbol is at the position marker", async () => {
+    const symbol = (await getMapLabel(page, SUMMIT_NAME).locator(".symbol").boundingBox())!;
+
+    expect(Math.abs(symbol.y + symbol.height - (marker.y + marker.height / 2))).toBeLessThan(6);
+  });
+
+  await test.step("a jump that loads no tile keeps the centre on the ground", async () => {
+    await moveMapCamera(page, { pitchDeg: 40 });
+
+    const { y } = (await getMapFrame(page).locator(".position").boundingBox())!;
+    expect(y).toBeCloseTo(marker.y, -1);
+  });
 });
 
 test("the locate button explains a refused permission", async ({ page, phone }) => {

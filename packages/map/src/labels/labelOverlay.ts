@@ -16,13 +16,17 @@ import type { Scene } from "./scene";
 const PLACEMENT_INTERVAL_MS = 200;
 const EDGE_MARGIN = 4;
 const TAP_MARGIN = 8;
-const MAX_CLUSTER_ZOOM = 10.5;
+const MAX_CLUSTER_ZOOM = 10;
 /** Matches `.marker.pin` in page.css. */
 const PIN_HEAD_HEIGHT = 18;
 const LABEL_SOURCE_IDS = ["map", "peaks", "contours"];
 
 function getElementKey({ key, detail, isSelected }: Label): string {
   return [key, detail, isSelected].join();
+}
+
+function hasRoute({ lines, liveLines, flyover }: MapState): boolean {
+  return flyover !== undefined || [...lines, ...liveLines].some(({ points }) => points.length > 0);
 }
 
 /** Leaves out the cursor, which moves too fast for labels to avoid it. */
@@ -72,9 +76,13 @@ export class LabelOverlay {
     this.timerId ??= window.setTimeout(() => this.updatePlacement(), PLACEMENT_INTERVAL_MS);
   }
 
-  updatePlacement(): void {
+  cancelPlacement(): void {
     window.clearTimeout(this.timerId);
     this.timerId = undefined;
+  }
+
+  updatePlacement(): void {
+    this.cancelPlacement();
 
     const state = this.getState();
     const { padding, coveredRects } = state;
@@ -105,7 +113,7 @@ export class LabelOverlay {
   }
 
   private replaceElements(): void {
-    const hasClusters = this.map.getZoom() < MAX_CLUSTER_ZOOM;
+    const hasClusters = this.map.getZoom() < MAX_CLUSTER_ZOOM && !hasRoute(this.getState());
     const staleElements = this.elements;
     this.elements = new Map();
     for (const { label, pose, textOffsetY, hiddenSummitCount } of this.placedLabels) {

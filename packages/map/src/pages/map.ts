@@ -10,10 +10,11 @@ import { MapController } from "../view/mapController";
 
 let startedController: Promise<MapController> | undefined;
 
-/** Resolves to undefined after a failed start, whose error only `start` reports. */
+/** Resolves to undefined after a context loss or a failed start, which only `start` reports. */
 async function getController(): Promise<MapController | undefined> {
   if (!startedController) throw new Error('Method "start" has not been called.');
-  return startedController.catch(() => undefined);
+  const controller = await startedController.catch(() => undefined);
+  return controller?.isContextLost ? undefined : controller;
 }
 
 /** Labels are measured before they are drawn, so their fonts cannot load lazily. */

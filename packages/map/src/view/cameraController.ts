@@ -25,6 +25,7 @@ export class CameraController {
     map.on("movestart", ({ originalEvent }) => {
       if (originalEvent) this.isCommanded = false;
     });
+    map.on("idle", () => this.adjustToMesh());
     map.on("pitchend", () => this.applyPitchLimit());
     map.on("sourcedata", ({ sourceId, isSourceLoaded }) => {
       if (sourceId === "mesh" && isSourceLoaded) this.adjustToMesh();
@@ -51,7 +52,7 @@ export class CameraController {
     const options = { center, zoom, bearing: bearingDeg, pitch, padding: state.padding };
     // Easing to a place off screen would load every tile on the way.
     const isJump = durationMs === 0 || !this.map.getBounds().contains(center);
-    if (isJump) this.map.jumpTo(options);
+    if (isJump) this.map.jumpTo({ ...options, elevation: this.estimateElevationM(center) });
     else this.map.easeTo({ ...options, duration: durationMs });
   }
 
@@ -86,6 +87,14 @@ export class CameraController {
     this.moveCamera({ ...orientation, center, zoom, durationMs });
   }
 
+  /** At a fractional zoom, `jumpTo` alone puts the centre at sea level. */
+  private estimateElevationM(center: LatLon): number {
+    if (!this.map.getTerrain()) return 0;
+    return (
+      this.tiles.heightField.getElevationM(toMercator(center)) || this.map.getCenterElevation()
+    );
+  }
+
   /** A lower limit takes effect once the camera has eased down to it. */
   private applyPitchLimit(): void {
     const maxPitchDeg = Math.max(getMaxPitchDeg(this.getState()), this.map.getPitch());
@@ -93,7 +102,7 @@ export class CameraController {
   }
 
   private adjustToMesh(): void {
-    if (this.getState().flyover) return;
+    if (this.getState().flyover || !this.map.getTerrain()) return;
     this.map.setCenterClampedToGround(true);
     if (!this.isCommanded || this.map.isMoving()) return;
     this.clampCenterToGround();

@@ -37,6 +37,8 @@ function applyPageColors(state: MapState): void {
 /** Keeps a MapLibre map, its labels and its markers in line with a `MapState`. */
 export class MapController {
   readonly camera: CameraController;
+  /** MapLibre drops its style with the context, after which most of its methods throw. */
+  isContextLost = false;
   private readonly map: BatchingMap;
   private readonly labels: LabelOverlay;
   private readonly markers: MarkerOverlay;
@@ -62,8 +64,7 @@ export class MapController {
   ) {
     const getState = () => this.state;
     applyPageColors(state);
-    // A failed tile schedules no frame, and MapLibre reports idle only after a frame.
-    registerTileProtocol(tiles, getState, () => this.map.scheduleTileRepaint());
+    registerTileProtocol(tiles, getState, () => this.handleTileFailure());
     this.map = createMap(state, camera);
     this.camera = new CameraController(this.map, this.tiles, getState);
     this.labels = new LabelOverlay(this.map, getState, () => this.getScene());
@@ -129,17 +130,30 @@ export class MapController {
       if (!this.state.flyover) app.emitEvent(event);
     });
     map.on("render", () => document.body.setAttribute("aria-busy", "true"));
-    map.on("webglcontextlost", () => app.emitEvent({ type: "contextLost" }));
+    map.on("webglcontextlost", () => this.handleContextLoss());
     void map.waitUntilDrawn().then(() => app.emitEvent({ type: "drawn" }));
     map.on("idle", () => void this.reportIdle());
     map.on("error", (event) => {
       // A vector tile fails in a worker, possibly after the frame that the tile protocol requested.
-      if ("tile" in event) map.scheduleTileRepaint();
+      if ("tile" in event) this.handleTileFailure();
       else console.error(event.error);
     });
     map.on("pitchend", () => {
       if (!this.state.is3d && map.getTerrain()) this.applyStyle();
     });
+  }
+
+  /** A failed tile schedules no frame, and MapLibre reports idle only after a frame. */
+  private handleTileFailure(): void {
+    if (!this.isContextLost) this.map.scheduleTileRepaint();
+  }
+
+  /** Stops everything that uses the map, until the app has replaced the page. */
+  private handleContextLoss(): void {
+    this.isContextLost = true;
+    this.labels.cancelPlacement();
+    this.map.getCanvasContainer().remove();
+    this.app.emitEvent({ type: "contextLost" });
   }
 
   private async reportIdle(): Promise<void> {

@@ -26,11 +26,11 @@ describe("findUnobstructedPitchDeg", () => {
     expect(findUnobstructedPitchDeg(viewport, () => 0)).toBe(72);
   });
 
-  it("clears by 4° a slope that rises toward the camera at 26.6°", () => {
+  it("clears by 15° a slope that rises toward the camera at 26.6°", () => {
     const equatorLengthM = 40_075_000;
     const centerY = toMercator(viewport.camera.center).y;
     const getElevationM = ({ y }: MercatorPoint) => ((y - centerY) * equatorLengthM) / 2;
 
-    expect(findUnobstructedPitchDeg(viewport, getElevationM)).toBe(59);
+    expect(findUnobstructedPitchDeg(viewport, getElevationM)).toBe(48);
   });
 });

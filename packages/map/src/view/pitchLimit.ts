@@ -12,24 +12,29 @@ const MAX_PITCH_DEG = 80;
  */
 const MAX_PITCH_ABOVE_SHEET_DEG = 68;
 
-/** Shows some ground between a ridge and the centre behind it. */
-const RIDGE_CLEARANCE_DEG = 4;
+/** A ridge this close to the line of sight counts as hiding the centre. */
+const MIN_RIDGE_CLEARANCE_DEG = 4;
+/** Shows the valley floor between a ridge and the centre. */
+const VALLEY_CLEARANCE_DEG = 15;
 
 export function getMaxPitchDeg({ is3d, padding, flyover }: MapState): number {
   if (!is3d) return 0;
   return padding.bottom > padding.top && !flyover ? MAX_PITCH_ABOVE_SHEET_DEG : MAX_PITCH_DEG;
 }
 
-/** Returns the highest pitch, up to the viewport's own, at which no ridge hides the centre. */
+/** Returns the viewport's pitch, or a lower one if a ridge hides the centre. */
 export function findUnobstructedPitchDeg(
   viewport: Viewport,
   getElevationM: (point: MercatorPoint) => number,
 ): number {
   const center = toMercator(viewport.camera.center);
-  for (let pitchDeg = viewport.camera.pitchDeg; pitchDeg > 0; pitchDeg--) {
-    const camera = { ...viewport.camera, pitchDeg: pitchDeg + RIDGE_CLEARANCE_DEG };
-    if (!createScene({ ...viewport, camera }, getElevationM).isBehindTerrain(center))
-      return pitchDeg;
-  }
-  return 0;
+  const isCenterHidden = (pitchDeg: number) => {
+    const camera = { ...viewport.camera, pitchDeg };
+    return createScene({ ...viewport, camera }, getElevationM).isBehindTerrain(center);
+  };
+
+  let { pitchDeg } = viewport.camera;
+  if (!isCenterHidden(pitchDeg + MIN_RIDGE_CLEARANCE_DEG)) return pitchDeg;
+  while (pitchDeg >= 1 && isCenterHidden(pitchDeg + VALLEY_CLEARANCE_DEG)) pitchDeg--;
+  return pitchDeg;
 }

@@ -33,7 +33,9 @@ export function HutSchedule({ hut }: { hut: Hut }) {
           {formatUpdateTime(hut.updatedAt, hut.timeZone, now)}
         </Text>
       </ChipRow>
-      {hut.isClosedByOperator && <Text>{t("hut.closedByOperator")}</Text>}
+      {status === "closed" && (
+        <Text>{t(hut.isClosedByOperator ? "hut.closedByOperator" : "hut.closedBySchedule")}</Text>
+      )}
       {status === "unknown" && <Text>{t("hut.checkAhead")}</Text>}
       <View>
         <ListRow
@@ -50,7 +52,12 @@ export function HutSchedule({ hut }: { hut: Hut }) {
           subtitle={t("hut.diningHours")}
         />
         {hut.openingHours !== null && (
-          <ListRow icon="time-outline" title={hut.openingHours} subtitle={t("hut.openingHours")} />
+          <ListRow
+            icon="time-outline"
+            title={joinRanges(hut.openingHours)}
+            truncatesTitle={false}
+            subtitle={t("hut.openingHours")}
+          />
         )}
       </View>
     </View>

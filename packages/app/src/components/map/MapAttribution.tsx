@@ -17,19 +17,19 @@ export function MapAttribution({ padding: { top, bottom } }: { padding: MapPaddi
   const { t } = useTranslation();
   const styles = useStyles();
   const attributions = useCoverage().data?.attributions ?? [];
-  const [{ height: uncoveredHeight }, handleLayout] = useLayoutSize();
+  const [{ height: mapHeight }, handleLayout] = useLayoutSize();
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
 
   if (attributions.length === 0) return null;
   return (
     <>
-      <View onLayout={handleLayout} style={[styles.uncoveredArea, { top, bottom }]}>
-        {uncoveredHeight >= MIN_UNCOVERED_HEIGHT && (
+      <View onLayout={handleLayout} style={styles.mapArea}>
+        {mapHeight - top - bottom >= MIN_UNCOVERED_HEIGHT && (
           <Touchable
             aria-label={t("map.credits")}
             onPress={() => setIsOpen(true)}
-            style={styles.target}
+            style={[styles.target, { bottom }]}
             testID="map-attribution"
           >
             <MapOverlay>
@@ -59,10 +59,9 @@ export function MapAttribution({ padding: { top, bottom } }: { padding: MapPaddi
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  uncoveredArea: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
+  mapArea: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   target: {
     position: "absolute",
-    bottom: 0,
     left: spacing.md,
     maxWidth: "92%",
     height: sizes.touchTarget,

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import type { ClimbedPeak } from "../../db/user/climbs";
 import { useClimbActions } from "../../hooks/useClimbs";
 import { formatDate } from "../details/detailText";
-import { IconButton, ListRow, SectionHeading } from "../ui";
+import { IconButton, ListRow, PagedRows, SectionHeading } from "../ui";
 import { ClimbDateDialog } from "./ClimbDateDialog";
 import type { PeakSummary } from "./peakSummary";
 import { createUnverifiedClimb } from "./unverifiedClimb";
@@ -23,25 +23,28 @@ export function ClimbList({ peak, climbs }: { peak: PeakSummary; climbs: Climbed
   return (
     <View>
       <SectionHeading title={t("peak.climbs.title")} />
-      {climbs.map((climb) => (
-        <ListRow
-          key={climb.id}
-          icon={climb.verified ? "shield-checkmark-outline" : "flag-outline"}
-          title={formatDate(climb.date)}
-          subtitle={t(climb.verified ? "peak.climbs.verified" : "peak.climbs.unverified")}
-          trailing={
-            !climb.verified && (
-              <IconButton
-                icon="trash-outline"
-                color="caption"
-                accessibilityLabel={t("peak.climbs.remove", { date: formatDate(climb.date) })}
-                onPress={() => removeClimb(climb)}
-              />
-            )
-          }
-          testID="peak-climb"
-        />
-      ))}
+      <PagedRows
+        items={climbs}
+        renderRow={(climb) => (
+          <ListRow
+            key={climb.id}
+            icon={climb.verified ? "shield-checkmark-outline" : "flag-outline"}
+            title={formatDate(climb.date)}
+            subtitle={t(climb.verified ? "peak.climbs.verified" : "peak.climbs.unverified")}
+            trailing={
+              !climb.verified && (
+                <IconButton
+                  icon="trash-outline"
+                  color="caption"
+                  accessibilityLabel={t("peak.climbs.remove", { date: formatDate(climb.date) })}
+                  onPress={() => removeClimb(climb)}
+                />
+              )
+            }
+            testID="peak-climb"
+          />
+        )}
+      />
       <ListRow
         icon="calendar-outline"
         title={t("peak.climbs.addEarlier")}

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { lightTheme, radii } from "../../theme";
-import { Icon, IconButton, ListRow, Sheet, Text, type IconName } from "../ui";
-import { PagedRows } from "./PagedRows";
+import { Icon, IconButton, ListRow, PagedRows, Sheet, Text, type IconName } from "../ui";
 import { SheetHeading } from "./RouteOverview";
 import type { RouteView } from "./useRouteView";
 import { useSectionText } from "./useSectionText";

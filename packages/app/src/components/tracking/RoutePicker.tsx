@@ -3,9 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ShapeThumbnail } from "../charts/ShapeThumbnail";
-import { PagedRows } from "../routes/PagedRows";
 import { RouteRow } from "../routes/RouteList";
-import { EmptyState, IconButton, ListRow, Sheet, Text } from "../ui";
+import { EmptyState, IconButton, ListRow, PagedRows, Sheet, Text } from "../ui";
 
 interface RoutePickerProps {
   routes: RouteSummary[];

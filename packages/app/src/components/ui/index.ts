@@ -16,6 +16,7 @@ export { IconButton } from "./IconButton";
 export { ListRow } from "./ListRow";
 export { MapButton } from "./MapButton";
 export { OfflineIndicator } from "./OfflineIndicator";
+export { PagedRows } from "./PagedRows";
 export { ProgressBar } from "./ProgressBar";
 export { RenameDialog } from "./RenameDialog";
 export { RidgeIllustration } from "./RidgeIllustration";

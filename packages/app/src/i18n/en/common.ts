@@ -10,6 +10,7 @@ export const common = {
   offline: "Offline · Showing what is on this phone",
   openSettings: "Open Settings",
   rename: "Rename",
+  showMore: "Show more",
   retry: "Try again",
   save: "Save",
   undo: "Undo",

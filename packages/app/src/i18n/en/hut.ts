@@ -2,6 +2,7 @@ export const hut = {
   kind: "Mountain hut",
   status: { open: "Open", closed: "Closed", unknown: "Status unknown" },
   closedByOperator: "The operator reports the hut closed, whatever its usual season.",
+  closedBySchedule: "Closed today, according to its published schedule.",
   checkAhead: "Check with the hut before you rely on a meal or a bed.",
   overnightSeason: "Overnight season",
   diningHours: "Dining hours",

@@ -8,7 +8,6 @@ export const routes = {
   summary: "{{time}} · {{distance}} · {{ascent}} up",
   imported: "Imported",
   importedName: "Imported route",
-  showMore: "Show more",
   planRoute: "Plan a route",
   empty: {
     title: "Plan your first route",

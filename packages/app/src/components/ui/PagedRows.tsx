@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button } from "../ui";
+import { Button } from "./Button";
 
 const PAGE_SIZE = 20;
 
@@ -24,7 +24,7 @@ export function PagedRows<Item>({ items, renderRow }: PagedRowsProps<Item>) {
         <Button
           variant="secondary"
           size="small"
-          label={t("routes.showMore")}
+          label={t("common.showMore")}
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
