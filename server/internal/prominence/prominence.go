@@ -20,7 +20,7 @@ const (
 	// minZoom has pixels of about a kilometre. Coarser terrain shows no cols.
 	minZoom maptile.Zoom = 6
 	// maxConcurrentWindowCount limits memory use.
-	maxConcurrentWindowCount = 3
+	maxConcurrentWindowCount = 2
 )
 
 // zoomReductions lists the passes, in zoom levels above the deepest tiles. Each pass searches four

@@ -34,6 +34,24 @@ func (r *Raster) InterpolateElevation(x, y float64) float32 {
 	return interpolateCubic(rowsM[0], rowsM[1], rowsM[2], rowsM[3], fractionY)
 }
 
+// doubleResolution returns rect of the grid with half the cell size. It equals InterpolateElevation at
+// each cell, and interpolates each row once.
+func (r *Raster) doubleResolution(rect image.Rectangle) *Raster {
+	// Cell n lies at this fraction from cell (n-1)/2 of r, rounded down, to the next.
+	fractionsByParity := [2]float32{0.75, 0.25}
+	widened := ComputeRaster(image.Rect(rect.Min.X, r.Rect.Min.Y, rect.Max.X, r.Rect.Max.Y), func(x, y int) float32 {
+		getSample := func(offset int) float32 { return r.GetElevation((x-1)>>1+offset, y) }
+		return interpolateCubic(getSample(-1), getSample(0), getSample(1), getSample(2), fractionsByParity[x&1])
+	})
+	return ComputeRaster(rect, func(x, y int) float32 {
+		if IsMissing(r.GetElevation(x>>1, y>>1)) {
+			return Missing
+		}
+		getSample := func(offset int) float32 { return widened.GetElevation(x, (y-1)>>1+offset) }
+		return interpolateCubic(getSample(-1), getSample(0), getSample(1), getSample(2), fractionsByParity[y&1])
+	})
+}
+
 // interpolateCubic returns the value at fraction t from p1 to p2 of four evenly spaced samples.
 func interpolateCubic(p0, p1, p2, p3, t float32) float32 {
 	if IsMissing(p0 + p1 + p2 + p3) {

@@ -71,7 +71,5 @@ func (r *layerReader) deriveFromParent(ctx context.Context, tile maptile.Tile) (
 	if err != nil {
 		return nil, err
 	}
-	return ComputeRaster(rect, func(x, y int) float32 {
-		return window.InterpolateElevation((float64(x)+0.5)/2, (float64(y)+0.5)/2)
-	}), nil
+	return window.doubleResolution(rect), nil
 }
