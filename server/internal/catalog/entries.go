@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/paulmach/orb"
 	"gorm.io/gorm"
@@ -47,7 +48,8 @@ func listEntries(ctx context.Context, db *gorm.DB, bounds orb.Bound) ([]openapi.
 
 // getEntries returns the entries in the order of entryIDs.
 func getEntries(ctx context.Context, db *gorm.DB, entryIDs []string) ([]openapi.CatalogEntry, error) {
-	rows, err := gorm.G[entry](db).Raw(selectEntriesSQL+" WHERE id IN ?", entryIDs).Find(ctx)
+	// With one parameter for any number of IDs, PostgreSQL reuses one plan.
+	rows, err := gorm.G[entry](db).Raw(selectEntriesSQL+" WHERE id = ANY(string_to_array(?, ' '))", strings.Join(entryIDs, " ")).Find(ctx)
 	if err != nil {
 		return nil, fmt.Errorf("get %d catalogue entries: %w", len(entryIDs), err)
 	}
