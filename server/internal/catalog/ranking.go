@@ -38,17 +38,19 @@ const listHighestFirstSQL = `
 	ORDER BY elevation_m DESC, id COLLATE "C"`
 
 // RefreshRanking recomputes isolation, importance, clusters and search keys after the name,
-// elevation or prominence of features within bounds has changed.
-func RefreshRanking(ctx context.Context, tx *database.Tx, bounds orb.Bound) error {
-	// A summit outside bounds can have its nearest higher neighbour inside.
-	affectedBounds := orbgeo.BoundPad(bounds, maxIsolationM)
-	if err := ExecWithIsolations(ctx, tx, "peaks", affectedBounds, updateImportanceSQL, buildBoundsArguments(affectedBounds)); err != nil {
-		return fmt.Errorf("refresh importance: %w", err)
+// elevation or prominence of features within extents has changed.
+func RefreshRanking(ctx context.Context, tx *database.Tx, extents ...orb.Bound) error {
+	// A summit outside an extent can have its nearest higher neighbour inside.
+	extents = padExtents(extents, maxIsolationM)
+	for _, bounds := range extents {
+		if err := ExecWithIsolations(ctx, tx, "peaks", bounds, updateImportanceSQL, buildBoundsArguments(bounds)); err != nil {
+			return fmt.Errorf("refresh importance: %w", err)
+		}
+		if err := refreshClusters(tx, bounds); err != nil {
+			return fmt.Errorf("refresh peak clusters: %w", err)
+		}
 	}
-	if err := refreshClusters(tx, affectedBounds); err != nil {
-		return fmt.Errorf("refresh peak clusters: %w", err)
-	}
-	return search.RefreshKeys(ctx, tx, affectedBounds)
+	return search.RefreshKeys(ctx, tx, extents...)
 }
 
 // ExecWithIsolations runs statement with the temporary table computed (id, value_m), which holds the

@@ -38,17 +38,17 @@ func Refresh(ctx context.Context, tx *database.Tx, terrain Terrain, extents ...o
 	if err := dataset.AnalyzeIfChanged(tx, "peaks", "huts", "places", "lifts", "areas"); err != nil {
 		return err
 	}
+	// A summit outside an extent can be the duplicate of one inside.
+	extents = padExtents(extents, maxEqualNameDistanceM)
 	for _, bounds := range extents {
 		if err := refreshBounds(ctx, tx, terrain, bounds); err != nil {
 			return err
 		}
 	}
-	return nil
+	return RefreshRanking(ctx, tx, extents...)
 }
 
 func refreshBounds(ctx context.Context, tx *database.Tx, terrain Terrain, bounds orb.Bound) error {
-	// A summit outside bounds can be the duplicate of one inside.
-	bounds = orbgeo.BoundPad(bounds, maxEqualNameDistanceM)
 	if err := mergeDuplicates(ctx, tx, bounds); err != nil {
 		return fmt.Errorf("merge duplicate summits: %w", err)
 	}
@@ -65,23 +65,29 @@ func refreshBounds(ctx context.Context, tx *database.Tx, terrain Terrain, bounds
 	if err := prominence.UpdatePeaks(ctx, tx, terrain, orbgeo.BoundPad(bounds, maxIsolationM)); err != nil {
 		return fmt.Errorf("refresh prominence: %w", err)
 	}
-	return RefreshRanking(ctx, tx, bounds)
+	return nil
 }
 
 // RefreshLifts is Refresh for extents in which only lifts have changed.
 func RefreshLifts(ctx context.Context, tx *database.Tx, terrain ElevationSampler, extents []orb.Bound) error {
-	for _, bounds := range geo.MergeBounds(extents, maxExtentGapDeg) {
+	extents = geo.MergeBounds(extents, maxExtentGapDeg)
+	for _, bounds := range extents {
 		if err := RefreshElevations(ctx, tx, terrain, bounds); err != nil {
 			return err
 		}
 		if err := RefreshAreas(tx, bounds); err != nil {
 			return err
 		}
-		if err := search.RefreshKeys(ctx, tx, bounds); err != nil {
-			return err
-		}
 	}
-	return nil
+	return search.RefreshKeys(ctx, tx, extents...)
+}
+
+func padExtents(extents []orb.Bound, marginM float64) []orb.Bound {
+	padded := make([]orb.Bound, len(extents))
+	for index, bounds := range extents {
+		padded[index] = orbgeo.BoundPad(bounds, marginM)
+	}
+	return padded
 }
 
 func buildBoundsArguments(bounds orb.Bound) map[string]any {

@@ -26,6 +26,7 @@ const prepareSummitsSQL = `
 	SELECT *, ST_Point(lon, lat, 4326) AS geom, NULL::double precision AS isolation_m,
 		select_elevation(source_elevation_m, source_terrain_elevation_m) AS elevation_m
 	FROM (SELECT DISTINCT ON (id COLLATE "C") * FROM staged) AS distinct_summits
+	LEFT JOIN (SELECT id AS stored_id FROM peaks) AS stored ON stored_id = id
 	ORDER BY geom;
 	CREATE INDEX ON summits USING gist (geom);
 	ANALYZE summits (id, geom, elevation_m);
@@ -33,8 +34,14 @@ const prepareSummitsSQL = `
 	DELETE FROM peak_aliases USING summits WHERE alias_id = summits.id`
 
 // A new row has the derived values that follow from the dump alone. catalog.Refresh then rewrites
-// only the rows that other data changes.
+// only the rows that other data changes. ON CONFLICT would slow the insertion by a third.
 const upsertPeaksSQL = `
+	UPDATE peaks SET
+		name = summits.name, alternate_names = summits.alternate_names, lat = summits.lat, lon = summits.lon,
+		source_elevation_m = summits.source_elevation_m, source_terrain_elevation_m = summits.source_terrain_elevation_m,
+		source_country_code = nullif(summits.source_country_code, '')
+	FROM summits WHERE peaks.id = stored_id;
+
 	INSERT INTO peaks (
 		id, name, alternate_names, lat, lon, source_elevation_m, source_terrain_elevation_m, source_country_code,
 		terrain_elevation_m, country_code, isolation_m, importance
@@ -43,11 +50,8 @@ const upsertPeaksSQL = `
 		source_terrain_elevation_m, nullif(source_country_code, ''), value_m,
 		compute_importance(estimate_prominence(NULL, NULL, value_m, elevation_m), value_m, elevation_m)
 	FROM summits LEFT JOIN computed USING (id)
-	ORDER BY geom
-	ON CONFLICT (id) DO UPDATE SET
-		name = excluded.name, alternate_names = excluded.alternate_names, lat = excluded.lat, lon = excluded.lon,
-		source_elevation_m = excluded.source_elevation_m, source_terrain_elevation_m = excluded.source_terrain_elevation_m,
-		source_country_code = excluded.source_country_code`
+	WHERE stored_id IS NULL
+	ORDER BY geom`
 
 const countMergedSQL = "SELECT count(*) FROM summits JOIN peak_aliases ON alias_id = id"
 

@@ -51,6 +51,18 @@ func TestImportStoresOnlySummits(t *testing.T) {
 	assert.Equal(t, new(3211.0), peak.ElevationM)
 }
 
+func TestImportUpdatesAStoredSummit(t *testing.T) {
+	t.Parallel()
+	db := databasetest.Open(t)
+	require.NoError(t, importRecords(t, db, buildRecord(1, "Hager", "", "MT", 47)))
+
+	require.NoError(t, importRecords(t, db, buildRecord(1, "Habicht", "", "MT", 47)))
+
+	peak, err := peaks.NewStore(db).GetPeak(t.Context(), "geonames-1")
+	require.NoError(t, err)
+	assert.Equal(t, "Habicht", peak.Name)
+}
+
 func TestImportMergesWithOSMInEitherOrder(t *testing.T) {
 	t.Parallel()
 	importOSM := func(t *testing.T, db *gorm.DB) {

@@ -17,7 +17,7 @@ import (
 var ErrNotFound = errors.New("peak not found")
 
 // importanceThresholds holds the predicates of the partial spatial indexes, and 0 for the full one.
-var importanceThresholds = []float64{0.88, 0.82, 0.76, 0.70, 0.64, 0.58, 0.50, 0}
+var importanceThresholds = []float64{0.88, 0.82, 0.76, 0.70, 0.64, 0}
 
 // Peak is a row of the table peaks.
 type Peak struct {

@@ -23,8 +23,10 @@ var (
 // foldWords reduces a name or a query to lower-case words without diacritics. The app applies the
 // same rule; api/search-folding.json holds the cases of both.
 func foldWords(text string) []string {
-	text = strings.Map(dropNonspacingMark, strings.ToLower(norm.NFKD.String(text)))
-	text = elisionPattern.ReplaceAllString(letterReplacer.Replace(text), "$1 $2")
+	text = letterReplacer.Replace(strings.Map(dropNonspacingMark, strings.ToLower(norm.NFKD.String(text))))
+	if strings.ContainsAny(text, "'’") {
+		text = elisionPattern.ReplaceAllString(text, "$1 $2")
+	}
 	return strings.FieldsFunc(apostropheReplacer.Replace(text), func(character rune) bool {
 		return !unicode.In(character, unicode.Letter, unicode.Number, unicode.Mark)
 	})

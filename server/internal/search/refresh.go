@@ -20,15 +20,17 @@ const (
 	stripColumnCount = 4
 )
 
-var keyColumns = []string{"key", "entry_id", "weight", "importance", "lat", "lon", "cell_x", "cell_y"}
+var keyColumns = []string{"key", "weight", "entry_id", "importance", "lat", "lon", "cell_x", "cell_y"}
 
 const deleteKeysSQL = `DELETE FROM search_keys WHERE cell_x >= ? AND cell_x < ? AND cell_y >= ? AND cell_y < ?`
 
+// inCellsSQL takes the arguments of buildCellArguments.
+const inCellsSQL = `geom && ST_MakeEnvelope(@west, @south, @east, @north, 4326)
+	AND lon >= @west AND lon < @east AND lat >= @south AND lat < @north`
+
 const listEntriesSQL = `
 	SELECT id, name, to_json(nullif(alternate_names, '{}')) AS alternate_names, importance, lat, lon
-	FROM catalog_entries
-	WHERE geom && ST_MakeEnvelope(@west, @south, @east, @north, 4326)
-		AND lon >= @west AND lon < @east AND lat >= @south AND lat < @north`
+	FROM catalog_entries WHERE ` + inCellsSQL
 
 type entry struct {
 	ID             string
@@ -42,32 +44,55 @@ func locateCell(point orb.Point) image.Point {
 	return image.Pt(int(math.Floor(point.Lon()/cellSizeDeg)), int(math.Floor(point.Lat()/cellSizeDeg)))
 }
 
-// RefreshKeys rebuilds the keys of the catalogue entries in the cells that intersect bounds.
-func RefreshKeys(ctx context.Context, tx *database.Tx, bounds orb.Bound) error {
-	minCell, maxCell := locateCell(bounds.Min), locateCell(bounds.Max)
-	for minX := minCell.X; minX <= maxCell.X; minX += stripColumnCount {
-		cells := image.Rect(minX, minCell.Y, min(minX+stripColumnCount, maxCell.X+1), maxCell.Y+1)
-		if err := refreshCells(ctx, tx, cells); err != nil {
-			return fmt.Errorf("refresh search keys from cell column %d: %w", minX, err)
+func locateCells(bounds orb.Bound) image.Rectangle {
+	return image.Rectangle{Min: locateCell(bounds.Min), Max: locateCell(bounds.Max).Add(image.Pt(1, 1))}
+}
+
+func buildCellArguments(cells image.Rectangle) map[string]any {
+	return map[string]any{
+		"west": cellSizeDeg * float64(cells.Min.X), "south": cellSizeDeg * float64(cells.Min.Y),
+		"east": cellSizeDeg * float64(cells.Max.X), "north": cellSizeDeg * float64(cells.Max.Y),
+	}
+}
+
+// RefreshKeys rebuilds the keys of the catalogue entries in the cells that intersect extents. It can
+// block searches until tx commits, so it is the last slow step of an import.
+func RefreshKeys(ctx context.Context, tx *database.Tx, extents ...orb.Bound) error {
+	if isFaster, err := isRebuildFaster(tx, extents); err != nil {
+		return err
+	} else if isFaster {
+		return rebuildTable(ctx, tx)
+	}
+	for _, bounds := range extents {
+		cells := locateCells(bounds)
+		if err := tx.Exec(deleteKeysSQL, cells.Min.X, cells.Max.X, cells.Min.Y, cells.Max.Y).Error; err != nil {
+			return fmt.Errorf("delete search keys of cells %v: %w", cells, err)
+		}
+		if err := insertKeys(ctx, tx, "search_keys", cells); err != nil {
+			return err
 		}
 	}
 	return nil
 }
 
-func refreshCells(ctx context.Context, tx *database.Tx, cells image.Rectangle) error {
-	if err := tx.Exec(deleteKeysSQL, cells.Min.X, cells.Max.X, cells.Min.Y, cells.Max.Y).Error; err != nil {
-		return err
+func insertKeys(ctx context.Context, tx *database.Tx, table string, cells image.Rectangle) error {
+	for minX := cells.Min.X; minX < cells.Max.X; minX += stripColumnCount {
+		strip := image.Rect(minX, cells.Min.Y, min(minX+stripColumnCount, cells.Max.X), cells.Max.Y)
+		if err := insertStripKeys(ctx, tx, table, strip); err != nil {
+			return fmt.Errorf("insert search keys of cells %v: %w", strip, err)
+		}
 	}
-	entries, err := gorm.G[entry](tx.DB).Raw(listEntriesSQL, map[string]any{
-		"west": cellSizeDeg * float64(cells.Min.X), "south": cellSizeDeg * float64(cells.Min.Y),
-		"east": cellSizeDeg * float64(cells.Max.X), "north": cellSizeDeg * float64(cells.Max.Y),
-	}).Find(ctx)
+	return nil
+}
+
+func insertStripKeys(ctx context.Context, tx *database.Tx, table string, strip image.Rectangle) error {
+	entries, err := gorm.G[entry](tx.DB).Raw(listEntriesSQL, buildCellArguments(strip)).Find(ctx)
 	if err != nil || len(entries) == 0 {
 		return err
 	}
-	// COPY pulls the rows, so PostgreSQL indexes the first keys while later ones are built.
+	// COPY pulls the rows, so PostgreSQL stores the first keys while later ones are built.
 	var pendingRows [][]any
-	_, err = tx.CopyFrom(ctx, "search_keys", keyColumns, pgx.CopyFromFunc(func() (row []any, err error) {
+	_, err = tx.CopyFrom(ctx, table, keyColumns, pgx.CopyFromFunc(func() (row []any, err error) {
 		for len(pendingRows) == 0 && len(entries) > 0 {
 			pendingRows, entries = buildKeyRows(entries[0]), entries[1:]
 		}
@@ -82,8 +107,10 @@ func refreshCells(ctx context.Context, tx *database.Tx, cells image.Rectangle) e
 func buildKeyRows(entry entry) [][]any {
 	var rows [][]any
 	cell := locateCell(orb.Point{entry.Lon, entry.Lat})
+	// pgx encodes a value fastest in the type of its column.
+	entryValues := []any{entry.ID, float32(entry.Importance), float32(entry.Lat), float32(entry.Lon), int32(cell.X), int32(cell.Y)}
 	for key, weight := range buildKeys(entry.Name, entry.AlternateNames) {
-		rows = append(rows, []any{key, entry.ID, weight, entry.Importance, entry.Lat, entry.Lon, cell.X, cell.Y})
+		rows = append(rows, append([]any{key, float32(weight)}, entryValues...))
 	}
 	return rows
 }

@@ -1,0 +1,45 @@
+package search
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"toposcope/server/internal/database"
+	"toposcope/server/internal/database/databasetest"
+)
+
+func listIndexDefinitions(t *testing.T, db *gorm.DB) (definitions []string) {
+	require.NoError(t, db.Raw("SELECT indexdef FROM pg_indexes WHERE tablename = 'search_keys'").Scan(&definitions).Error)
+	require.NotEmpty(t, definitions)
+	return definitions
+}
+
+func findIDs(t *testing.T, db *gorm.DB, text string) []string {
+	entryIDs, err := FindEntryIDs(t.Context(), db, Query{Text: text, Limit: 10})
+	require.NoError(t, err)
+	return entryIDs
+}
+
+func TestRebuildTable(t *testing.T) {
+	db := databasetest.Open(t)
+	require.NoError(t, db.Exec(`
+		INSERT INTO peaks (id, name, lat, lon) VALUES ('east', 'Mount East', 80, 180), ('west', 'Mount West', -89, -180);
+		INSERT INTO search_keys VALUES ('outdated', 'east', 1, 0, 0, 0, 0, 0)`).Error)
+	require.Equal(t, []string{"east"}, findIDs(t, db, "outdated"))
+	expectedDefinitions := listIndexDefinitions(t, db)
+
+	require.NoError(t, database.RunInTransaction(t.Context(), db, func(tx *database.Tx) error { return rebuildTable(t.Context(), tx) }))
+
+	t.Run("indexes the entries at the edges of the world", func(t *testing.T) {
+		assert.Equal(t, []string{"east", "west"}, findIDs(t, db, "mount"))
+	})
+	t.Run("drops the previous keys", func(t *testing.T) {
+		assert.Empty(t, findIDs(t, db, "outdated"))
+	})
+	t.Run("keeps the names and definitions of the indexes", func(t *testing.T) {
+		assert.ElementsMatch(t, expectedDefinitions, listIndexDefinitions(t, db))
+	})
+}
