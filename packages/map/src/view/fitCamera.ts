@@ -3,8 +3,9 @@ import { fromMercator, normalizeSignedAngle, toMercator, type LatLon } from "@to
 import { createProjection, getPaddedRect, type GroundPoint, type Viewport } from "./projection";
 import { containsPoint } from "./screenRect";
 
-/** Room for the label of a summit on the frame: half of its width, and its three lines above. */
-const FIT_MARGIN = { x: 64, y: 56 };
+const MARGIN_FRACTION = 0.1;
+/** Room for a summit's label of three lines. */
+const MAX_MARGIN_Y = 56;
 const ZOOM_STEP = 0.05;
 
 /** Returns the centre of the points' bounding box, which may cross the antimeridian. */
@@ -20,8 +21,8 @@ export function getPointsCenter(points: LatLon[]): LatLon {
 /** Returns the deepest zoom, up to the viewport's own, that shows every point inside the padding. */
 export function findFittingZoom(viewport: Viewport, points: GroundPoint[]): number {
   const { x, y, width, height } = getPaddedRect(viewport);
-  const marginX = Math.min(FIT_MARGIN.x, width / 4);
-  const marginY = Math.min(FIT_MARGIN.y, height / 4);
+  const marginX = width * MARGIN_FRACTION;
+  const marginY = Math.min(MAX_MARGIN_Y, height * MARGIN_FRACTION);
   const frame = {
     x: x + marginX,
     y: y + marginY,

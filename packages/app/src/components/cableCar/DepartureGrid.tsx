@@ -71,7 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
   cell: { minWidth: "20%", padding: CELL_INSET },
   departure: {
     alignItems: "center",
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },

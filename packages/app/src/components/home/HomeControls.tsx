@@ -91,7 +91,6 @@ const styles = StyleSheet.create({
   bottomControls: { alignItems: "flex-end", gap: spacing.md, pointerEvents: "box-none" },
   bottomRow: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "flex-end",
   },

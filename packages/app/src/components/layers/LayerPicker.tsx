@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useMapLayers, useMapStore, type LayerName, type Season } from "../../stores/mapStore";
 import { spacing } from "../../theme";
 import { OfflineRegionsRow } from "../regions/OfflineRegionsRow";
-import { FontScaleLimit, IconButton, SegmentedControl, type IconName } from "../ui";
+import { IconButton, SegmentedControl, type IconName } from "../ui";
 import { LayerTile } from "./LayerTile";
 import { LineLegend } from "./LineLegend";
 
@@ -59,29 +59,27 @@ export function LayerPicker({ onOpenFilter, onClose }: LayerPickerProps) {
           testID="layers-close"
         />
       </View>
-      <FontScaleLimit>
-        <View style={styles.grid}>
-          {LAYER_ORDER[season].map((name) => (
-            <LayerTile
-              key={name}
-              label={t(`layers.names.${name}`)}
-              icon={LAYER_ICONS[name]}
-              isOn={layers[name]}
-              onPress={() => setLayer(name, !layers[name])}
-              testID={`layers-${name}`}
-            />
-          ))}
+      <View style={styles.grid}>
+        {LAYER_ORDER[season].map((name) => (
           <LayerTile
-            opensPanel
-            label={t("layers.names.aspect")}
-            icon="compass-outline"
-            isOn={layers.steepness && steepnessFilter !== null}
-            onPress={openFilter}
-            testID="layers-aspect"
+            key={name}
+            label={t(`layers.names.${name}`)}
+            icon={LAYER_ICONS[name]}
+            isOn={layers[name]}
+            onPress={() => setLayer(name, !layers[name])}
+            testID={`layers-${name}`}
           />
-        </View>
-        <LineLegend layers={layers} />
-      </FontScaleLimit>
+        ))}
+        <LayerTile
+          opensPanel
+          label={t("layers.names.aspect")}
+          icon="compass-outline"
+          isOn={layers.steepness && steepnessFilter !== null}
+          onPress={openFilter}
+          testID="layers-aspect"
+        />
+      </View>
+      <LineLegend layers={layers} />
       <OfflineRegionsRow onOpen={onClose} />
     </>
   );

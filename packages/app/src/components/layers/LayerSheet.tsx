@@ -1,4 +1,4 @@
-import { Sheet } from "../ui";
+import { FontScaleLimit, Sheet } from "../ui";
 import { LayerPicker } from "./LayerPicker";
 import { SteepnessFilterEditor } from "./SteepnessFilterEditor";
 
@@ -21,11 +21,13 @@ export function LayerSheet({ panel, onPanelChange, onHeightChange }: LayerSheetP
       onHeightChange={onHeightChange}
       testID="layers-sheet"
     >
-      {panel === "filter" ? (
-        <SteepnessFilterEditor onDone={closeSheet} />
-      ) : (
-        <LayerPicker onOpenFilter={() => onPanelChange("filter")} onClose={closeSheet} />
-      )}
+      <FontScaleLimit>
+        {panel === "filter" ? (
+          <SteepnessFilterEditor onDone={closeSheet} />
+        ) : (
+          <LayerPicker onOpenFilter={() => onPanelChange("filter")} onClose={closeSheet} />
+        )}
+      </FontScaleLimit>
     </Sheet>
   );
 }

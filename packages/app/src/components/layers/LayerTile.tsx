@@ -36,9 +36,10 @@ export function LayerTile({ label, icon, isOn, opensPanel = false, ...props }: L
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tile: { width: "25%", gap: 6, paddingHorizontal: spacing.xs },
+  tile: { width: "25%", gap: 6 },
   iconBox: {
     height: 56,
+    marginHorizontal: spacing.xs,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 2,

@@ -80,10 +80,12 @@ function EntryRow({
             {alternateName !== null && <Text variant="subtitle">{` (${alternateName})`}</Text>}
           </Text>
           {position && (
-            <Text variant="caption">{format.distance(getDistanceM(position, entry)).text}</Text>
+            <Text variant="caption" style={styles.distance}>
+              {format.distance(getDistanceM(position, entry)).text}
+            </Text>
           )}
         </View>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2}>
           {joinFacts([
             t(`search.kinds.${kind}`),
             elevationM !== null && format.elevation(elevationM).text,
@@ -104,6 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radii.control,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
+  distance: { flexShrink: 0 },
   titleRow: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
 });
