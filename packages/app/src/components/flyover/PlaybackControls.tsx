@@ -1,7 +1,7 @@
 import type { FlyoverPath } from "@toposcope/shared/api";
 import { getKeyframeAt, getLinePointAt } from "@toposcope/shared/flyover";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { usePlaybackTimeS, type Playback } from "../../hooks/flyover/usePlayback";
 import { useFormat } from "../../hooks/useFormat";
@@ -14,16 +14,26 @@ export function PlaybackControls({ path, playback }: { path: FlyoverPath; playba
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const statSize = useWindowDimensions().fontScale > 1 ? "small" : "medium";
   const timeS = usePlaybackTimeS(playback);
   const marker = getLinePointAt(path.line, getKeyframeAt(path, timeS).progress);
   const distance = format.preciseDistance(marker.distanceM);
 
   return (
     <>
-      <StatRow>
-        <Stat {...distance} label={t("flyover.distance")} testID="flyover-distance" />
-        <Stat {...format.elevation(marker.elevationM)} label={t("flyover.elevation")} />
-        <Stat {...format.elevation(marker.ascentM)} label={t("flyover.ascent")} />
+      <StatRow style={styles.stats}>
+        <Stat
+          size={statSize}
+          {...distance}
+          label={t("flyover.distance")}
+          testID="flyover-distance"
+        />
+        <Stat
+          size={statSize}
+          {...format.elevation(marker.elevationM)}
+          label={t("flyover.elevation")}
+        />
+        <Stat size={statSize} {...format.elevation(marker.ascentM)} label={t("flyover.ascent")} />
       </StatRow>
       <View style={styles.bar}>
         <PlaybackBar
@@ -59,6 +69,8 @@ export function PlaybackControls({ path, playback }: { path: FlyoverPath; playba
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // A figure that wrapped as it grew would resize the map in mid-flight.
+  stats: { flexWrap: "nowrap" },
   // Aligns the play symbol, rather than its touch target, with the statistics.
   bar: { marginLeft: -spacing.md },
   speedButton: { width: sizes.button, height: sizes.touchTarget, justifyContent: "center" },

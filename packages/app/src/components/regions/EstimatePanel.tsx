@@ -9,7 +9,7 @@ import { useAccessGate } from "../../hooks/useAccessGate";
 import { useFormat } from "../../hooks/useFormat";
 import { getRequiredStorageBytes, getShortfallMb } from "../../regions/regionFailure";
 import { MAX_REGION_SIDE_M } from "../../regions/selection";
-import { Banner, Button, ErrorBanner, SheetPanel } from "../ui";
+import { Banner, Button, ErrorBanner, FontScaleLimit, SheetPanel } from "../ui";
 import { EstimateContents, EstimateHeading } from "./EstimateSummary";
 import { formatRegionName } from "./regionText";
 
@@ -79,15 +79,17 @@ export function EstimatePanel({ bbox, fixedName, onDownloadStart }: EstimatePane
   );
 
   return (
-    <SheetPanel footer={button} testID="regions-estimate">
-      <EstimateHeading
-        name={name}
-        bbox={bbox}
-        freeBytes={freeBytes}
-        sizeBytes={estimate?.sizeBytes}
-        isLoading={!isCurrent && !isTooLarge && !error}
-      />
-      {renderBody()}
-    </SheetPanel>
+    <FontScaleLimit>
+      <SheetPanel footer={button} testID="regions-estimate">
+        <EstimateHeading
+          name={name}
+          bbox={bbox}
+          freeBytes={freeBytes}
+          sizeBytes={estimate?.sizeBytes}
+          isLoading={!isCurrent && !isTooLarge && !error}
+        />
+        {renderBody()}
+      </SheetPanel>
+    </FontScaleLimit>
   );
 }

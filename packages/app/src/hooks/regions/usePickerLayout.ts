@@ -6,6 +6,8 @@ import { sizes, spacing } from "../../theme";
 
 const PANEL_CONTROLS_HEIGHT = 124;
 const PANEL_TEXT_HEIGHT = 90;
+/** At the limit of the panel's text scaling. */
+const MAX_PANEL_TEXT_HEIGHT = 150;
 const MIN_FRAME_MARGIN = 24;
 const INITIAL_FRAME_RATIO = 0.74;
 
@@ -18,8 +20,9 @@ export function usePickerLayout() {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
 
-  const panelHeight =
-    PANEL_CONTROLS_HEIGHT + PANEL_TEXT_HEIGHT * fontScale + Math.max(insets.bottom, spacing.lg);
+  // Larger text has both taller and more lines.
+  const textHeight = Math.min(PANEL_TEXT_HEIGHT * fontScale ** 2, MAX_PANEL_TEXT_HEIGHT);
+  const panelHeight = PANEL_CONTROLS_HEIGHT + textHeight + Math.max(insets.bottom, spacing.lg);
   const maxBottomPadding = 0.6 * screen.height;
   const padding = {
     top: insets.top + spacing.sm + sizes.mapButton,

@@ -4,7 +4,7 @@ export const regions = {
   count_one: "{{count}} region on this phone",
   count_other: "{{count}} regions on this phone",
   free: "{{size}} free",
-  add: "Download another area",
+  add: "Add an area",
   empty: {
     title: "No offline regions",
     message: "Download an area, and everything there works without signal.",
