@@ -67,7 +67,9 @@ func (s *Stroke) AddDashedLine(points []Point, period float64) {
 // Paint draws the segments on target.
 func (s *Stroke) Paint(target *Canvas, lineWidth float64, color Color, opacity float64) {
 	for _, index := range s.reachedIndexes {
-		if coverage := ClampFraction(lineWidth/2 + 0.5 - math.Sqrt(float64(s.squaredDistances[index]))); coverage > 0 {
+		// Rounding can leave a squared distance just below 0.
+		distance := math.Sqrt(math.Abs(float64(s.squaredDistances[index])))
+		if coverage := ClampFraction(lineWidth/2 + 0.5 - distance); coverage > 0 {
 			target.Pixels[index] = Mix(target.Pixels[index], color, coverage*opacity)
 		}
 	}
@@ -76,22 +78,29 @@ func (s *Stroke) Paint(target *Canvas, lineWidth float64, color Color, opacity f
 func (s *Stroke) addPiece(from, to Point) {
 	left, right := max(0, int(min(from.X, to.X)-s.radius)), min(s.width-1, int(max(from.X, to.X)+s.radius))
 	top, bottom := max(0, int(min(from.Y, to.Y)-s.radius)), min(s.height-1, int(max(from.Y, to.Y)+s.radius))
-	deltaX, deltaY := to.X-from.X, to.Y-from.Y
-	inverseSquaredLength := 1 / (deltaX*deltaX + deltaY*deltaY)
-	squaredRadius := float32(s.radius * s.radius)
+	if left > right {
+		return
+	}
+	deltaX, deltaY := float32(to.X-from.X), float32(to.Y-from.Y)
+	squaredLength, squaredRadius := deltaX*deltaX+deltaY*deltaY, float32(s.radius*s.radius)
 	for y := top; y <= bottom; y++ {
-		for x := left; x <= right; x++ {
-			offsetX, offsetY := float64(x)+0.5-from.X, float64(y)+0.5-from.Y
-			fraction := ClampFraction((offsetX*deltaX + offsetY*deltaY) * inverseSquaredLength)
-			offsetX, offsetY = offsetX-fraction*deltaX, offsetY-fraction*deltaY
-			squaredDistance, index := float32(offsetX*offsetX+offsetY*offsetY), y*s.width+x
-			if squaredDistance >= squaredRadius || squaredDistance >= s.squaredDistances[index] {
-				continue
+		row := s.squaredDistances[y*s.width:][left : right+1]
+		offsetX, offsetY := float32(float64(left)-0.5-from.X), float32(float64(y)+0.5-from.Y)
+		for x, previous := range row {
+			offsetX++
+			squaredDistance, product := offsetX*offsetX+offsetY*offsetY, offsetX*deltaX+offsetY*deltaY
+			// The nearest point is to, lies between the ends, or else is from.
+			if product >= squaredLength {
+				squaredDistance += squaredLength - 2*product
+			} else if product > 0 {
+				squaredDistance -= product * product / squaredLength
 			}
-			if s.squaredDistances[index] == unreached {
-				s.reachedIndexes = append(s.reachedIndexes, index)
+			if squaredDistance < previous && squaredDistance < squaredRadius {
+				if previous == unreached {
+					s.reachedIndexes = append(s.reachedIndexes, y*s.width+left+x)
+				}
+				row[x] = squaredDistance
 			}
-			s.squaredDistances[index] = squaredDistance
 		}
 	}
 }

@@ -93,7 +93,9 @@ func (b *DepthBuffer) fillQuad(firstColumn int, bottom, bottomRight, top, topRig
 					b.silhouettes = append(b.silhouettes, silhouette{firstColumn + offset, edge.y})
 				}
 				topRow := max(0, int(top.y+0.5))
-				for index := (edge.row-1)*width + firstColumn + offset; index >= topRow*width; index -= width {
+				index := edge.row*width + firstColumn + offset
+				for range edge.row - topRow {
+					index -= width
 					depthsM[index] = depthM
 					depthM += depthPerRowM
 				}

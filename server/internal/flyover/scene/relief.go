@@ -38,13 +38,15 @@ var elevationTints = []struct {
 
 // relief holds the terrain cells under one texture tile. Its slices are parallel.
 type relief struct {
-	texelSizeM    float64
-	stride        int
-	cellsPerTexel float32
-	elevationsM   []float32
+	texelSizeM float64
+	stride     int
+	// Along either axis, a texel lies fractions[texel] beyond the centre of cell cellIndexes[texel].
+	cellIndexes [tileStride]int
+	fractions   [tileStride]float32
+	elevationsM []float32
 	// gradients holds the rise per metre.
 	gradients []float32
-	// lights is negative in shade, 0 on level ground, and positive towards the sun.
+	// lights holds results of getLightOpacity.
 	lights []float32
 	// spreadColors holds results of canvas.SpreadChannels.
 	spreadColors []uint64
@@ -61,13 +63,16 @@ func loadRelief(ctx context.Context, source ElevationSource, plane Plane, key ti
 	}
 	zeroMissingCells(raster)
 	surface := &relief{
-		texelSizeM:    texelSizeM,
-		stride:        rect.Dx(),
-		cellsPerTexel: float32(texelSizeM / cellSizeM),
-		elevationsM:   raster.ElevationsM,
-		gradients:     make([]float32, len(raster.ElevationsM)),
-		lights:        make([]float32, len(raster.ElevationsM)),
-		spreadColors:  make([]uint64, len(raster.ElevationsM)),
+		texelSizeM:   texelSizeM,
+		stride:       rect.Dx(),
+		elevationsM:  raster.ElevationsM,
+		gradients:    make([]float32, len(raster.ElevationsM)),
+		lights:       make([]float32, len(raster.ElevationsM)),
+		spreadColors: make([]uint64, len(raster.ElevationsM)),
+	}
+	for texel := range tileStride {
+		position := reliefMargin - 0.5 + (float64(texel)-0.5)*texelSizeM/cellSizeM
+		surface.cellIndexes[texel], surface.fractions[texel] = splitCoordinate(float32(position), surface.stride)
 	}
 	exaggeration := math.Pow(cellSizeM/minCellSizeM, exaggerationExponent)
 	for y := curvatureRadius; y < surface.stride-curvatureRadius; y++ {
@@ -96,7 +101,7 @@ func (r *relief) shadeCell(index int, cellSizeM, exaggeration float64) {
 	}
 
 	r.gradients[index] = float32(math.Sqrt(squaredGradient))
-	r.lights[index] = float32(light + 0.6*convexity)
+	r.lights[index] = float32(getLightOpacity(light + 0.6*convexity))
 	r.spreadColors[index] = canvas.SpreadChannels(getGroundColor(elevationM, float64(r.gradients[index])))
 }
 
@@ -114,49 +119,70 @@ func getGroundColor(elevationM, gradient float64) canvas.Color {
 	return canvas.Mix(canvas.Mix(color, forestColor, 0.7*forest), rockColor, rock)
 }
 
-// locateTexel returns the cell above and left of a texel, and the texel's offset from it.
-func (r *relief) locateTexel(x, y int) (index int, fractionX, fractionY float32) {
-	cellX, cellY := reliefMargin-0.5+(float32(x)-0.5)*r.cellsPerTexel, reliefMargin-0.5+(float32(y)-0.5)*r.cellsPerTexel
-	column, row := int(cellX), int(cellY)
-	return row*r.stride + column, cellX - float32(column), cellY - float32(row)
+// sampleRow interpolates cells at the texels of row y.
+func (r *relief) sampleRow(values *[tileStride]float32, cells []float32, y int) {
+	var mixed [tileSize + 2*reliefMargin]float32
+	lower := cells[(r.cellIndexes[y]+1)*r.stride:][:r.stride]
+	for column, value := range cells[r.cellIndexes[y]*r.stride:][:r.stride] {
+		mixed[column] = Interpolate(value, lower[column], r.fractions[y])
+	}
+	for x, column := range &r.cellIndexes {
+		values[x] = Interpolate(mixed[column], mixed[column+1], r.fractions[x])
+	}
 }
 
 func (r *relief) paintGround(tile *canvas.Canvas) {
 	for y := range tileStride {
-		row := tile.GetRow(y)
-		for x := range row {
-			index, fractionX, fractionY := r.locateTexel(x, y)
-			cells := r.spreadColors[index:]
-			row[x] = canvas.PackChannels(canvas.MixCorners(cells[0], cells[1], cells[r.stride], cells[r.stride+1],
-				uint64(int(fractionX*canvas.FullWeight)), uint64(int(fractionY*canvas.FullWeight))))
+		row, down := tile.GetRow(y), uint64(int(r.fractions[y]*canvas.FullWeight))
+		upper, lower := r.spreadColors[r.cellIndexes[y]*r.stride:], r.spreadColors[(r.cellIndexes[y]+1)*r.stride:]
+		for x, column := range &r.cellIndexes {
+			right := uint64(int(r.fractions[x] * canvas.FullWeight))
+			row[x] = canvas.PackChannels(canvas.MixCorners(upper[column], upper[column+1], lower[column], lower[column+1], right, down))
 		}
 	}
 }
 
-func (r *relief) paintLightAndContours(tile *canvas.Canvas) {
-	contourOpacity := 0.42 * canvas.Smoothstep(16, 2, r.texelSizeM)
+func (r *relief) paintLight(tile *canvas.Canvas) {
+	var lights [tileStride]float32
 	for y := range tileStride {
+		r.sampleRow(&lights, r.lights, y)
 		row := tile.GetRow(y)
-		for x, color := range row {
-			index, fractionX, fractionY := r.locateTexel(x, y)
-			color = applyLight(color, float64(interpolateCells(r.lights, index, r.stride, fractionX, fractionY)))
-			if contourOpacity > 0 {
-				elevationM := float64(interpolateCells(r.elevationsM, index, r.stride, fractionX, fractionY))
-				risePerTexelM := float64(interpolateCells(r.gradients, index, r.stride, fractionX, fractionY)) * r.texelSizeM
-				color = canvas.Mix(color, contourColor, contourOpacity*getContourCoverage(elevationM, risePerTexelM))
+		for x, light := range &lights {
+			if light > 0 {
+				row[x] = canvas.Mix(row[x], highlightColor, float64(light))
+			} else {
+				row[x] = canvas.Mix(row[x], shadowColor, float64(-light))
 			}
-			row[x] = color
 		}
 	}
 }
 
-func applyLight(color canvas.Color, light float64) canvas.Color {
+func (r *relief) paintContours(tile *canvas.Canvas) {
+	opacity := 0.42 * canvas.Smoothstep(16, 2, r.texelSizeM)
+	if opacity == 0 {
+		return
+	}
+	var elevationsM, gradients [tileStride]float32
+	for y := range tileStride {
+		r.sampleRow(&elevationsM, r.elevationsM, y)
+		r.sampleRow(&gradients, r.gradients, y)
+		row := tile.GetRow(y)
+		for x, elevationM := range &elevationsM {
+			if coverage := getContourCoverage(float64(elevationM), float64(gradients[x])*r.texelSizeM); coverage > 0 {
+				row[x] = canvas.Mix(row[x], contourColor, opacity*coverage)
+			}
+		}
+	}
+}
+
+// getLightOpacity returns the opacity of the highlight, or the negated opacity of the shadow.
+func getLightOpacity(light float64) float64 {
 	// Level ground is slightly shaded, which leaves room for sunlit slopes to be brighter.
 	shade := 0.06 - light
 	if shade < 0 {
-		return canvas.Mix(color, highlightColor, canvas.ClampFraction(-0.9*shade))
+		return canvas.ClampFraction(-0.9 * shade)
 	}
-	return canvas.Mix(color, shadowColor, canvas.ClampFraction(shade/(0.9+0.95*shade)))
+	return -canvas.ClampFraction(shade / (0.9 + 0.95*shade))
 }
 
 func getContourCoverage(elevationM, risePerTexelM float64) float64 {

@@ -24,8 +24,8 @@ func (t *Texture) DrawTerrain(frame *image.YCbCr, camera *Camera, buffer *DepthB
 	width := buffer.width
 	shader := rowShader{
 		shading:       newShadingTable(t.plane, camera, width),
-		reader:        textureReader{texture: t},
-		coarserReader: textureReader{texture: t, minShift: 1},
+		reader:        newTextureReader(t, 0, width),
+		coarserReader: newTextureReader(t, 1, width),
 		positions:     make([]texelVector, width),
 		coarserRow:    run{make([]uint8, width), make([]uint8, width/2), make([]uint8, width/2)},
 	}

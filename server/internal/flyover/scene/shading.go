@@ -17,7 +17,7 @@ const (
 	// A zoom is shown until its texels shrink to this many pixels. Smaller texels would shimmer.
 	minTexelSizePx = 1
 	// A zoom fades into the next coarser one over this last share of its depth range.
-	zoomBlendShare = 0.35
+	zoomBlendShare = 0.25
 
 	// The leading bits of a float32 depth index the shading table in 128 steps per doubling.
 	depthIndexShift = 16

@@ -57,11 +57,11 @@ func (t *tileTexels) copyCanvas(tile *canvas.Canvas) {
 	})
 }
 
-// sampleLuma samples each position>>shift + origin. This is the renderer's innermost loop.
-func (t *tileTexels) sampleLuma(lumas []uint8, positions []texelVector, shift uint8, origin texelVector, haze *tint) {
-	lumas, origin = lumas[:len(positions)], origin+lumaOrigin
+// sampleLuma interpolates bilinearly at each position. This is the renderer's innermost loop.
+func (t *tileTexels) sampleLuma(lumas []uint8, positions []texelVector, haze *tint) {
+	lumas = lumas[:len(positions)]
 	for index, position := range positions {
-		position = position>>(shift%64) + origin
+		position += lumaOrigin
 		corner := position.getCornerIndex()
 		value := interpolateCorners(readCorners(t[corner:corner+cornerSpan:corner+cornerSpan]), position)
 		lumas[index] = uint8((value*haze.clarity + haze.luma) >> 24)
@@ -69,11 +69,10 @@ func (t *tileTexels) sampleLuma(lumas []uint8, positions []texelVector, shift ui
 }
 
 // sampleChroma is sampleLuma for the chroma of every second position.
-func (t *tileTexels) sampleChroma(target *run, positions []texelVector, shift uint8, origin texelVector, haze *tint) {
+func (t *tileTexels) sampleChroma(target *run, positions []texelVector, haze *tint) {
 	blues, reds := target.blues, target.reds[:len(target.blues)]
-	shift, origin = shift+1, origin>>1+chromaOrigin
 	for index := range blues {
-		position := positions[2*index]>>(shift%64) + origin
+		position := positions[2*index]>>1 + chromaOrigin
 		corner := position.getCornerIndex()
 		texels := t[corner : corner+redOffset+cornerSpan : corner+redOffset+cornerSpan]
 		blues[index] = uint8((interpolateCorners(readCorners(texels), position)*haze.clarity + haze.blue) >> 24)

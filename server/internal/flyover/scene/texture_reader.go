@@ -19,9 +19,14 @@ type textureReader struct {
 	key      tileKey
 	// texels belongs to that tile or to its nearest ancestor, or else to hazeTile. A position
 	// in the tile of key lies at position>>shift + origin there.
-	texels *tileTexels
-	shift  uint8
-	origin texelVector
+	texels    *tileTexels
+	shift     uint8
+	origin    texelVector
+	converted []texelVector
+}
+
+func newTextureReader(texture *Texture, minShift, width int) textureReader {
+	return textureReader{texture: texture, minShift: minShift, converted: make([]texelVector, width)}
 }
 
 func (r *textureReader) selectTile(key tileKey) {
@@ -40,8 +45,19 @@ func (r *textureReader) sampleRun(target *run, start int, key tileKey, positions
 	if key != r.key || r.texels == nil {
 		r.selectTile(key)
 	}
-	r.texels.sampleLuma(target.lumas, positions, r.shift, r.origin, haze)
-	if len(target.blues) > 0 {
-		r.texels.sampleChroma(target, positions[start&1:], r.shift, r.origin, haze)
+	if r.shift > 0 {
+		positions = r.convertPositions(positions)
 	}
+	r.texels.sampleLuma(target.lumas, positions, haze)
+	if len(target.blues) > 0 {
+		r.texels.sampleChroma(target, positions[start&1:], haze)
+	}
+}
+
+func (r *textureReader) convertPositions(positions []texelVector) []texelVector {
+	converted, shift, origin := r.converted[:len(positions)], r.shift%64, r.origin
+	for index, position := range positions {
+		converted[index] = position>>shift + origin
+	}
+	return converted
 }

@@ -28,10 +28,11 @@ func CheckFFmpeg() error {
 func (r *Renderer) EncodeVideo(ctx context.Context, frameRate int, reportProgress ProgressFunc) ([]byte, error) {
 	// A flyover is one continuous shot of even detail. With a constant quantizer and no search for
 	// cuts and fades, the encoder needs no lookahead, which would take a quarter of its time.
+	// Whole-pixel motion saves another fifth, for 13% more bytes.
 	arguments := strings.Fields(fmt.Sprintf(`
 		-f rawvideo -pixel_format yuv420p -video_size %dx%d -framerate %d -i pipe:0
 		-c:v libx264 -preset superfast -qp 22 -threads %d
-		-b_strategy 0 -weightp 0 -sc_threshold 0 -x264-params sync-lookahead=0
+		-subq 0 -b_strategy 0 -weightp 0 -sc_threshold 0 -x264-params sync-lookahead=0
 		-color_range tv -colorspace bt709 -color_primaries bt709 -color_trc bt709
 		-f nut pipe:1`, frameWidth, frameHeight, frameRate, getWorkerCount()))
 	stream, err := runFFmpeg(ctx, arguments, func(input io.Writer) error {
