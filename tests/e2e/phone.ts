@@ -9,7 +9,7 @@ import {
   type SimulatorPatch,
 } from "@toposcope/dev/simulator/simulatorState";
 import { requestTestLogin } from "@toposcope/dev/testLogin";
-import { createApiClient, type ApiClient } from "@toposcope/shared/api";
+import type { ApiClient } from "@toposcope/shared/api";
 
 import { requireVariable } from "../support/environment";
 

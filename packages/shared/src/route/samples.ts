@@ -1,4 +1,5 @@
 import { getDistanceM, type LatLon } from "../geo";
+import type { ElevationSample } from "./route";
 
 /** Points that are nearer to each other than this add nothing visible to a line on the map. */
 export const MIN_LINE_SPACING_M = 5;
@@ -40,4 +41,20 @@ export function thinPoints<Point extends LatLon>(
     lastKept = point;
     return true;
   });
+}
+
+/** Keeps the first sample of each pixel column of a chart, with the column's steepest slope. */
+export function mergeSamplesByColumn(samples: ElevationSample[], columnWidthM: number) {
+  const columns: ElevationSample[] = [];
+  let columnEndM = 0;
+  for (const sample of samples) {
+    const column = columns.at(-1);
+    if (!column || sample.distanceM >= columnEndM) {
+      columns.push({ ...sample });
+      columnEndM = (Math.round(sample.distanceM / columnWidthM) + 0.5) * columnWidthM;
+    } else if ((sample.slopeDeg ?? 0) > (column.slopeDeg ?? 0)) {
+      column.slopeDeg = sample.slopeDeg;
+    }
+  }
+  return columns;
 }

@@ -1,6 +1,6 @@
 import { buildTrack, offsetPoint, TRACK_START } from "../testing";
 import type { Fix } from "./fix";
-import { applyFixes, createRecordingState } from "./recordingState";
+import { applyFixes, createRecordingState, getFinalTotals } from "./recordingState";
 import { getLiveTotals } from "./statistics";
 
 const WALK = buildTrack([{ distanceM: 100, durationS: 100 }], { intervalS: 10 });
@@ -58,4 +58,11 @@ it("adds no distance or time across an hour without a fix", () => {
   const { distanceM, durationS } = recordFixes([...WALK, laterFix]).totals;
 
   expect([Math.round(distanceM), durationS]).toEqual([100, 100]);
+});
+
+it("includes the ascent that smoothing delays in the final totals", () => {
+  const fixes = buildTrack([{ distanceM: 100, riseM: 20, durationS: 100 }]);
+  const { state } = applyFixes(createRecordingState("hike", TRACK_START.t), fixes, null);
+
+  expect(getFinalTotals(state, state.processedUntilMs).ascentM).toBeCloseTo(20);
 });

@@ -1,5 +1,5 @@
 import { getDistanceM, type LatLon } from "../geo";
-import { toLatLon, type ElevationSample, type RoutePlan, type RoutePoint } from "../route";
+import type { ElevationSample, RoutePlan, RoutePoint } from "../route";
 
 /** A waypoint is a point of the geometry, apart from rounding. */
 const WAYPOINT_TOLERANCE_M = 1;

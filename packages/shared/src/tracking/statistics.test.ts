@@ -65,6 +65,10 @@ describe("ascent", () => {
   });
 });
 
+it("takes the highest point from the last fix of a climb", () => {
+  expect(computeTotals("hike", [buildSteepClimb(300, 45)]).maxElevationM).toBe(1300);
+});
+
 describe("distance", () => {
   it("includes the unfinished step", () => {
     const fixes = buildTrack([WALK]);

@@ -67,8 +67,12 @@ export function openSegment(statistics: Statistics, timeMs: number): Statistics 
 
 export function closeSegment(statistics: Statistics, timeMs: number): Statistics {
   const altimeter = statistics.segment?.altimeter;
-  const pendingRiseM = altimeter ? getPendingRiseM(altimeter) : 0;
-  const totals = addRise(getLiveTotals(statistics, timeMs), pendingRiseM);
+  let totals = getLiveTotals(statistics, timeMs);
+  if (altimeter) {
+    // The filters have not yet passed the last sample, which can be the summit.
+    const maxElevationM = Math.max(totals.maxElevationM!, altimeter.samplesM[1]);
+    totals = { ...addRise(totals, getPendingRiseM(altimeter)), maxElevationM };
+  }
   return { ...statistics, totals, countedUntilMs: null, segment: null };
 }
 

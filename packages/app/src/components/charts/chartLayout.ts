@@ -1,4 +1,4 @@
-import type { ElevationSample } from "@toposcope/shared/route";
+import { mergeSamplesByColumn, type ElevationSample } from "@toposcope/shared/route";
 import { getSlopeBand, type SlopeBand } from "@toposcope/shared/terrain";
 import {
   METERS_PER_FOOT,
@@ -70,22 +70,6 @@ export function computeChartLayout(
       }),
     ),
   };
-}
-
-/** Keeps the first sample of each pixel column, with the steepest slope of that column. */
-function mergeSamplesByColumn(samples: ElevationSample[], columnWidthM: number) {
-  const columns: ElevationSample[] = [];
-  let columnEndM = 0;
-  for (const sample of samples) {
-    const column = columns.at(-1);
-    if (!column || sample.distanceM >= columnEndM) {
-      columns.push({ ...sample });
-      columnEndM = (Math.round(sample.distanceM / columnWidthM) + 0.5) * columnWidthM;
-    } else if ((sample.slopeDeg ?? 0) > (column.slopeDeg ?? 0)) {
-      column.slopeDeg = sample.slopeDeg;
-    }
-  }
-  return columns;
 }
 
 function getElevationDomain(samples: ElevationSample[]): number[] {
