@@ -17,9 +17,9 @@ const (
 	bytesPerPixel    = 4
 )
 
-// In lossless mode both numbers set the effort. These take half the time of the defaults for 1% more
-// bytes, and a lower Quality costs 20% more.
-var webpOptions = webpencoder.Options{Lossless: true, Method: 2, Quality: 25}
+// In lossless mode both numbers set the effort. These take 40% less time than the defaults for 1% more
+// bytes. Quality 25 costs 18% more.
+var webpOptions = webpencoder.Options{Lossless: true, Method: 2, Quality: 50}
 
 func convertToTerrarium(raster *Raster) *image.NRGBA {
 	picture := image.NewNRGBA(image.Rectangle{Max: raster.Rect.Size()})

@@ -7,7 +7,6 @@ import (
 	"io"
 	"strings"
 
-	"github.com/paulmach/orb"
 	"gorm.io/gorm"
 
 	"toposcope/server/internal/catalog"
@@ -99,19 +98,12 @@ func storeItems(ctx context.Context, tx *database.Tx) error {
 		return err
 	}
 	for _, bounds := range extents {
-		if err := refreshSummits(ctx, tx, bounds); err != nil {
+		if err := catalog.ApplyWikidata(tx, bounds); err != nil {
+			return err
+		}
+		if err := catalog.RefreshAreas(tx, bounds); err != nil {
 			return err
 		}
 	}
-	return nil
-}
-
-func refreshSummits(ctx context.Context, tx *database.Tx, bounds orb.Bound) error {
-	if err := catalog.ApplyWikidata(tx, bounds); err != nil {
-		return err
-	}
-	if err := catalog.RefreshAreas(tx, bounds); err != nil {
-		return err
-	}
-	return catalog.RefreshRanking(ctx, tx, bounds)
+	return catalog.RefreshRanking(ctx, tx, extents...)
 }
