@@ -55,6 +55,7 @@ export function SegmentedControl<Value extends string>({
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
                 style={styles.label}
               >
                 {option.label}

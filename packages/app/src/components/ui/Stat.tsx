@@ -8,7 +8,7 @@ import { Text } from "./Text";
 const FONT_SIZES = { small: 22, medium: 26, large: 40 };
 const UNIT_SIZE_RATIO = 0.54;
 const NARROW_SCREEN_SCALE = 0.84;
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALES = { small: 1.3, medium: 1.3, large: 1 };
 
 interface StatProps {
   value: string;
@@ -30,7 +30,7 @@ export function Stat({ value, unit, label, size = "medium", style, testID }: Sta
       <View style={styles.quantity} testID={testID}>
         <Text
           variant="title"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
           style={[styles.value, getSizeStyle(fontSize)]}
         >
           {value}
@@ -39,7 +39,7 @@ export function Stat({ value, unit, label, size = "medium", style, testID }: Sta
           <Text
             variant="label"
             color="caption"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
             style={getSizeStyle(unitFontSize)}
           >
             {` ${unit}`}
