@@ -4,6 +4,7 @@ package coverage
 import (
 	"context"
 	"encoding/json"
+	"fmt"
 
 	"gorm.io/gorm"
 
@@ -13,6 +14,12 @@ import (
 )
 
 const candidatePeakCount = 200
+
+// canHavePeaksSQL spares a query for each of the thousands of terrain files that are imported before
+// their summits. It passes every source that crosses the antimeridian.
+const canHavePeaksSQL = `bounds -> 'west' > bounds -> 'east' OR EXISTS (
+	SELECT FROM peaks WHERE geom && ST_MakeEnvelope(
+		(bounds -> 'west')::float8, (bounds -> 'south')::float8, (bounds -> 'east')::float8, (bounds -> 'north')::float8, 4326))`
 
 // Handler implements the coverage operation.
 type Handler struct {
@@ -46,14 +53,11 @@ func (h *Handler) encodeCoverage(ctx context.Context) ([]byte, error) {
 
 // listLatestPeaks returns the most important summits within the latest source that has any.
 func (h *Handler) listLatestPeaks(ctx context.Context) ([]peaks.Peak, error) {
-	sources, err := dataset.ListSources(ctx, h.DB)
+	sources, err := gorm.G[dataset.Source](h.DB).Where(canHavePeaksSQL).Order("imported_at DESC").Find(ctx)
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("list sources with summits: %w", err)
 	}
 	for _, source := range sources {
-		if source.Bounds == nil {
-			continue
-		}
 		summits, err := h.Peaks.ListPeaks(ctx, *source.Bounds, candidatePeakCount)
 		if err != nil || len(summits) > 0 {
 			return summits, err
