@@ -11,7 +11,7 @@ import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { useServices } from "../../providers/ServicesContext";
 import { useMapStore } from "../../stores/mapStore";
 import { useTrackSetupStore } from "../../stores/trackSetupStore";
-import { spacing } from "../../theme";
+import { sizes, spacing } from "../../theme";
 import { getRecordingStatus, hasSignal, type Recording } from "../../tracking/recording";
 import {
   CompassButton,
@@ -30,6 +30,8 @@ import { toTrackLine } from "./trackLine";
 const FOLLOW_CAMERA = { zoom: 13.6, pitchDeg: 40 };
 /** Moving the camera redraws the whole map, which is too costly to do for every fix. */
 const RECENTER_DISTANCE_M = 25;
+/** A previewed route is framed above the buttons. */
+const BUTTON_ROW_HEIGHT = spacing.screen + sizes.mapButton;
 
 interface RecordingMapProps {
   recording: Recording | null;
@@ -88,7 +90,10 @@ export function RecordingMap({ recording, position, bottomPadding, children }: R
     <TerrainMap
       ref={mapRef}
       initialCamera={center ? { ...camera, ...FOLLOW_CAMERA, center } : camera}
-      padding={{ top: insets.top + headerSize.height, bottom: bottomPadding }}
+      padding={{
+        top: insets.top + headerSize.height,
+        bottom: bottomPadding + (previewedRoute ? BUTTON_ROW_HEIGHT : 0),
+      }}
       position={center}
       lines={lines}
       liveLines={liveLines}
