@@ -10,7 +10,7 @@ FROM debian:bookworm-slim
 # curl runs the health checks. The WebP encoder loads libwebp.so, which only the -dev package has.
 RUN apt-get update \
     && apt-get install -y --no-install-recommends \
-        ca-certificates curl ffmpeg gdal-bin libwebp-dev osmium-tool tzdata \
+        ca-certificates curl ffmpeg fonts-noto-cjk fonts-noto-core gdal-bin libwebp-dev osmium-tool tzdata \
     && rm -rf /var/lib/apt/lists/* \
     && useradd --system --create-home toposcope
 COPY --from=build /toposcope /usr/local/bin/toposcope
