@@ -18,6 +18,20 @@ const listIndexesSQL = `
 	SELECT indexrelid::regclass::text AS name, substring(pg_get_indexdef(indexrelid) FROM 'USING .*') AS definition
 	FROM pg_index WHERE indrelid = 'search_keys'::regclass`
 
+// lockTableSQL requests the lock briefly and repeatedly. Searches queue behind a waiting request, and
+// a backup can hold the table for hours.
+const lockTableSQL = `
+	SET LOCAL lock_timeout = '100ms';
+	DO $$ BEGIN LOOP
+		BEGIN
+			LOCK search_keys;
+			RETURN;
+		EXCEPTION WHEN lock_not_available THEN
+			PERFORM pg_sleep(1);
+		END;
+	END LOOP; END $$;
+	SET LOCAL lock_timeout = DEFAULT;`
+
 var worldBounds = orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}
 
 // isRebuildFaster reports whether extents hold over half of a large catalogue. Building the indexes
@@ -61,7 +75,7 @@ func rebuildTable(ctx context.Context, tx *database.Tx) error {
 		renameIndexesSQL += fmt.Sprintf("ALTER INDEX new_%[1]s RENAME TO %[1]s;", index.Name)
 	}
 	const replaceTableSQL = "DROP TABLE search_keys; ALTER TABLE new_search_keys RENAME TO search_keys;"
-	if err := tx.Exec(createIndexesSQL + replaceTableSQL + renameIndexesSQL).Error; err != nil {
+	if err := tx.Exec(createIndexesSQL + lockTableSQL + replaceTableSQL + renameIndexesSQL).Error; err != nil {
 		return fmt.Errorf("replace search_keys: %w", err)
 	}
 	return nil

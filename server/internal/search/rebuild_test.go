@@ -2,6 +2,7 @@ package search
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -42,4 +43,24 @@ func TestRebuildTable(t *testing.T) {
 	t.Run("keeps the names and definitions of the indexes", func(t *testing.T) {
 		assert.ElementsMatch(t, expectedDefinitions, listIndexDefinitions(t, db))
 	})
+}
+
+func TestSearchAnswersWhileARebuildWaitsForABackup(t *testing.T) {
+	db := databasetest.Open(t)
+	require.NoError(t, db.Exec("INSERT INTO search_keys VALUES ('served', 'peak', 1, 0, 0, 0, 0, 0)").Error)
+	backup := db.Begin()
+	defer backup.Rollback()
+	require.NoError(t, backup.Exec("LOCK search_keys IN ACCESS SHARE MODE").Error)
+	rebuildErrors := make(chan error, 1)
+	go func() {
+		rebuildErrors <- database.RunInTransaction(t.Context(), db, func(tx *database.Tx) error { return rebuildTable(t.Context(), tx) })
+	}()
+	require.Eventually(t, func() bool {
+		return db.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'").RowsAffected > 0
+	}, time.Minute, 20*time.Millisecond)
+
+	assert.Equal(t, []string{"peak"}, findIDs(t, db, "served"))
+
+	require.NoError(t, backup.Commit().Error)
+	require.NoError(t, <-rebuildErrors)
 }
