@@ -27,6 +27,15 @@ describe("findFittingZoom", () => {
     expect(findFittingZoom(buildViewport({ zoom: 15 }), points)).toBeCloseTo(10.4);
   });
 
+  it("keeps the lowest point above the credits in a low frame", () => {
+    // 1/1024 of the world is 86 points high at zoom 7.43.
+    const points = [-1, 1].map((side) => ({ x: 0.5, y: 0.5 + side / 2048, elevationM: 0 }));
+
+    expect(findFittingZoom({ ...buildViewport({ zoom: 15 }), height: 150 }, points)).toBeCloseTo(
+      7.4,
+    );
+  });
+
   it("zooms out for a summit that a pitched view would cut off", () => {
     const summit = { x: 0.5, y: 0.5, elevationM: 2000 };
 

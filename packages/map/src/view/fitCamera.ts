@@ -6,6 +6,8 @@ import { containsPoint } from "./screenRect";
 const MARGIN_FRACTION = 0.1;
 /** Room for a summit's label of three lines. */
 const MAX_MARGIN_Y = 56;
+/** Keeps a waypoint's marker above the line of credits. */
+const MIN_BOTTOM_MARGIN = 32;
 const ZOOM_STEP = 0.05;
 
 /** Returns the centre of the points' bounding box, which may cross the antimeridian. */
@@ -23,11 +25,12 @@ export function findFittingZoom(viewport: Viewport, points: GroundPoint[]): numb
   const { x, y, width, height } = getPaddedRect(viewport);
   const marginX = width * MARGIN_FRACTION;
   const marginY = Math.min(MAX_MARGIN_Y, height * MARGIN_FRACTION);
+  const bottomMargin = Math.max(marginY, Math.min(MIN_BOTTOM_MARGIN, height / 3));
   const frame = {
     x: x + marginX,
     y: y + marginY,
     width: width - 2 * marginX,
-    height: height - 2 * marginY,
+    height: height - marginY - bottomMargin,
   };
 
   for (let zoom = viewport.camera.zoom; zoom > 0; zoom -= ZOOM_STEP) {
