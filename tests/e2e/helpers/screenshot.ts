@@ -3,6 +3,7 @@ import path from "node:path";
 import { expect, type Page } from "@playwright/test";
 
 import { REPOSITORY_DIRECTORY } from "../../support/runProgram";
+import { checkScreen } from "./screenChecks";
 
 export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
@@ -56,6 +57,7 @@ export async function captureScreen(
       timeout: DRAW_TIMEOUT_MS,
     });
   }
+  await checkScreen(page, name);
 }
 
 /** Captures the app as `KeyboardAvoidingView` lays it out above a keyboard, and checks the field. */
