@@ -19,10 +19,10 @@ test("acceptance check 11: the lock screen updates within 30 s", async ({ page, 
   }
 
   expect([...titles]).toEqual([
-    "Recording · 0.00 km · 0 min",
-    "Recording · 0.03 km · 0 min",
-    "Recording · 0.06 km · 1 min",
-    "Recording · 0.09 km · 1 min",
-    "Recording · 0.12 km · 1 min",
+    "Recording · 0.00\u00a0km · 0\u00a0min",
+    "Recording · 0.03\u00a0km · 0\u00a0min",
+    "Recording · 0.06\u00a0km · 1\u00a0min",
+    "Recording · 0.09\u00a0km · 1\u00a0min",
+    "Recording · 0.12\u00a0km · 1\u00a0min",
   ]);
 });

@@ -18,9 +18,11 @@ test("following a route gives directions and an off-route alert", async ({ page,
 
   await deliverFixes(page, ROUTE.slice(0, 24));
   await expect(guidance).toContainText("540 m to the finish");
-  expect((await getBackgroundState(page)).statusNotification?.body).toBe("540 m to the finish");
+  expect((await getBackgroundState(page)).statusNotification?.body).toBe(
+    "540\u00a0m to the finish",
+  );
 
   await deliverFixes(page, buildTrack([detour], { start: ROUTE[23], intervalS: 20 }));
   await expect(guidance).toContainText("You are off route");
-  expect((await getBackgroundState(page)).alertNotification?.body).toBe("Route is 100 m W");
+  expect((await getBackgroundState(page)).alertNotification?.body).toBe("Route is 100\u00a0m W");
 });

@@ -25,7 +25,7 @@ test("a free user plays the flyover of an activity offline", async ({ page, phon
   await expect(page.getByTestId("flyover-speed")).toHaveText("2×");
   await page.getByLabel("Play flyover").click();
   await expect(page.getByTestId("flyover-time")).toHaveText("0:15");
-  await expect(page.getByTestId("flyover-distance")).toHaveText(/^(3\.9|4\.0)\d km$/);
+  await expect(page.getByTestId("flyover-distance")).toHaveText(/^(3\.9|4\.0)\d\skm$/);
   await expect(page.getByLabel("Play flyover")).toBeVisible();
 
   // Software rendering of a playing flyover blocks the app's thread, so only a still is drawn.

@@ -2,7 +2,7 @@ import { expect, test } from "../fixtures";
 import { FLAT_MAP_STORES, moveMapCamera, tapMapLabel, waitForMapIdle } from "../helpers/map";
 import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 
-const ANY_PEAK = /\d m$/;
+const ANY_PEAK = /\d\sm$/;
 
 test("map in 3D", async ({ page, phone }) => {
   await phone.launchApp();

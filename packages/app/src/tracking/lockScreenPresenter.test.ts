@@ -40,8 +40,8 @@ it("shows the distance, the time and the next waypoint", async () => {
   await harness.deliverFixes(buildTrack([{ distanceM: 460, durationS: 420 }], { intervalS: 20 }));
 
   expect(updates.at(-1)).toMatchObject({
-    title: "Recording · 0.46 km · 7 min",
-    body: "540 m to Serles",
+    title: "Recording · 0.46\u00a0km · 7\u00a0min",
+    body: "540\u00a0m to Serles",
   });
 });
 
@@ -79,7 +79,7 @@ it("alerts once on leaving the route", async () => {
   await harness.deliverFixes(buildTrack([leg], { intervalS: 10 }));
 
   expect(lockScreen.showAlert.mock.calls).toEqual([
-    [{ title: "You are off route", body: "Route is 60 m W" }],
+    [{ title: "You are off route", body: "Route is 60\u00a0m W" }],
   ]);
 });
 

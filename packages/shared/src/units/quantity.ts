@@ -31,6 +31,7 @@ export function formatNumber(value: number, fractionDigits: FractionDigits = 0):
   return isNegative ? `−${magnitude}` : magnitude;
 }
 
+/** A no-break space keeps the unit on the line of its value. */
 export function createQuantity(value: string, unit: string): Quantity {
-  return { value, unit, text: `${value} ${unit}` };
+  return { value, unit, text: `${value}\u00a0${unit}` };
 }
