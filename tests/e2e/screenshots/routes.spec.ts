@@ -19,6 +19,12 @@ test("planner in 3D", async ({ api, page, phone }) => {
   await phone.launchApp({ path: "/planner", stores });
   await expect(page.getByTestId("route-chart")).toBeVisible();
   await captureScreen(page, "planner", waitForMapIdle);
+
+  await page.getByTestId("route-layers").click();
+  await page.getByTestId("layers-steepness").click();
+  await page.getByTestId("layers-close").click();
+  await expect(page.getByTestId("layers-close")).toBeHidden();
+  await captureScreen(page, "planner-steepness", waitForMapIdle);
 });
 
 test("saving a route", async ({ api, page, phone }) => {

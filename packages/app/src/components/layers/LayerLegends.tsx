@@ -22,7 +22,7 @@ function useOverlayStatus(name: OverlayName): "off" | "belowMinZoom" | "drawn" {
 }
 
 /** The legends of the overlays that are on. A child of `TerrainMap`. */
-export function LayerLegends() {
+export function LayerLegends({ isCompact = false }: { isCompact?: boolean }) {
   const snowDepthStatus = useOverlayStatus("snowDepth");
   const steepnessStatus = useOverlayStatus("steepness");
 
@@ -34,7 +34,7 @@ export function LayerLegends() {
       {(snowDepthStatus === "drawn" || steepnessStatus === "drawn") && (
         <Card variant="floating" style={styles.card}>
           {snowDepthStatus === "drawn" && <SnowDepthLegend />}
-          {steepnessStatus === "drawn" && <SteepnessLegend />}
+          {steepnessStatus === "drawn" && <SteepnessLegend isCompact={isCompact} />}
         </Card>
       )}
     </MapOverlay>

@@ -12,11 +12,11 @@ import { LegendScale } from "./LegendScale";
 const BANDS: SlopeBand[] = ["below27", "27to30", "30to35", "35to40", "above40"];
 
 /** A press shows or hides the caveat, which starts hidden where it would cover much of the map. */
-export function SteepnessLegend() {
+export function SteepnessLegend({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(!useIsShortScreen());
+  const [isExpanded, setIsExpanded] = useState(!useIsShortScreen() && !isCompact);
   const steps = BANDS.map((band) => ({
     color: band === "below27" ? colors.border : STEEPNESS_COLORS[band],
     label: t(`layers.steepness.bands.${band}`),

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "../../theme";
+import { LayerLegends } from "../layers/LayerLegends";
 import { LayerSheet, type LayerPanel } from "../layers/LayerSheet";
 import { SteepnessFilterChip } from "../layers/SteepnessFilterChip";
 import { MapOverlay, ViewModeButton } from "../map";
@@ -49,7 +50,8 @@ export function RouteMapControls({
         </MapOverlay>
         {trailing}
       </View>
-      <View style={styles.row}>
+      <LayerLegends isCompact />
+      <View style={[styles.row, styles.bottomRow]}>
         <MapOverlay style={styles.buttons}>
           <MapButton
             icon="layers-outline"
@@ -71,7 +73,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: spacing.lg,
     right: spacing.lg,
-    justifyContent: "space-between",
+    gap: spacing.sm,
     paddingVertical: spacing.sm,
     pointerEvents: "box-none",
   },
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: "box-none",
   },
+  bottomRow: { marginTop: "auto" },
   notices: { flex: 1, gap: spacing.sm },
   buttons: { flexDirection: "row", gap: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useRecorderSnapshot, useTracking } from "../../hooks/tracking/useTracking";
 import { usePermission, type Permission } from "../../hooks/usePermission";
 import { usePosition } from "../../hooks/usePosition";
+import { LayerLegends } from "../layers/LayerLegends";
 import { MapPlaceholder } from "../map";
 import { EmptyState, ErrorState, Screen } from "../ui";
 import { GuidanceCard } from "./GuidanceCard";
@@ -39,6 +40,7 @@ export function TrackScreen() {
         {recording && <GuidanceCard recording={recording} />}
         {recording && <SummitCard recording={recording} />}
         <TrackNotices isLocationOff={positionError !== null} />
+        <LayerLegends isCompact />
       </RecordingMap>
       {recording ? (
         <RecordingPanel recording={recording} onHeightChange={setPanelHeight} />
