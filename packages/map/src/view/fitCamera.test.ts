@@ -13,11 +13,11 @@ describe("getPointsCenter", () => {
 });
 
 describe("findFittingZoom", () => {
-  it("leaves a tenth of the width on either side", () => {
-    // 1/1024 of the world is 320 points wide at zoom 9.32.
+  it("leaves room for a label on either side", () => {
+    // 1/1024 of the world is 288 points wide at zoom 9.17.
     const points = [-1, 1].map((side) => ({ x: 0.5 + side / 2048, y: 0.5, elevationM: 0 }));
 
-    expect(findFittingZoom(buildViewport({ zoom: 15 }), points)).toBeCloseTo(9.3);
+    expect(findFittingZoom(buildViewport({ zoom: 15 }), points)).toBeCloseTo(9.15);
   });
 
   it("leaves room for a label above the top point", () => {

@@ -3,9 +3,9 @@ import { fromMercator, normalizeSignedAngle, toMercator, type LatLon } from "@to
 import { createProjection, getPaddedRect, type GroundPoint, type Viewport } from "./projection";
 import { containsPoint } from "./screenRect";
 
-const MARGIN_FRACTION = 0.1;
-/** Room for a summit's label of three lines. */
-const MAX_MARGIN_Y = 56;
+/** Room for the label of a summit at the end of a route, beside and above it. */
+const LABEL_MARGIN = 56;
+const MAX_MARGIN_FRACTION = 0.19;
 /** Keeps a waypoint's marker above the line of credits. */
 const MIN_BOTTOM_MARGIN = 32;
 const ZOOM_STEP = 0.05;
@@ -23,8 +23,8 @@ export function getPointsCenter(points: LatLon[]): LatLon {
 /** Returns the deepest zoom, up to the viewport's own, that shows every point inside the padding. */
 export function findFittingZoom(viewport: Viewport, points: GroundPoint[]): number {
   const { x, y, width, height } = getPaddedRect(viewport);
-  const marginX = width * MARGIN_FRACTION;
-  const marginY = Math.min(MAX_MARGIN_Y, height * MARGIN_FRACTION);
+  const marginX = Math.min(LABEL_MARGIN, width * MAX_MARGIN_FRACTION);
+  const marginY = Math.min(LABEL_MARGIN, height * MAX_MARGIN_FRACTION);
   const bottomMargin = Math.max(marginY, Math.min(MIN_BOTTOM_MARGIN, height / 3));
   const frame = {
     x: x + marginX,

@@ -80,6 +80,7 @@ function HikeOptions({ profile, onChange }: ProfileFormProps) {
         icon="link"
         title={t("planner.profile.viaFerrata")}
         subtitle={t("planner.profile.viaFerrataHint")}
+        onPress={() => onChange({ ...profile, allowsViaFerrata: !profile.allowsViaFerrata })}
         trailing={
           <Switch
             value={profile.allowsViaFerrata}

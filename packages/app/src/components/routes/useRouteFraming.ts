@@ -12,7 +12,7 @@ import { frameRoute } from "./routeCamera";
 export function useRouteFraming(
   plan: RoutePlan | null,
   mapRef: RefObject<TerrainMapHandle | null>,
-  bottomPadding: number,
+  padding: { top: number; bottom: number },
 ) {
   const userControlRef = useRef<"none" | "bearing" | "camera">("none");
   const geometry = plan?.geometry;
@@ -27,7 +27,7 @@ export function useRouteFraming(
     }
   });
 
-  useEffect(() => updateCamera(), [geometry, bottomPadding]);
+  useEffect(() => updateCamera(), [geometry, padding.top, padding.bottom]);
 
   return function reportMapTouch() {
     userControlRef.current = plan ? "camera" : "bearing";

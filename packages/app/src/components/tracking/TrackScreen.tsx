@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useRecorderSnapshot, useTracking } from "../../hooks/tracking/useTracking";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { usePermission, type Permission } from "../../hooks/usePermission";
 import { usePosition } from "../../hooks/usePosition";
 import { LayerLegends } from "../layers/LayerLegends";
@@ -21,6 +22,7 @@ export function TrackScreen() {
   const { isLoaded, recording, error } = useRecorderSnapshot();
   const permission = usePermission("location");
   const { position, error: positionError } = usePosition();
+  const hasRoomForLegends = !useIsShortScreen();
   const [panelHeight, setPanelHeight] = useState(0);
 
   if (!isLoaded && error) {
@@ -40,7 +42,7 @@ export function TrackScreen() {
         {recording && <GuidanceCard recording={recording} />}
         {recording && <SummitCard recording={recording} />}
         <TrackNotices isLocationOff={positionError !== null} />
-        <LayerLegends isCompact />
+        {hasRoomForLegends && <LayerLegends isCompact />}
       </RecordingMap>
       {recording ? (
         <RecordingPanel recording={recording} onHeightChange={setPanelHeight} />
