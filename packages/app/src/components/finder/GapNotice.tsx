@@ -6,8 +6,7 @@ import { useDerivedValue } from "react-native-reanimated";
 
 import { useSharedValueState } from "../../hooks/finder/useSharedValueState";
 import { useFormat } from "../../hooks/useFormat";
-import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen";
-import { createStyles, radii, sizes, spacing } from "../../theme";
+import { createStyles, radii, spacing } from "../../theme";
 import { Icon, Text } from "../ui";
 import type { SceneCamera } from "./scene/sceneCamera";
 
@@ -25,13 +24,11 @@ export function GapNotice({ panorama: { gaps }, pose, insets }: GapNoticeProps) 
     useDerivedValue(() => findGapIndex(gaps, pose.get().azimuthDeg)),
   );
   const gap = gaps[gapIndex ?? -1];
-  // On a narrow screen the buttons form a row, which the notice stays above.
-  const bottom =
-    insets.bottom + (useIsNarrowScreen() ? (insets.corner?.height ?? 0) + spacing.xs : 0);
+  const right = (insets.corner?.width ?? 0) + spacing.xs;
 
   if (!gap) return null;
   return (
-    <View style={[styles.row, { bottom }]}>
+    <View style={[styles.row, { bottom: insets.bottom, right }]}>
       <View style={styles.notice} testID="finder-gap-notice">
         <Icon name="eye-off-outline" size={13} color="onInverse" />
         <Text variant="smallLabel" color="onInverse" style={styles.text}>
@@ -46,7 +43,6 @@ const useStyles = createStyles(({ colors }) => ({
   row: {
     position: "absolute",
     left: spacing.lg,
-    right: spacing.xl + sizes.mapButton,
     flexDirection: "row",
     pointerEvents: "none",
   },

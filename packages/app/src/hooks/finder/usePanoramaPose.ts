@@ -17,7 +17,7 @@ import { scheduleOnRN } from "react-native-worklets";
 const MAX_PITCH_DEG = 40;
 const RETURN_ANIMATION = { duration: 450 };
 const TURN_ANIMATION = { duration: 900 };
-/** `lookAt` puts a direction this far below the centre, which leaves room for its label. */
+/** A target stands this far below the centre, which leaves room for its label. */
 const TARGET_OFFSET_PX = 40;
 
 function getMeanSkylineDeg(panorama: Panorama | undefined): number {
@@ -47,7 +47,9 @@ export function usePanoramaPose(
   const meanSkylineDeg = useMemo(() => getMeanSkylineDeg(panorama), [panorama]);
   const initialAzimuthDeg = initialDirection?.azimuthDeg ?? 0;
   const framedAltitudeDeg =
-    !devicePose && initialDirection ? initialDirection.altitudeDeg : meanSkylineDeg;
+    !devicePose && initialDirection
+      ? initialDirection.altitudeDeg + TARGET_OFFSET_PX * degreesPerPx
+      : meanSkylineDeg;
   const basePitchDeg = clamp(framedAltitudeDeg, 0, MAX_PITCH_DEG);
   const isEnabled = lens.projection === "equirectangular";
 

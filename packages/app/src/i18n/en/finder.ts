@@ -30,8 +30,8 @@ export const finder = {
   },
   peakDistance: "{{distance}} away",
   gap: {
-    notCovered: "No terrain data beyond {{distance}}",
-    notLoaded: "Terrain beyond {{distance}} not loaded",
+    notCovered: "Data gaps beyond {{distance}}",
+    notLoaded: "Not loaded beyond {{distance}}",
   },
   calibration: "Calibration",
   resetCalibration: "Reset calibration",
