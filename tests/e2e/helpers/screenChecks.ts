@@ -2,8 +2,9 @@ import { expect, type Page } from "@playwright/test";
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = ["button", "checkbox", "link", "radio", "slider", "switch", "tab", "textbox"];
-/** A label's touch target is wider than its element, and a sheet is dragged by any part. */
-const EXEMPT_SELECTOR = "[data-testid^=finder-label], [aria-label^=Bottom], [readonly]";
+/** A peak label, a sheet's handle and a switch in a row also take touches beyond their element. */
+const EXEMPT_SELECTOR =
+  "[data-testid^=finder-label], [aria-label^=Bottom], [role=switch], [readonly]";
 
 function listSmallControls(page: Page): Promise<string[]> {
   return page

@@ -3,6 +3,7 @@ import path from "node:path";
 import { expect, type Page } from "@playwright/test";
 
 import { REPOSITORY_DIRECTORY } from "../../support/runProgram";
+import { waitForMapIdle } from "./map";
 import { checkScreen } from "./screenChecks";
 
 export const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -58,6 +59,10 @@ export async function captureScreen(
     });
   }
   await checkScreen(page, name);
+}
+
+export function captureMap(page: Page, name: string): Promise<void> {
+  return captureScreen(page, name, waitForMapIdle);
 }
 
 /** Captures the app as `KeyboardAvoidingView` lays it out above a keyboard, and checks the field. */

@@ -12,8 +12,14 @@ import {
   readMailedCode,
   requestCode,
 } from "../helpers/account";
-import { moveMapCamera, waitForMapIdle } from "../helpers/map";
-import { captureScreen, captureWithKeyboard, SMALL_VIEWPORT } from "../helpers/screenshot";
+import { waitForCameraPicture } from "../helpers/finder";
+import { moveMapCamera } from "../helpers/map";
+import {
+  captureMap,
+  captureScreen,
+  captureWithKeyboard,
+  SMALL_VIEWPORT,
+} from "../helpers/screenshot";
 
 /** Shows the whole of a scrolling screen. */
 const TALL_VIEWPORT = { width: 390, height: 1688 };
@@ -165,8 +171,9 @@ test("free limits", async ({ api, page, phone }) => {
   await phone.launchApp({ plan: "free" });
   await moveMapCamera(page, { center: getDestination(coverage.firstView!, 90, 5500) });
   await expect(page.getByTestId("map-unlock-3d")).toBeVisible();
-  await captureScreen(page, "map-free-limit", waitForMapIdle);
+  await captureMap(page, "map-free-limit");
 
   await page.getByTestId("tab-finder").click();
+  await waitForCameraPicture(page);
   await captureState(page, "finder-free-limit", "peaks beyond");
 });

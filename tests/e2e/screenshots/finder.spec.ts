@@ -91,7 +91,7 @@ test("while terrain loads", async ({ page, phone }) => {
 
 test("with only nearby terrain", async ({ page, phone }) => {
   await page.route(/\/tiles\/terrain\/(\d|10)\//, (route) => route.abort());
-  await phone.launchApp({ path: "/finder" });
-  await waitForCameraPicture(page);
+  await phone.launchApp({ path: "/finder", simulator: { permissions: { camera: "denied" } } });
+  await waitForPanorama(page);
   await captureState(page, "Peaks may be missing", "incomplete");
 });

@@ -8,13 +8,11 @@ import {
   stubExportState,
 } from "../helpers/flyover";
 import { waitForMapIdle } from "../helpers/map";
-import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
+import { captureMap, captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 
 const SUBSCRIBER = { path: "/activities", plan: "yearly", signedInAs: "Anna" } as const;
 const TITLE = "Summit by the north ridge";
 const LONGEST_TITLE = "An evening walk from the old mill to the summit at full moon";
-
-const captureMap = (page: Page, name: string) => captureScreen(page, name, waitForMapIdle);
 
 test("playback", async ({ api, page, phone }) => {
   await phone.launchApp(SUBSCRIBER);
@@ -36,26 +34,27 @@ test("export states", async ({ api, page, phone }) => {
     ...SUBSCRIBER,
     stores: { "toposcope.settings": { unitSystem: "imperial" } },
   });
-  await openFlyover(page, await buildAscentGpx(api, LONGEST_TITLE));
+  await openFlyover(page, await buildAscentGpx(api, LONGEST_TITLE), { drawsMap: true });
   await page.getByTestId("flyover-slider").click();
+  await waitForMapIdle(page);
 
   await phone.updateState({ isOnline: false });
   await page.getByTestId("flyover-export").click();
   await page.getByTestId("flyover-waiting").waitFor();
-  await captureScreen(page, "flyover-waiting");
+  await captureMap(page, "flyover-waiting");
 
   const failure = { code: "no_terrain", message: "" };
   for (const status of ["queued", "rendering", "failed"] as const) {
     await stubExportState(page, { status, progress: 0.42, failure });
     await phone.updateState({ isOnline: true });
     await page.getByTestId(`flyover-${status}`).waitFor();
-    await captureScreen(page, `flyover-${status}`);
+    await captureMap(page, `flyover-${status}`);
   }
 
   await stubExportState(page, { status: "ready" });
   await page.getByTestId("flyover-retry").click();
   await page.getByTestId("flyover-watch").waitFor();
-  await captureScreen(page, "flyover-ready");
+  await captureMap(page, "flyover-ready");
 
   // The server never received the stubbed export, so it answers as for an expired one.
   await page.unroute(EXPORT_URL_PATTERN);

@@ -1,13 +1,13 @@
 import { expect, test } from "../fixtures";
-import { FLAT_MAP_STORES, moveMapCamera, waitForMapIdle } from "../helpers/map";
-import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
+import { FLAT_MAP_STORES, moveMapCamera } from "../helpers/map";
+import { captureMap, SMALL_VIEWPORT } from "../helpers/screenshot";
 
 test("layers in winter", async ({ page, phone }) => {
   await phone.launchApp({ stores: { "toposcope.map": { season: "winter" } } });
   await page.getByTestId("map-layers").click();
   await page.getByTestId("layers-steepness").click();
   await moveMapCamera(page, { pitchDeg: 55 });
-  await captureScreen(page, "layers-winter", waitForMapIdle);
+  await captureMap(page, "layers-winter");
 });
 
 test("layers on a small phone", async ({ page, phone }) => {
@@ -15,20 +15,20 @@ test("layers on a small phone", async ({ page, phone }) => {
   await phone.launchApp({ stores: FLAT_MAP_STORES });
   await page.getByTestId("map-layers").click();
   await expect(page.getByTestId("map-layers")).toBeHidden();
-  await captureScreen(page, "layers-small", waitForMapIdle);
+  await captureMap(page, "layers-small");
 
   await page.getByTestId("layers-aspect").click();
   for (const name of ["N", "NE", "E"])
     await page.getByRole("checkbox", { name, exact: true }).click();
   await page.getByTestId("layers-filter-above").click();
-  await captureScreen(page, "layers-filter", waitForMapIdle);
+  await captureMap(page, "layers-filter");
 
   await page.getByTestId("layers-filter-done").click();
   await page.getByTestId("map-layers").click();
   await page.getByTestId("layers-snowDepth").click();
   await page.getByTestId("layers-close").click();
   await moveMapCamera(page, { zoom: 9.5 });
-  await captureScreen(page, "layers-snow-depth", waitForMapIdle);
+  await captureMap(page, "layers-snow-depth");
 });
 
 test("two legends on a small phone", async ({ page, phone }) => {
@@ -39,7 +39,7 @@ test("two legends on a small phone", async ({ page, phone }) => {
   await page.getByTestId("layers-snowDepth").click();
   await page.getByTestId("layers-close").click();
   await moveMapCamera(page, { bearingDeg: 40 });
-  await captureScreen(page, "layers-two-legends", waitForMapIdle);
+  await captureMap(page, "layers-two-legends");
 });
 
 test("steepness without terrain data", async ({ page, phone }) => {
@@ -47,5 +47,5 @@ test("steepness without terrain data", async ({ page, phone }) => {
   await page.getByTestId("map-layers").click();
   await page.getByTestId("layers-steepness").click();
   await page.getByTestId("layers-close").click();
-  await captureScreen(page, "layers-no-data", waitForMapIdle);
+  await captureMap(page, "layers-no-data");
 });

@@ -1,16 +1,16 @@
 import { expect, test } from "../fixtures";
-import { FLAT_MAP_STORES, moveMapCamera, tapMapLabel, waitForMapIdle } from "../helpers/map";
-import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
+import { FLAT_MAP_STORES, moveMapCamera, tapMapLabel } from "../helpers/map";
+import { captureMap, captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 
 const ANY_PEAK = /\d\sm$/;
 
 test("map in 3D", async ({ page, phone }) => {
   await phone.launchApp();
-  await captureScreen(page, "map", waitForMapIdle);
+  await captureMap(page, "map");
 
   await tapMapLabel(page, ANY_PEAK);
   await expect(page.getByTestId("map-layers")).toBeHidden();
-  await captureScreen(page, "map-peak", waitForMapIdle);
+  await captureMap(page, "map-peak");
 });
 
 test("map in 2D", async ({ page, phone }) => {
@@ -20,14 +20,14 @@ test("map in 2D", async ({ page, phone }) => {
     simulator: { permissions: { location: "blocked" }, permissionAnswers: { location: "blocked" } },
   });
   await moveMapCamera(page, { zoom: 13.2 });
-  await captureScreen(page, "map-small-imperial", waitForMapIdle);
+  await captureMap(page, "map-small-imperial");
 
   await moveMapCamera(page, { zoom: 8.5, bearingDeg: 0 });
-  await captureScreen(page, "map-clusters", waitForMapIdle);
+  await captureMap(page, "map-clusters");
 
   await page.getByTestId("map-locate").click();
   await expect(page.getByText("Location is off")).toBeVisible();
-  await captureScreen(page, "map-location-denied", waitForMapIdle);
+  await captureMap(page, "map-location-denied");
 });
 
 test("map without data", async ({ page, phone }) => {
@@ -36,17 +36,17 @@ test("map without data", async ({ page, phone }) => {
     simulator: { isOnline: false, position: { lat: -43.6, lon: 170.1 } },
   });
   await expect(page.getByTestId("map-offline")).toBeVisible();
-  await captureScreen(page, "map-offline", waitForMapIdle);
+  await captureMap(page, "map-offline");
 
   await page.route("**/tiles/**", (route) => route.abort());
   await phone.updateState({ isOnline: true });
   await expect(page.getByTestId("map-tiles-failed")).toBeVisible();
-  await captureScreen(page, "map-tiles-failed", waitForMapIdle);
+  await captureMap(page, "map-tiles-failed");
 
   await page.unrouteAll();
   await page.getByText("Try again").click();
   await expect(page.getByTestId("map-no-terrain")).toBeVisible();
-  await captureScreen(page, "map-no-terrain", waitForMapIdle);
+  await captureMap(page, "map-no-terrain");
 });
 
 test("map loading", async ({ page, phone }) => {

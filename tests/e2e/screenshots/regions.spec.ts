@@ -4,13 +4,13 @@ import { getCoverage } from "@toposcope/shared/api";
 import { requireVariable } from "../../support/environment";
 import { expect, test } from "../fixtures";
 import { buildAscentGpx } from "../helpers/flyover";
-import { moveMapCamera, waitForMapIdle } from "../helpers/map";
+import { moveMapCamera } from "../helpers/map";
 import { skipMapRendering } from "../helpers/mapPage";
 import { downloadSelection, PART_URL_PATTERN, PICKER_LAUNCH } from "../helpers/regions";
 import { importRoute } from "../helpers/routes";
-import { captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
+import { captureMap, captureScreen, SMALL_VIEWPORT } from "../helpers/screenshot";
 
-const captureMapScreen = (page: Page, name: string) => captureScreen(page, name, waitForMapIdle);
+const captureMapScreen = (page: Page, name: string) => captureMap(page, name);
 
 async function captureOnSmallPhone(page: Page, name: string) {
   const viewport = page.viewportSize()!;
@@ -58,7 +58,10 @@ test("region picker on a small phone", async ({ page, phone }) => {
 test("region picker of a route", async ({ api, page, phone }) => {
   await skipMapRendering(page);
   await phone.launchApp({ ...PICKER_LAUNCH, path: "/activities" });
-  await importRoute(page, await buildAscentGpx(api, "From the old mill to the summit by the north ridge"));
+  await importRoute(
+    page,
+    await buildAscentGpx(api, "From the old mill to the summit by the north ridge"),
+  );
   await page.getByTestId("route-menu").click();
   await page.unrouteAll({ behavior: "wait" });
   await page.getByTestId("route-download").click();
