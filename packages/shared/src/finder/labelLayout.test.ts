@@ -95,8 +95,8 @@ describe("label selection", () => {
     expect(selectLabelledPeaks([distantPeak, nearPeak], 570, 24)).toEqual([nearPeak]);
   });
 
-  it("prefers a peak on the horizon to a near hill far below it", () => {
-    const hill = buildPeak({ id: "hill", distanceM: 3000, altitudeDeg: -15 });
+  it("prefers a peak on the horizon to a minor hill nearby", () => {
+    const hill = buildPeak({ id: "hill", importance: 0.3, distanceM: 3000 });
     const distantPeak = buildPeak({ id: "distant", distanceM: 50_000 });
 
     expect(selectLabelledPeaks([hill, distantPeak], 570, 24)).toEqual([distantPeak]);

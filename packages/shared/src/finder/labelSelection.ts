@@ -11,13 +11,12 @@ export const MAX_LABEL_COUNT = 30;
 export const MIN_SPACING_SCALE = 0.95;
 
 const LABEL_GAP_PX = 2;
-/** In units of importance, for a tenth of the distance and for a degree of altitude. */
+/** The importance that a peak gains at a tenth of the distance. */
 const NEARNESS_WEIGHT = 0.12;
-const ALTITUDE_WEIGHT = 0.02;
 
 /** A mountain that fills the view outranks a more important one that is a speck beside it. */
-function getPriority({ importance, distanceM, altitudeDeg }: VisiblePeak): number {
-  return importance - NEARNESS_WEIGHT * Math.log10(distanceM) + ALTITUDE_WEIGHT * altitudeDeg;
+function getPriority({ importance, distanceM }: VisiblePeak): number {
+  return importance - NEARNESS_WEIGHT * Math.log10(distanceM);
 }
 
 /** The tie-breakers make the order independent of the input order. */
