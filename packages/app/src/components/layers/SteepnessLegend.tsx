@@ -16,12 +16,13 @@ export function SteepnessLegend({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(!useIsShortScreen() && !isCompact);
+  const [isExpanded, setIsExpanded] = useState(!useIsShortScreen());
   const steps = BANDS.map((band) => ({
     color: band === "below27" ? colors.border : STEEPNESS_COLORS[band],
     label: t(`layers.steepness.bands.${band}`),
   }));
 
+  if (isCompact) return <LegendScale steps={steps} />;
   return (
     <Touchable
       aria-expanded={isExpanded}

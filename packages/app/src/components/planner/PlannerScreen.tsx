@@ -34,7 +34,7 @@ export function PlannerScreen() {
   const plan = planned.result?.plan ?? null;
   const { collapsedHeight, mapPadding, sheetOverlap, setSheetHeight } = useRouteSheetLayout();
   const view = useRouteView(plan, mapRef);
-  const reportMapTouch = useRouteFraming(plan, mapRef, mapPadding);
+  const reportMapTouch = useRouteFraming(plan, mapRef, mapPadding.bottom);
   const editing = useWaypointEditing(reportMapTouch);
 
   const waypointMarkers = planned.snappedWaypoints.map((waypoint, index) => ({

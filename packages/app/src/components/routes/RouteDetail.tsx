@@ -33,7 +33,7 @@ export function RouteDetail({ route }: { route: Route }) {
   const { position } = usePosition();
   const { collapsedHeight, mapPadding, sheetOverlap, setSheetHeight } = useRouteSheetLayout();
   const view = useRouteView(route, mapRef);
-  const reportMapTouch = useRouteFraming(route, mapRef, mapPadding);
+  const reportMapTouch = useRouteFraming(route, mapRef, mapPadding.bottom);
   useRouteReanalysis(route);
 
   const notices = view.section ? (

@@ -12,7 +12,7 @@ import { frameRoute } from "./routeCamera";
 export function useRouteFraming(
   plan: RoutePlan | null,
   mapRef: RefObject<TerrainMapHandle | null>,
-  padding: { top: number; bottom: number },
+  bottomPadding: number,
 ) {
   const userControlRef = useRef<"none" | "bearing" | "camera">("none");
   const geometry = plan?.geometry;
@@ -27,7 +27,7 @@ export function useRouteFraming(
     }
   });
 
-  useEffect(() => updateCamera(), [geometry, padding.top, padding.bottom]);
+  useEffect(() => updateCamera(), [geometry, bottomPadding]);
 
   return function reportMapTouch() {
     userControlRef.current = plan ? "camera" : "bearing";
