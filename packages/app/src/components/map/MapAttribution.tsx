@@ -9,8 +9,8 @@ import { createStyles, sizes, spacing } from "../../theme";
 import { Button, Dialog, Text, Touchable } from "../ui";
 import { MapOverlay } from "./MapOverlay";
 
-/** In a lower strip of map, as above an expanded sheet, the credits would reach the status bar. */
-const MIN_UNCOVERED_HEIGHT = 24;
+/** In a lower strip of map, as above an expanded sheet, the credits would lie beneath a banner. */
+const MIN_UNCOVERED_HEIGHT = 84;
 
 /** One line of credits in the bottom left corner. A tap shows them in full. */
 export function MapAttribution({ padding: { top, bottom } }: { padding: MapPadding }) {
