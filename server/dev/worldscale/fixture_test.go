@@ -50,9 +50,11 @@ func serveWorld(b *testing.B, databaseURL string, summitCount int) world {
 	result := world{workload: buildWorkload(summitCount, 1), db: db, server: httptest.NewServer(application.Handler)}
 	b.Cleanup(result.server.Close)
 
+	// A new connection is slower until it has mapped the shared buffers, which takes hundreds of
+	// queries. These are about other summits than the measured ones.
 	warmUp := buildWorkload(summitCount, 2)
 	result.getBody(b, formatPeaksPath(warmUp.boxes[0]))
-	for _, query := range warmUp.listQueries(10) {
+	for _, query := range warmUp.listQueries(sampleCount) {
 		result.getBody(b, formatSearchPath(query))
 	}
 	return result
