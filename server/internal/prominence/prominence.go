@@ -79,7 +79,11 @@ func updateArea(ctx context.Context, tx *database.Tx, model Terrain, bounds orb.
 		var sweeps errgroup.Group
 		sweeps.SetLimit(min(runtime.GOMAXPROCS(0), maxConcurrentWindowCount))
 		for _, window := range windows {
-			sweeps.Go(func() error { return window.resolveTargets(ctx, model) })
+			sweeps.Go(func() error {
+				// Otherwise finished windows would double the heap before they are collected.
+				defer runtime.GC()
+				return window.resolveTargets(ctx, model)
+			})
 		}
 		if err := sweeps.Wait(); err != nil {
 			return err
