@@ -51,7 +51,7 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     name,
     slug: "toposcope",
     scheme: "toposcope",
-    version: "0.1.0",
+    version: "0.2.0",
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "automatic",
