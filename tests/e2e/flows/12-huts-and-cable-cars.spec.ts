@@ -34,5 +34,5 @@ test("a cable car marks its next departure in local time", async ({ api, page, p
 
   await openBySearch(page, name);
 
-  await expect(page.getByTestId("cable-car-next")).toHaveText(/^12:30 · in \d+ min$/);
+  await expect(page.getByTestId("cable-car-next")).toHaveText(/^12:30 · in \d+\smin$/);
 });

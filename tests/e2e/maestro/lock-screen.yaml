@@ -8,5 +8,5 @@ tags:
 - runFlow: steps/walk-500-m.yaml
 - pressKey: Power
 - extendedWaitUntil:
-    visible: 'Recording · 0\.(4[5-9]|5[0-5]) km · .*'
+    visible: 'Recording · 0\.(4[5-9]|5[0-5])\hkm · .*'
     timeout: 30000
