@@ -12,16 +12,7 @@ import { StyleSheet, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { spacing } from "../../theme";
 import { formatUpdateTime, joinFacts } from "../details/detailText";
-import {
-  Card,
-  Chip,
-  FontScaleLimit,
-  ListRow,
-  SectionHeading,
-  SegmentedControl,
-  Text,
-  type IconName,
-} from "../ui";
+import { Card, Chip, ListRow, SectionHeading, SegmentedControl, Text, type IconName } from "../ui";
 import { DepartureGrid } from "./DepartureGrid";
 import { formatHeadway, formatInterval } from "./departureText";
 
@@ -53,19 +44,17 @@ export function TimetableSection({ cableCar }: { cableCar: CableCar }) {
       <SectionHeading title={t("cableCar.departures")} />
       <View style={styles.content}>
         {DIRECTIONS.some((value) => days[value].state === "operating") && (
-          <FontScaleLimit>
-            <SegmentedControl
-              accessibilityLabel={t("cableCar.direction")}
-              options={DIRECTIONS.map((value) => ({
-                value,
-                label: t(`cableCar.directions.${value}`),
-                icon: `arrow-${value}` as const,
-              }))}
-              value={direction}
-              onChange={setDirection}
-              testID="cable-car-direction"
-            />
-          </FontScaleLimit>
+          <SegmentedControl
+            accessibilityLabel={t("cableCar.direction")}
+            options={DIRECTIONS.map((value) => ({
+              value,
+              label: t(`cableCar.directions.${value}`),
+              icon: `arrow-${value}` as const,
+            }))}
+            value={direction}
+            onChange={setDirection}
+            testID="cable-car-direction"
+          />
         )}
         {day.state === "operating" ? <Rides day={day} now={now} /> : <Notice state={day.state} />}
         {timetable && (
