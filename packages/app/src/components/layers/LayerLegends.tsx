@@ -2,6 +2,7 @@ import { MIN_SNOW_DEPTH_ZOOM, MIN_STEEPNESS_ZOOM } from "@toposcope/map/mapProto
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { useMapLayers } from "../../stores/mapStore";
 import { spacing } from "../../theme";
 import { MapOverlay, useMap, useMapSnapshot } from "../map";
@@ -25,7 +26,10 @@ function useOverlayStatus(name: OverlayName): "off" | "belowMinZoom" | "drawn" {
 export function LayerLegends({ isCompact = false }: { isCompact?: boolean }) {
   const snowDepthStatus = useOverlayStatus("snowDepth");
   const steepnessStatus = useOverlayStatus("steepness");
+  const isShortScreen = useIsShortScreen();
 
+  // Compact legends share the map with a permanent sheet, which leaves no room on a short screen.
+  if (isCompact && isShortScreen) return null;
   if (snowDepthStatus === "off" && steepnessStatus === "off") return null;
   return (
     <MapOverlay style={styles.legends}>

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { spacing } from "../../theme";
 import { LayerLegends } from "../layers/LayerLegends";
 import { LayerSheet, type LayerPanel } from "../layers/LayerSheet";
@@ -34,7 +33,6 @@ export function RouteMapControls({
 }: RouteMapControlsProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const hasRoomForLegends = !useIsShortScreen();
   const [layerPanel, setLayerPanel] = useState<LayerPanel | null>(null);
 
   return (
@@ -52,7 +50,7 @@ export function RouteMapControls({
         </MapOverlay>
         {trailing}
       </View>
-      {hasRoomForLegends && <LayerLegends isCompact />}
+      <LayerLegends isCompact />
       <View style={[styles.row, styles.bottomRow]}>
         <MapOverlay style={styles.buttons}>
           <MapButton

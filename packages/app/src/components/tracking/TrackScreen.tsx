@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useRecorderSnapshot, useTracking } from "../../hooks/tracking/useTracking";
-import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { usePermission, type Permission } from "../../hooks/usePermission";
 import { usePosition } from "../../hooks/usePosition";
 import { LayerLegends } from "../layers/LayerLegends";
@@ -22,7 +21,6 @@ export function TrackScreen() {
   const { isLoaded, recording, error } = useRecorderSnapshot();
   const permission = usePermission("location");
   const { position, error: positionError } = usePosition();
-  const hasRoomForLegends = !useIsShortScreen();
   const [panelHeight, setPanelHeight] = useState(0);
 
   if (!isLoaded && error) {
@@ -42,7 +40,7 @@ export function TrackScreen() {
         {recording && <GuidanceCard recording={recording} />}
         {recording && <SummitCard recording={recording} />}
         <TrackNotices isLocationOff={positionError !== null} />
-        {hasRoomForLegends && <LayerLegends isCompact />}
+        <LayerLegends isCompact />
       </RecordingMap>
       {recording ? (
         <RecordingPanel recording={recording} onHeightChange={setPanelHeight} />
